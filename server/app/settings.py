@@ -1,9 +1,53 @@
 """Settings read from the environment and from `server/.env`."""
 
+from pathlib import Path
+
+from pydantic import PositiveInt, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
+
+SERVER_DIRECTORY = Path(__file__).parent.parent
 
 
-class Settings(BaseSettings):
-    model_config = SettingsConfigDict(env_file=".env", extra="ignore")
+class EnvironmentSettings(BaseSettings):
+    model_config = SettingsConfigDict(
+        env_file=SERVER_DIRECTORY / ".env",
+        env_ignore_empty=True,
+        extra="ignore",
+        hide_input_in_errors=True,
+    )
 
+
+class DatabaseSettings(EnvironmentSettings):
     database_url: str
+
+    @field_validator("database_url")
+    @classmethod
+    def select_psycopg_driver(cls, database_url: str) -> str:
+        """Accept the `postgres://` and `postgresql://` URLs that hosting providers issue."""
+        try:
+            url = make_url(database_url)
+        except ArgumentError:
+            raise ValueError("must be a URL such as postgresql://user@host/database") from None
+        if url.get_backend_name() not in {"postgres", "postgresql"} or not url.database:
+            raise ValueError("must be a PostgreSQL URL that names a database")
+        return url.set(drivername="postgresql+psycopg").render_as_string(hide_password=False)
+
+
+class Settings(DatabaseSettings):
+    """The settings that `create_app` needs."""
+
+    secret_key: SecretStr
+    database_pool_size: PositiveInt = 10
+    client_codes_per_hour: PositiveInt = 30
+    client_verifications_per_hour: PositiveInt = 100
+
+
+def format_settings_error(error: ValidationError, env_prefix: str = "") -> str:
+    """Name each invalid environment variable, without its value."""
+    lines = ["Invalid settings:"]
+    for item in error.errors():
+        name = f"{env_prefix}{item['loc'][0]}: ".upper() if item["loc"] else ""
+        lines.append(f"  {name}{item['msg']}")
+    return "\n".join(lines)

@@ -1,19 +1,22 @@
 from typing import Literal
 
-from fastapi import APIRouter, Request
-from pydantic import BaseModel
-from sqlalchemy import text
+from fastapi import APIRouter
+from sqlalchemy import select
+
+from app.context import Context
+from app.errors import describe_errors
+from app.schemas import ApiModel
 
 router = APIRouter(tags=["health"])
 
 
-class Health(BaseModel):
+class Health(ApiModel):
     status: Literal["ok"]
 
 
-@router.get("/health")
-async def get_health(request: Request) -> Health:
+@router.get("/health", responses=describe_errors())
+async def get_health(context: Context) -> Health:
     """Report whether PostgreSQL answers a query."""
-    async with request.app.state.engine.connect() as connection:
-        await connection.execute(text("SELECT 1"))
+    async with context.autocommit_engine.connect() as connection:
+        await connection.execute(select(1))
     return Health(status="ok")

@@ -1,0 +1,48 @@
+"""Scheduled jobs. Every process schedules them, and an advisory lock lets one run at a time."""
+
+import logging
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy import delete, func, select
+
+from app.context import AppContext
+from app.entitlement.recheck import recheck_due_subscriptions
+from app.errors import DATABASE_OUTAGE_ERRORS
+from app.models import AccountSession, RateLimitCounter, SignInCode
+
+logger = logging.getLogger(__name__)
+
+Job = Callable[[AppContext], Awaitable[None]]
+
+
+async def delete_expired_rows(context: AppContext) -> None:
+    async with context.autocommit_engine.connect() as connection:
+        for model in (SignInCode, RateLimitCounter, AccountSession):
+            await connection.execute(delete(model).where(model.expires_at <= func.now()))
+
+
+async def run_job_exclusively(job: Job, context: AppContext) -> None:
+    """Run `job` unless another process is running it."""
+    try:
+        async with context.engine.begin() as connection:
+            lock_query = select(func.pg_try_advisory_xact_lock(func.hashtext(job.__name__)))
+            if await connection.scalar(lock_query):
+                await job(context)
+    except DATABASE_OUTAGE_ERRORS as error:
+        logger.warning("Job %s failed on the database: %s", job.__name__, error)
+
+
+@asynccontextmanager
+async def run_scheduler(context: AppContext) -> AsyncIterator[None]:
+    scheduler = AsyncIOScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
+    for job, minute in ((delete_expired_rows, "*/10"), (recheck_due_subscriptions, "*")):
+        scheduler.add_job(
+            run_job_exclusively, "cron", minute=minute, args=(job, context), name=job.__name__
+        )
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.shutdown()
