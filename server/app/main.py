@@ -29,7 +29,7 @@ def create_app(
         engine=engine,
         autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
         rate_limiter=RateLimiter(engine, settings.secret_key),
-        account_changes=AccountChangeListener(engine.url),
+        account_changes=AccountChangeListener(engine),
         mailer=mailer,
         store_verifiers=store_verifiers,
     )

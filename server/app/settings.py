@@ -1,6 +1,8 @@
 """Settings read from the environment and from `server/.env`."""
 
+import sys
 from pathlib import Path
+from typing import TypeVar
 
 from pydantic import PositiveInt, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -44,10 +46,17 @@ class Settings(DatabaseSettings):
     client_verifications_per_hour: PositiveInt = 100
 
 
-def format_settings_error(error: ValidationError, env_prefix: str = "") -> str:
-    """Name each invalid environment variable, without its value."""
-    lines = ["Invalid settings:"]
-    for item in error.errors():
-        name = f"{env_prefix}{item['loc'][0]}: ".upper() if item["loc"] else ""
-        lines.append(f"  {name}{item['msg']}")
-    return "\n".join(lines)
+SettingsType = TypeVar("SettingsType", bound=EnvironmentSettings)
+
+
+def load_settings(settings_type: type[SettingsType]) -> SettingsType:
+    """Return the settings, or exit with the name, never the value, of each invalid variable."""
+    try:
+        return settings_type()
+    except ValidationError as error:
+        lines = ["Invalid settings:"]
+        for item in error.errors():
+            prefix = settings_type.model_config["env_prefix"]
+            name = f"{prefix}{item['loc'][0]}: ".upper() if item["loc"] else ""
+            lines.append(f"  {name}{item['msg']}")
+        sys.exit("\n".join(lines))

@@ -3,21 +3,16 @@
 import sys
 
 import uvicorn
-from pydantic import ValidationError
 from sqlalchemy import make_url
 from sqlalchemy.exc import DBAPIError
 
-from app.settings import format_settings_error
+from app.settings import load_settings
 from dev.application import LOOPBACK_HOST, DevSettings, create_dev_app
 from dev.database import create_database_if_missing, migrate_database
 
 
 def main() -> None:
-    try:
-        settings = DevSettings()
-    except ValidationError as error:
-        sys.exit(format_settings_error(error))
-
+    settings = load_settings(DevSettings)
     try:
         create_database_if_missing(settings.database_url)
         migrate_database(settings.database_url)

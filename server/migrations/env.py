@@ -2,9 +2,11 @@ from alembic import context
 from sqlalchemy import NullPool, create_engine, func, select
 
 from app.models import Base
-from app.settings import DatabaseSettings
+from app.settings import DatabaseSettings, load_settings
 
-database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
+database_url = (
+    context.config.attributes.get("database_url") or load_settings(DatabaseSettings).database_url
+)
 
 with create_engine(database_url, poolclass=NullPool).begin() as connection:
     # Replicas that are deployed together migrate one after another.

@@ -7,9 +7,8 @@ from contextlib import asynccontextmanager, contextmanager, suppress
 from uuid import UUID
 
 import psycopg
-from psycopg.conninfo import make_conninfo
-from sqlalchemy import URL, func, select
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
 from app.database import CONNECT_ARGUMENTS
 
@@ -25,9 +24,9 @@ async def publish_account_change(connection: AsyncConnection, account_id: UUID) 
 
 
 class AccountChangeListener:
-    def __init__(self, database_url: URL) -> None:
-        url = database_url.set(drivername="postgresql").render_as_string(hide_password=False)
-        self._conninfo = make_conninfo(url, **CONNECT_ARGUMENTS)
+    def __init__(self, engine: AsyncEngine) -> None:
+        _, url_arguments = engine.dialect.create_connect_args(engine.url)
+        self._connect_arguments = {**url_arguments, **CONNECT_ARGUMENTS, "autocommit": True}
         self._events_by_account_id: dict[str, set[asyncio.Event]] = {}
 
     @contextmanager
@@ -62,7 +61,7 @@ class AccountChangeListener:
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _listen(self) -> None:
-        connection = await psycopg.AsyncConnection.connect(self._conninfo, autocommit=True)
+        connection = await psycopg.AsyncConnection.connect(**self._connect_arguments)
         async with connection:
             await connection.execute(f"LISTEN {CHANNEL}")
             # PostgreSQL does not replay the notifications sent while there was no connection.

@@ -21,17 +21,12 @@ async def save_subscription(
     """Apply `state` unless a later one is stored, and notify the affected accounts.
 
     The purchase moves to `claimant_account_id` if given. Otherwise it keeps its account, and a
-    purchase without one goes to the account of the purchase that it replaces, or to its buyer.
+    purchase without one goes to its buyer.
     """
     async with engine.begin() as connection:
         previous_account_id = await upsert_state(connection, store, state)
         replaced_account_id = await retire_replaced_purchase(connection, store, state)
-        account_id = (
-            claimant_account_id
-            or previous_account_id
-            or replaced_account_id
-            or state.buyer_account_id
-        )
+        account_id = claimant_account_id or previous_account_id or state.buyer_account_id
         if account_id != previous_account_id:
             # Yields NULL for an account that was deleted or never existed on this server.
             existing_account_id = (

@@ -1,13 +1,15 @@
 """What the server needs from a store, independent of which store it is."""
 
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import UTC, datetime
 from enum import StrEnum
 from http import HTTPStatus
 from typing import Protocol, runtime_checkable
 from uuid import UUID
 
 from app.errors import ApiError
+
+UNIX_EPOCH = datetime.fromtimestamp(0, UTC)
 
 
 class Store(StrEnum):
