@@ -1,0 +1,1 @@
+export const MEDICATION_SCHEMA: string[] = [];
