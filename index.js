@@ -1,0 +1,10 @@
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createDeviceServices } from './src/services/device';
+
+const services = createDeviceServices();
+
+AppRegistry.registerComponent(appName, () => () => <App services={services} />);

@@ -1,0 +1,101 @@
+import { createContext, useContext, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, RADII, SPACING, useTheme } from '@/theme';
+
+import { Text } from './Text';
+import { ToastHost } from './ToastHost';
+
+const ANIMATION_DURATION_MS = 220;
+
+/** True while the app is covered. A sheet is a native window, so it would show above the cover. */
+export const AppCoveredContext = createContext(false);
+
+interface SheetProps {
+  isVisible: boolean;
+  /** Called for a backdrop press and for Android's back button. */
+  onClose(): void;
+  /** Called after the exit animation. iOS cannot present another sheet or system view before it. */
+  onHidden?(): void;
+  /** The dialog's spoken name, and its heading unless `isTitleHidden`. */
+  title: string;
+  isTitleHidden?: boolean;
+  children: ReactNode;
+  /** Pinned below the scrolling content. */
+  footer?: ReactNode;
+}
+
+/** A bottom sheet. A sheet that opens over another must be rendered inside that one's children. */
+export function Sheet(props: SheetProps) {
+  const { isVisible, onClose, onHidden, title, isTitleHidden, children, footer } = props;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isAppCovered = useContext(AppCoveredContext);
+  const duration = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
+  if (isAppCovered) {
+    return null;
+  }
+  return (
+    <Modal
+      aria-label={title}
+      isVisible={isVisible}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      animationInTiming={duration}
+      animationOutTiming={duration}
+      backdropTransitionInTiming={duration}
+      backdropTransitionOutTiming={duration}
+      backdropColor={colors.backdrop}
+      backdropOpacity={0.5}
+      useNativeDriver
+      useNativeDriverForBackdrop
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.flexible}>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={[styles.dismissArea, { minHeight: insets.top + SPACING.xl }]}
+        />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.lg }]}
+        >
+          <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+            {!isTitleHidden && (
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+            )}
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+      {isVisible && <ToastHost />}
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  modal: { margin: 0 },
+  flexible: { flex: 1 },
+  dismissArea: { flexGrow: 1 },
+  sheet: {
+    flexShrink: 1,
+    paddingTop: SPACING.xl,
+    borderTopLeftRadius: RADII.hero + 4,
+    borderTopRightRadius: RADII.hero + 4,
+    backgroundColor: colors.card,
+  },
+  body: { gap: SPACING.md, paddingHorizontal: 20, paddingBottom: 2 },
+  footer: { gap: SPACING.xs, paddingHorizontal: 20, paddingTop: 20 },
+}));

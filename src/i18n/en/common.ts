@@ -1,0 +1,55 @@
+export const common = {
+  appName: 'Tendril',
+  tabs: { today: 'Today', cycle: 'Cycle', meds: 'Meds', data: 'Data', me: 'Me' },
+  add: 'Add',
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: 'Clear {{label}}',
+  close: 'Close',
+  continue: 'Continue',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  loading: 'Loading',
+  notNow: 'Not now',
+  optional: 'Optional',
+  retry: 'Try again',
+  save: 'Save',
+  undo: 'Undo',
+  chooseDate: 'Choose a date',
+  chooseTime: 'Choose a time',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+  duration: {
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} h',
+    hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  },
+  number: {
+    invalid: 'Enter a number, such as 75 or {{example}}.',
+    understoodAs: 'Read as {{value}}',
+  },
+  saveFailed: 'That couldn’t be saved, and nothing was changed. Please try again.',
+  loadFailed: {
+    title: 'This didn’t load',
+    message: 'Your data is still on this phone. Please try again.',
+  },
+  startupFailed: {
+    title: 'Tendril couldn’t open your data',
+    message:
+      'Nothing has been deleted. Check that your phone has free space, then try again. Until then, follow your clinic’s written schedule.',
+    newerVersionMessage:
+      'Your data was saved by a newer version of Tendril. Nothing has been deleted. Update the app to open it.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your saved data is safe, and your scheduled reminders are still set.',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+};

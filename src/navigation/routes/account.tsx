@@ -1,0 +1,9 @@
+export type AccountParamList = {
+  Paywall: { feature?: 'scan' | 'cycles' | 'cardStyles' };
+  SignIn: undefined;
+  Account: undefined;
+};
+
+export function renderAccountRoutes() {
+  return null;
+}

@@ -1,0 +1,7 @@
+export type EmbryoParamList = {
+  Embryos: { cycleId: string };
+};
+
+export function renderEmbryoRoutes() {
+  return null;
+}

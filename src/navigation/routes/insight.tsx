@@ -1,0 +1,8 @@
+export type InsightParamList = {
+  CompareCycles: undefined;
+  CycleSummary: { cycleId: string };
+};
+
+export function renderInsightRoutes() {
+  return null;
+}

@@ -1,0 +1,8 @@
+export type MeParamList = {
+  EditProfile: undefined;
+  Restore: undefined;
+};
+
+export function renderMeRoutes() {
+  return null;
+}

@@ -1,0 +1,8 @@
+export type MedicationParamList = {
+  EditMedication: { cycleId: string; medicationId?: string };
+  DoseHistory: { cycleId: string; medicationId?: string };
+};
+
+export function renderMedicationRoutes() {
+  return null;
+}

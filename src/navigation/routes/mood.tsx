@@ -1,0 +1,7 @@
+export type MoodParamList = {
+  Mood: undefined;
+};
+
+export function renderMoodRoutes() {
+  return null;
+}

@@ -1,0 +1,7 @@
+export type ReminderParamList = {
+  ReminderSettings: undefined;
+};
+
+export function renderReminderRoutes() {
+  return null;
+}

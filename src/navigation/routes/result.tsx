@@ -1,0 +1,8 @@
+export type ResultParamList = {
+  EditBloodDraw: { cycleId: string; resultId?: string };
+  EditFollicleScan: { cycleId: string; scanId?: string };
+};
+
+export function renderResultRoutes() {
+  return null;
+}

@@ -1,0 +1,7 @@
+export type ScanParamList = {
+  ScanReport: { cycleId: string };
+};
+
+export function renderScanRoutes() {
+  return null;
+}

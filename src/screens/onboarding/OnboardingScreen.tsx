@@ -1,0 +1,9 @@
+import { LoadingState, StackScreen } from '@/components/ui';
+
+export function OnboardingScreen() {
+  return (
+    <StackScreen leadingButton="none">
+      <LoadingState />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,5 @@
+import type { AppInfo } from '../appInfo';
+
+export function createDeviceAppInfo(): AppInfo {
+  return {};
+}

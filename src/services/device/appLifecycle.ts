@@ -1,0 +1,14 @@
+import { AppState } from 'react-native';
+
+import type { AppLifecycle } from '../appLifecycle';
+
+export function createDeviceAppLifecycle(): AppLifecycle {
+  return {
+    subscribe(listener) {
+      const subscription = AppState.addEventListener('change', (state) =>
+        listener(state === 'active' || state === 'background' ? state : 'inactive'),
+      );
+      return () => subscription.remove();
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import type { AppLock } from '../appLock';
+
+export function createDeviceAppLock(): AppLock {
+  return {};
+}

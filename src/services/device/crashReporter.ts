@@ -1,0 +1,5 @@
+import type { CrashReporter } from '../crashReporter';
+
+export function createDeviceCrashReporter(): CrashReporter {
+  return { reportError() {} };
+}

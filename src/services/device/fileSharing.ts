@@ -1,0 +1,5 @@
+import type { FileSharing } from '../fileSharing';
+
+export function createDeviceFileSharing(): FileSharing {
+  return {};
+}

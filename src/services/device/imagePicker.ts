@@ -1,0 +1,5 @@
+import type { ImagePicker } from '../imagePicker';
+
+export function createDeviceImagePicker(): ImagePicker {
+  return {};
+}

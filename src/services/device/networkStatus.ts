@@ -1,0 +1,5 @@
+import type { NetworkStatus } from '../networkStatus';
+
+export function createDeviceNetworkStatus(): NetworkStatus {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { NotificationScheduler } from '../notificationScheduler';
+
+export function createDeviceNotificationScheduler(): NotificationScheduler {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TokenStorage } from '../tokenStorage';
+
+export function createDeviceTokenStorage(): TokenStorage {
+  return {};
+}

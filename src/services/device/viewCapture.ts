@@ -1,0 +1,5 @@
+import type { ViewCapture } from '../viewCapture';
+
+export function createDeviceViewCapture(): ViewCapture {
+  return {};
+}

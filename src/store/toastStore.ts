@@ -1,0 +1,17 @@
+import { createStore } from './createStore';
+
+export interface Toast {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress(): void };
+}
+
+export const useToastStore = createStore<{ toast: Toast | null }>({ toast: null });
+
+export function showToast(toast: Toast): void {
+  useToastStore.setState({ toast });
+}
+
+export function dismissToast(): void {
+  useToastStore.setState({ toast: null });
+}
