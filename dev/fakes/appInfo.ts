@@ -1,0 +1,5 @@
+import type { AppInfo } from '@/services/appInfo';
+
+export function createFakeAppInfo(): AppInfo {
+  return {};
+}

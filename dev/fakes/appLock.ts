@@ -1,0 +1,5 @@
+import type { AppLock } from '@/services/appLock';
+
+export function createFakeAppLock(): AppLock {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { Clock } from '@/services/clock';
+import type { Billing } from '@/services/billing';
+
+export function createFakeBilling(_clock: Clock): Billing {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { CrashReporter } from '@/services/crashReporter';
+
+export function createFakeCrashReporter(): CrashReporter {
+  return { reportError() {} };
+}

@@ -1,0 +1,5 @@
+import type { FileSharing } from '@/services/fileSharing';
+
+export function createFakeFileSharing(): FileSharing {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ImagePicker } from '@/services/imagePicker';
+
+export function createFakeImagePicker(): ImagePicker {
+  return {};
+}

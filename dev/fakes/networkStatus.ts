@@ -1,0 +1,5 @@
+import type { NetworkStatus } from '@/services/networkStatus';
+
+export function createFakeNetworkStatus(): NetworkStatus {
+  return {};
+}

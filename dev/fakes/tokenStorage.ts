@@ -1,0 +1,5 @@
+import type { TokenStorage } from '@/services/tokenStorage';
+
+export function createFakeTokenStorage(): TokenStorage {
+  return {};
+}

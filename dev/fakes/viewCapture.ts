@@ -1,0 +1,5 @@
+import type { ViewCapture } from '@/services/viewCapture';
+
+export function createFakeViewCapture(): ViewCapture {
+  return {};
+}

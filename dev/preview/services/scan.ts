@@ -1,0 +1,7 @@
+import type { AppServices } from '@/services/appServices';
+
+import type { FakeServices } from '../../fakes';
+
+export function createBrowserScanServices(_fakes: FakeServices): Partial<AppServices> {
+  return {};
+}

@@ -1,0 +1,4 @@
+import { seedProfile } from '../seeds/profile';
+import type { Scenario } from './scenario';
+
+export const scenario: Scenario = { now: '2027-01-14T09:00:00Z', seed: seedProfile };

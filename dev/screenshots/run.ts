@@ -1,0 +1,120 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import AxeBuilder from '@axe-core/playwright';
+import { chromium, type Browser, type Page } from '@playwright/test';
+
+import { getChromiumLaunchOptions } from '../browser/chromium';
+import { startPreviewServer } from '../browser/previewServer';
+import type { Screenshot } from './screenshot';
+
+const VARIANTS = {
+  light: { colorScheme: 'light', viewport: { width: 390, height: 844 } },
+  dark: { colorScheme: 'dark', viewport: { width: 390, height: 844 } },
+  small: { colorScheme: 'light', viewport: { width: 360, height: 640 } },
+  smallDark: { colorScheme: 'dark', viewport: { width: 360, height: 640 } },
+  largeText: { colorScheme: 'light', viewport: { width: 390, height: 844 } },
+} as const;
+const SETTLE_DURATION_MS = 450;
+const ACTION_TIMEOUT_MS = 15_000;
+
+type VariantName = keyof typeof VARIANTS;
+
+const { values: options, positionals: nameFilters } = parseArgs({
+  allowPositionals: true,
+  options: {
+    variants: { type: 'string', default: Object.keys(VARIANTS).join() },
+    axe: { type: 'boolean', default: false },
+  },
+});
+
+async function loadScreenshots(): Promise<Screenshot[]> {
+  const screenshots: Screenshot[] = [];
+  for (const fileName of readdirSync(__dirname).filter((name) => name.includes('.screenshots.'))) {
+    const area: { screenshots: Screenshot[] } = await import(path.join(__dirname, fileName));
+    const prefix = fileName.split('.')[0];
+    screenshots.push(
+      ...area.screenshots.map((item) => ({ ...item, name: `${prefix}-${item.name}` })),
+    );
+  }
+  return screenshots.filter(
+    ({ name }) => nameFilters.length === 0 || nameFilters.some((filter) => name.includes(filter)),
+  );
+}
+
+/** Approximates a phone's 200% text size, with the cap that `Text` puts on large variants. */
+async function enlargeText(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const sizes = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')]
+      .filter((element) => element.ariaHidden !== 'true')
+      .map((element) => {
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
+      });
+    for (const { element, fontSize, lineHeight } of sizes) {
+      const scale = fontSize > 24 || element.closest('[role="tab"]') ? 1.4 : 2;
+      element.style.fontSize = `${fontSize * scale}px`;
+      element.style.lineHeight = `${lineHeight * scale}px`;
+    }
+  });
+}
+
+async function assertAccessible(page: Page): Promise<void> {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const descriptions = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `axe ${id}: ${nodes[0]?.html.slice(0, 200)}`);
+  if (descriptions.length > 0) {
+    throw new Error(descriptions.join('\n'));
+  }
+}
+
+async function captureScreenshot(
+  browser: Browser,
+  appUrl: string,
+  { name, prepare, ...urlParameters }: Screenshot,
+  variant: VariantName,
+): Promise<void> {
+  const context = await browser.newContext({ ...VARIANTS[variant], deviceScaleFactor: 1.5 });
+  const page = await context.newPage();
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  page.on('pageerror', (error) => reportFailure(name, error));
+  try {
+    await page.goto(`${appUrl}?${new URLSearchParams(urlParameters)}`);
+    await page.getByRole('heading').first().waitFor();
+    await prepare?.(page);
+    await page.waitForTimeout(SETTLE_DURATION_MS);
+    if (variant === 'largeText') {
+      await enlargeText(page);
+    } else if (options.axe) {
+      await assertAccessible(page);
+    }
+  } catch (error) {
+    reportFailure(`${name} (${variant})`, error);
+  }
+  await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
+  await context.close();
+}
+
+function reportFailure(name: string, error: unknown): void {
+  console.error(`${name}: ${String(error)}`);
+  process.exitCode = 1;
+}
+
+async function main(): Promise<void> {
+  const screenshots = await loadScreenshots();
+  const variants = options.variants.split(',') as VariantName[];
+  const server = await startPreviewServer();
+  const browser = await chromium.launch(getChromiumLaunchOptions());
+  for (const screenshot of screenshots) {
+    await Promise.all(
+      variants.map((variant) => captureScreenshot(browser, server.appUrl, screenshot, variant)),
+    );
+  }
+  await browser.close();
+  await server.close();
+  console.log(`Wrote ${screenshots.length * variants.length} images to screenshots/`);
+}
+
+void main();

@@ -1,0 +1,14 @@
+import type { Page } from '@playwright/test';
+
+import type { LocaleName } from '../fakes/locales';
+
+/** One screen in one state. Each `dev/screenshots/AREA.screenshots.ts` exports a list of them. */
+export interface Screenshot {
+  name: string;
+  /** A file name in `dev/scenarios/`, without its suffix. Omitted for a fresh install. */
+  scenario?: string;
+  now?: string;
+  locale?: LocaleName;
+  /** Brings the app from its first screen to the state to capture. */
+  prepare?(page: Page): Promise<void>;
+}
