@@ -9,6 +9,7 @@ from starlette.requests import HTTPConnection
 from app.auth.mailer import Mailer
 from app.entitlement.account_changes import AccountChangeListener
 from app.entitlement.stores.verifier import Store, StoreVerifier
+from app.ocr.service import ReadingQueue
 from app.rate_limit import RateLimiter
 from app.settings import Settings
 
@@ -25,6 +26,7 @@ class AppContext:
     account_changes: AccountChangeListener
     mailer: Mailer
     store_verifiers: Mapping[Store, StoreVerifier]
+    reading_queue: ReadingQueue
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:

@@ -15,12 +15,19 @@ from app.entitlement.stores.verifier import Store, StoreVerifier
 from app.errors import register_error_handler
 from app.health.router import router as health_router
 from app.jobs import run_scheduler
+from app.ocr.router import router as ocr_router
+from app.ocr.service import ReadingQueue, ReportReader
+from app.ocr.upload import MAX_BODY_BYTES as MAX_OCR_BODY_BYTES
 from app.rate_limit import RateLimiter
 from app.settings import Settings
 
 
 def create_app(
-    settings: Settings, *, mailer: Mailer, store_verifiers: Mapping[Store, StoreVerifier]
+    settings: Settings,
+    *,
+    mailer: Mailer,
+    store_verifiers: Mapping[Store, StoreVerifier],
+    report_reader: ReportReader,
 ) -> FastAPI:
     """Build the API. A store that is absent from `store_verifiers` refuses every purchase."""
     engine = create_database_engine(settings)
@@ -32,6 +39,7 @@ def create_app(
         account_changes=AccountChangeListener(engine),
         mailer=mailer,
         store_verifiers=store_verifiers,
+        reading_queue=ReadingQueue(report_reader, settings),
     )
 
     @asynccontextmanager
@@ -51,8 +59,9 @@ def create_app(
     )
     app.state.context = context
     register_error_handler(app)
-    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={})
+    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={"/ocr": MAX_OCR_BODY_BYTES})
     app.include_router(entitlement_router)
     app.include_router(auth_router)
+    app.include_router(ocr_router)
     app.include_router(health_router)
     return app

@@ -1,4 +1,4 @@
-"""Builds the API with its real mailer and store verifiers."""
+"""Builds the API with its real mailer, store verifiers and report reader."""
 
 import httpx
 from fastapi import FastAPI
@@ -9,6 +9,7 @@ from app.entitlement.stores.app_store import AppStoreSettings, AppStoreVerifier
 from app.entitlement.stores.play_store import PlayStoreSettings, PlayStoreVerifier
 from app.entitlement.stores.verifier import Store, StoreVerifier
 from app.main import create_app
+from app.ocr.service import read_report_in_worker
 from app.settings import Settings, SettingsType, load_settings
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -43,6 +44,7 @@ def create_production_app() -> FastAPI:
         load_settings(ProductionSettings),
         mailer=SmtpMailer(load_settings(SmtpSettings)),
         store_verifiers=create_store_verifiers(),
+        report_reader=read_report_in_worker,
     )
 
 

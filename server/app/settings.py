@@ -4,7 +4,14 @@ import sys
 from pathlib import Path
 from typing import TypeVar
 
-from pydantic import PositiveInt, SecretStr, ValidationError, field_validator
+from pydantic import (
+    NonNegativeInt,
+    PositiveFloat,
+    PositiveInt,
+    SecretStr,
+    ValidationError,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
@@ -44,6 +51,10 @@ class Settings(DatabaseSettings):
     database_pool_size: PositiveInt = 10
     client_codes_per_hour: PositiveInt = 30
     client_verifications_per_hour: PositiveInt = 100
+    ocr_concurrency: PositiveInt = 2
+    ocr_queue_size: NonNegativeInt = 8
+    ocr_timeout_seconds: PositiveFloat = 25
+    ocr_requests_per_hour: PositiveInt = 30
 
 
 SettingsType = TypeVar("SettingsType", bound=EnvironmentSettings)

@@ -11,6 +11,7 @@ from app.settings import Settings
 from dev.database import DevDatabaseSettings
 from dev.fake_store import FakeStoreVerifier
 from dev.fake_store import router as fake_store_router
+from dev.ocr.fake_reader import SwitchableReportReader, create_reader_router
 
 LOOPBACK_HOST = "127.0.0.1"
 LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
@@ -33,12 +34,15 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
         username=None,
         sender="no-reply@example.com",
     )
+    report_reader = SwitchableReportReader()
     app = create_app(
         settings,
         mailer=SmtpMailer(smtp_settings),
         store_verifiers=dict.fromkeys(Store, FakeStoreVerifier()),
+        report_reader=report_reader,
     )
     app.include_router(fake_store_router)
+    app.include_router(create_reader_router(report_reader))
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=LOOPBACK_ORIGIN_PATTERN,

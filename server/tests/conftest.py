@@ -12,6 +12,7 @@ from app.models import Base
 from app.settings import Settings
 from dev.database import create_temporary_database
 from dev.fake_store import FakeStoreVerifier, build_fake_purchase_token
+from dev.ocr.fake_reader import SwitchableReportReader
 from tests.support.mailer import FakeMailer
 
 
@@ -58,9 +59,16 @@ def store_verifiers():
 
 
 @pytest.fixture
-async def app(settings, mailer, store_verifiers):
+def report_reader():
+    return SwitchableReportReader()
+
+
+@pytest.fixture
+async def app(settings, mailer, store_verifiers, report_reader):
     """The API without its background tasks."""
-    app = create_app(settings, mailer=mailer, store_verifiers=store_verifiers)
+    app = create_app(
+        settings, mailer=mailer, store_verifiers=store_verifiers, report_reader=report_reader
+    )
     yield app
     await app.state.context.engine.dispose()
 

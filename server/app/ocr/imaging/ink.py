@@ -1,0 +1,76 @@
+"""Separates ink from background: polarity, illumination and table rules."""
+
+import cv2
+import numpy as np
+from cv2.typing import MatLike
+
+POLARITY_SAMPLE_PIXEL_COUNT = 500_000
+MIN_INK_CONTRAST = 22
+
+
+def create_kernel(width: float, height: float) -> MatLike:
+    """Return a rectangular kernel with odd sides, so that morphology shifts nothing."""
+    return np.ones((int(height) | 1, int(width) | 1), np.uint8)
+
+
+def normalize_polarity(image: MatLike) -> MatLike:
+    """Invert `image` if its fine detail is lighter than its background, as in dark themes."""
+    step = max(1, round((image.size / POLARITY_SAMPLE_PIXEL_COUNT) ** 0.5))
+    sample = np.ascontiguousarray(image[::step, ::step])
+    detail = sample.astype(np.float32) - cv2.medianBlur(sample, 21)
+    return cv2.bitwise_not(image) if (detail * detail * detail).sum() > 0 else image
+
+
+def invert_dark_panels(image: MatLike, text_height: float) -> MatLike:
+    """Turn light text on a dark panel, such as a table header, into dark text on light."""
+    reduced = np.ascontiguousarray(image[::2, ::2])
+    unit = text_height / 2
+    surroundings = cv2.dilate(reduced, create_kernel(unit * 10, unit * 10))
+    dark = cv2.compare(reduced, cv2.convertScaleAbs(surroundings, alpha=0.72), cv2.CMP_LT)
+    solid = cv2.morphologyEx(dark, cv2.MORPH_CLOSE, create_kernel(unit * 0.35, unit * 0.35))
+    panels = cv2.morphologyEx(solid, cv2.MORPH_OPEN, create_kernel(unit * 2.5, unit * 1.3))
+    result = image.copy()
+    for contour in cv2.findContours(panels, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)[0]:
+        left, top, width, height = cv2.boundingRect(contour)
+        if cv2.contourArea(contour) < 0.7 * width * height:
+            continue
+        panel = result[2 * top : 2 * (top + height), 2 * left : 2 * (left + width)]
+        darkest, background, lightest = np.percentile(panel[4:-4:2, 4:-4:2], [1, 65, 99.5])
+        if lightest - background > max(MIN_INK_CONTRAST, 2 * (background - darkest)):
+            paper = float(surroundings[top + height // 2, left + width // 2])
+            coverage = np.clip((panel - background) / (lightest - background), 0, 1)
+            panel[:] = paper * (1 - 0.85 * coverage)
+    return result
+
+
+def flatten_illumination(image: MatLike, kernel_size: float) -> MatLike:
+    """Divide out shadows and shading; features narrower than `kernel_size` remain."""
+    smooth = cv2.blur(image, (3, 3))
+    background = cv2.morphologyEx(smooth, cv2.MORPH_CLOSE, create_kernel(kernel_size, kernel_size))
+    # The floor stops the division from amplifying the noise of a dark table top into ink.
+    floor = int(np.percentile(background[::8, ::8], 90) * 0.6) + 1
+    darkness = cv2.divide(cv2.subtract(background, image), np.maximum(background, floor), scale=255)
+    return cv2.bitwise_not(darkness)
+
+
+def threshold_ink(flat_image: MatLike, window_size: float) -> MatLike:
+    """Return a mask of the pixels at least 40% as dark as the darkest ink within the window."""
+    darkness = cv2.bitwise_not(cv2.GaussianBlur(flat_image, (3, 3), 0))
+    peak = cv2.dilate(darkness, create_kernel(window_size, window_size))
+    noise_level = float(np.median(darkness[::8, ::8]))
+    floor = int(MIN_INK_CONTRAST + 2 * noise_level)
+    threshold = np.maximum(cv2.convertScaleAbs(peak, alpha=0.4), min(floor, 255))
+    return cv2.compare(darkness, threshold, cv2.CMP_GT)
+
+
+def find_rules(ink: MatLike, text_height: float) -> MatLike:
+    """Return a mask of the horizontal and vertical lines in `ink`, with their blurred edges."""
+    horizontal = cv2.morphologyEx(ink, cv2.MORPH_OPEN, create_kernel(text_height * 4, 1))
+    vertical = cv2.morphologyEx(ink, cv2.MORPH_OPEN, create_kernel(1, text_height * 2))
+    # The stems and bars of large type are as long as a short rule, but thicker.
+    thick = cv2.morphologyEx(
+        vertical, cv2.MORPH_OPEN, create_kernel(text_height * 0.25, text_height)
+    )
+    long = cv2.morphologyEx(vertical, cv2.MORPH_OPEN, create_kernel(1, text_height * 4))
+    vertical = cv2.subtract(vertical, cv2.dilate(thick, create_kernel(5, text_height * 2)))
+    return cv2.dilate(cv2.max(horizontal, cv2.max(vertical, long)), create_kernel(5, 5))

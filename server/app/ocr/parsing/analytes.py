@@ -1,0 +1,90 @@
+"""Identifies the analyte that a label names."""
+
+import re
+from functools import lru_cache
+
+from rapidfuzz import fuzz
+
+from app.ocr.markers import Marker
+from app.ocr.parsing.normalization import fold_text
+
+MIN_NAME_SIMILARITY = 84
+
+# Matched approximately against the label's letters, without spaces.
+_NAMES = {
+    Marker.E2: ("estradiol", "ostradiol"),
+    Marker.P4: ("progesteron",),
+    Marker.LH: ("luteinizing", "luteinising", "luteinis", "luteiniz", "lutropin", "luteotropin"),
+    Marker.FSH: (
+        "folliclestim", "follikelstim", "folliculostim", "foliculoestim", "follicolostim",
+        "follitropin", "folitropin",
+    ),
+    Marker.HCG: ("chorionic", "choriongonado", "choriogonado", "chorionique", "corionica"),
+    Marker.AMH: ("mullerian", "antimuller", "antimueller", "antimuler"),
+}  # fmt: skip
+# The Chinese patterns leave out the characters that are most often misread.
+_SHORT_NAMES = {
+    Marker.E2: r"\b[e£]-?2(?:ii+)?\b|二醇|雌二|\bo?estrogen\b",
+    Marker.P4: r"\b(?:p4|prog|prg|prge|pgn)\b|孕酮|孕激素|黄体酮"
+    r"|^孕[^周期妇早中晚产次前检](?:\W|$)",
+    Marker.LH: r"\b[hs]?lh\b|促黄体|黄体生成|黄体.?激素",
+    Marker.FSH: r"\b[hs]?fsh\b|促卵泡|卵泡刺激|卵泡生成|促滤泡|卵泡.?激素",
+    Marker.HCG: r"\b(?:beta|[bpt8]{0,2})h[c¢][g6]b?\b|绒毛|绒促|毛膜促",
+    Marker.AMH: r"\bamh\b|勒.?管|抗.勒",
+}
+_SHORT_NAME_PATTERNS = {
+    marker: re.compile(names, re.ASCII) for marker, names in _SHORT_NAMES.items()
+}
+_OTHER_ANALYTES = re.compile(
+    r"prola[ck]tin|testosteron|thyr[oe]|tiro[tix]|cortisol|androst|estriol|estrone|vitamin|ferritin"
+    r"|insulin|gluco|inhibin|globulin|dehydro|endometri|lining|follicles|antral"
+    r"|\b(?:prl|tsh|f?t[34]|e[13]|shbg|dhea-?s?|testo|afc)\b|乳素|泌乳|催乳|睾|甲状腺|三醇|雌酮|内膜",
+    re.ASCII,
+)
+_DERIVED_ANALYTE = re.compile(
+    r"\b(?:ratio|quotient|rapport|cociente|index|free|libre|freies|urine|mom)\b|receptor|antibod"
+    r"|releasing|比值|游离|受体|抗体|尿",
+    re.ASCII,
+)
+_HYDROXY_PREFIX = re.compile(
+    r"[1il|]7|[o0]hp?\b|[o0]h-?prog|h[yi]dro|idrossi|alpha|羟|medroxy", re.ASCII
+)
+
+
+@lru_cache(maxsize=512)
+def identify_analyte(label: str) -> Marker | None:
+    """Return the marker that `label` names, OTHER for another known analyte, or else None."""
+    folded = fold_text(label)
+    if _OTHER_ANALYTES.search(folded):
+        return Marker.OTHER
+    markers = find_markers(folded)
+    if not markers:
+        return Marker.OTHER if re.search(r"17.{0,3}[o0]h|hydroxy", folded) else None
+    if len(markers) > 1 or _DERIVED_ANALYTE.search(folded):
+        return Marker.OTHER
+    if Marker.P4 in markers and (
+        _HYDROXY_PREFIX.search(folded) or re.search(".孕酮", re.sub(r"血清|[\W\d_a-z]", "", folded))
+    ):
+        return Marker.OTHER
+    return markers.pop()
+
+
+def find_markers(folded_text: str) -> set[Marker]:
+    letters = re.sub("[^a-z]", "", folded_text)
+    return {
+        marker
+        for marker, names in _NAMES.items()
+        if _SHORT_NAME_PATTERNS[marker].search(folded_text)
+        or any(_contains_name(letters, name) for name in names)
+    }
+
+
+def is_progesterone_initial(label: str) -> bool:
+    """True for a bare `P`, which means progesterone only beside one of progesterone's units."""
+    return re.search(r"^\W*p\W*$|\(p\)|[\u4e00-\u9fff] ?p$", fold_text(label)) is not None
+
+
+def _contains_name(letters: str, name: str) -> bool:
+    return (
+        len(letters) >= len(name) - 1 and fuzz.partial_ratio(name, letters) >= MIN_NAME_SIMILARITY
+    )

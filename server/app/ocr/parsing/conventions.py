@@ -1,0 +1,84 @@
+"""Infers a report's day/month order and decimal mark from its own text and the user's locale."""
+
+import re
+from collections import Counter
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from app.ocr.parsing.date_roles import MIN_COLLECTION_YEAR
+from app.ocr.parsing.dates import DateOrder, PrintedDate, has_variable_order, parse_date
+from app.ocr.parsing.lines import Line, select_tokens
+from app.ocr.parsing.numbers import DecimalMark, infer_decimal_mark
+from app.ocr.parsing.tokens import TokenKind
+
+_MONTH_FIRST_REGIONS = {"US", "PH", "PR", "GU", "VI", "AS", "MP"}
+# These write the year first, or use both orders.
+_UNSETTLED_REGIONS = {"CA", "CN", "TW", "JP", "KR", "HU", "LT", "MN"}
+_UNSETTLED_LANGUAGES = {"en", "zh", "ja", "ko", "hu", "lt", "mn"}
+MAX_REPORT_SPAN_DAYS = 20
+
+
+@dataclass(frozen=True, slots=True)
+class Conventions:
+    date_order: DateOrder | None
+    is_date_order_certain: bool
+    year: int | None
+    """The one recent year that the report mentions, for dates printed without a year."""
+    decimal_mark: DecimalMark | None
+
+
+def infer_conventions(lines: Sequence[Line], locale: str | None) -> Conventions:
+    tokens = [token for line in lines for token in line.tokens]
+    dates = {
+        token.text: printed
+        for token in select_tokens(tokens, TokenKind.DATE)
+        if (printed := parse_date(token.text))
+    }
+    variable = [printed for text, printed in dates.items() if has_variable_order(text)]
+    order, is_certain = _infer_date_order(variable, get_locale_date_order(locale))
+    years = {date.year for date in dates.values() if date.year and date.year >= MIN_COLLECTION_YEAR}
+    numbers = select_tokens(tokens, TokenKind.NUMBER, TokenKind.RANGE)
+    return Conventions(
+        order,
+        is_certain,
+        years.pop() if len(years) == 1 else None,
+        infer_decimal_mark(token.folded_text for token in numbers),
+    )
+
+
+def get_locale_date_order(locale: str | None) -> DateOrder | None:
+    """`locale` is a language tag such as `en-GB` or `zh_Hans_CN`."""
+    if not locale:
+        return None
+    language, *subtags = re.split("[-_]", locale.strip())
+    region = next((subtag.upper() for subtag in subtags if len(subtag) == 2), None)
+    if region in _MONTH_FIRST_REGIONS:
+        return DateOrder.MONTH_FIRST
+    is_unsettled = (
+        region in _UNSETTLED_REGIONS if region else language.lower() in _UNSETTLED_LANGUAGES
+    )
+    return None if is_unsettled else DateOrder.DAY_FIRST
+
+
+def _infer_date_order(
+    dates: Sequence[PrintedDate], locale_order: DateOrder | None
+) -> tuple[DateOrder | None, bool]:
+    """A date such as 23/08 on the report outranks the locale: people are treated abroad."""
+    votes = Counter(date.order for date in dates if date.order and date.resolve(None))
+    if len(votes) == 1:
+        return next(iter(votes)), True
+    if votes or locale_order is None:
+        return locale_order, False
+    other_order = next(order for order in DateOrder if order is not locale_order)
+    is_other_order_closer = (
+        _get_span_days(dates, other_order)
+        <= MAX_REPORT_SPAN_DAYS
+        < _get_span_days(dates, locale_order)
+    )
+    return locale_order, not is_other_order_closer
+
+
+def _get_span_days(dates: Sequence[PrintedDate], order: DateOrder) -> int:
+    resolved = [date.resolve(order) for date in dates]
+    recent = [date for date in resolved if date and date.year >= MIN_COLLECTION_YEAR]
+    return (max(recent) - min(recent)).days if recent else 0

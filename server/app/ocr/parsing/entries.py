@@ -1,0 +1,149 @@
+"""Splits lines into entries: an analyte's label with the tokens that belong to it."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+
+from app.ocr.box import Box, merge_boxes
+from app.ocr.markers import Marker
+from app.ocr.parsing import vocabulary
+from app.ocr.parsing.analytes import identify_analyte, is_progesterone_initial
+from app.ocr.parsing.columns import ColumnKind, Header, find_column
+from app.ocr.parsing.lines import Line, select_tokens
+from app.ocr.parsing.tokens import Token, TokenKind
+
+MAX_LABEL_WORD_COUNT = 9
+
+
+@dataclass(eq=False)
+class Entry:
+    line: Line
+    marker: Marker | None
+    """None if the label is in no vocabulary; it may still name an analyte."""
+    labels: list[Token]
+    """A name and its abbreviation can stand in separate cells."""
+    tokens: list[Token] = field(default_factory=list)
+    """The rest of the line, up to the next entry."""
+    has_conflicting_labels: bool = False
+
+    @property
+    def label(self) -> str:
+        return " ".join(token.text for token in self.labels).strip(" :.*_|-")
+
+    @property
+    def box(self) -> Box:
+        return merge_boxes(token.box for token in self.labels)
+
+    @property
+    def has_number(self) -> bool:
+        numbers = select_tokens(self.tokens, TokenKind.NUMBER, TokenKind.RANGE)
+        return any(token.box.left >= self.box.left for token in numbers)
+
+
+def find_entries(line: Line, header: Header) -> list[Entry]:
+    """Return the entries of `line`; a two-panel sheet or a row of tiles has several."""
+    entries: list[Entry] = []
+    leading: list[Token] = []
+    for token in line.tokens:
+        current = entries[-1] if entries else None
+        marker = _identify_label(token, header) if token.kind is TokenKind.TEXT else None
+        if current and not current.has_number and _continues_label(current, token, marker):
+            _extend_label(current, token, marker)
+        elif marker or _starts_unknown_entry(token, header, is_first=current is None):
+            if current and current.marker is None and not current.has_number:
+                leading = [*entries.pop().labels, *current.tokens]
+            entries.append(Entry(line, marker, [token], leading))
+            leading = []
+        else:
+            (current.tokens if current else leading).append(token)
+    return [entry for entry in entries if not _is_prose(entry)]
+
+
+def _identify_label(token: Token, header: Header) -> Marker | None:
+    marker = identify_analyte(token.text)
+    if marker is None and is_progesterone_initial(token.text):
+        column = find_column(header, token.box)
+        return Marker.P4 if column is None or column.kind is ColumnKind.NAME else None
+    return marker
+
+
+def _continues_label(entry: Entry, token: Token, marker: Marker | None) -> bool:
+    if token.kind is not TokenKind.TEXT:
+        return False
+    is_close = token.box.left - entry.box.right < 1.5 * token.box.height
+    if marker is None:
+        return is_close and entry.marker is None
+    if entry.marker is None:
+        return is_close
+    # Different analytes with no value on the line are the headings of separate columns.
+    numbers = select_tokens(entry.line.tokens, TokenKind.NUMBER)
+    return marker is entry.marker or (
+        any(number.box.left > token.box.left for number in numbers) and not _has_no_result(entry)
+    )
+
+
+def _has_no_result(entry: Entry) -> bool:
+    return any(
+        token.kind is TokenKind.UNIT or vocabulary.NO_RESULT.search(token.folded_text)
+        for token in entry.tokens
+    )
+
+
+def _extend_label(entry: Entry, token: Token, marker: Marker | None) -> None:
+    entry.labels.append(token)
+    markers = {entry.marker, marker, identify_analyte(entry.label)} - {None}
+    if is_progesterone_initial(token.text) and entry.marker:
+        return
+    if {entry.marker, marker} & {Marker.OTHER} or (
+        entry.marker is None and Marker.OTHER in markers
+    ):
+        entry.marker = Marker.OTHER
+    elif marker:
+        entry.has_conflicting_labels = entry.marker not in (None, marker)
+        entry.marker = marker
+
+
+def _starts_unknown_entry(token: Token, header: Header, *, is_first: bool) -> bool:
+    text = token.folded_text
+    if token.kind is not TokenKind.TEXT or not re.search(r"[a-z]{2}|[\u4e00-\u9fff]{2}", text):
+        return False
+    if any(
+        pattern.search(text)
+        for pattern in (
+            vocabulary.REFERENCE,
+            vocabulary.REFERENCE_GROUP,
+            vocabulary.PREVIOUS,
+            vocabulary.PERSONAL_DETAIL,
+            vocabulary.NOTE_HEADING,
+            vocabulary.VALUE_CAPTION,
+        )
+    ):
+        return False
+    column = find_column(header, token.box)
+    return column.kind is ColumnKind.NAME if column else is_first
+
+
+def _is_prose(entry: Entry) -> bool:
+    """True for a sentence or a prescription that merely mentions an analyte."""
+    cells = {token.cell for token in entry.labels}
+    texts = [
+        token.folded_text
+        for token in select_tokens(entry.line.tokens, TokenKind.TEXT)
+        if token.cell in cells
+    ]
+    return (
+        len(entry.label.split()) > MAX_LABEL_WORD_COUNT
+        or any(vocabulary.INTERPRETATION.search(text) for text in texts)
+        or any(
+            vocabulary.DOSE.search(token.folded_text) for token in entry.labels + entry.tokens[:2]
+        )
+    )
+
+
+def is_wrapped_hydroxy_label(entry: Entry, entries_above: Sequence[Entry]) -> bool:
+    """True for `progesterone` on the line after a bare `17-Hydroxy`."""
+    return entry.marker is Marker.P4 and any(
+        re.search(r"(?:[o0]h|hydroxy|alpha)\W*$", other.labels[-1].folded_text)
+        and other.box.get_horizontal_overlap(entry.box) > 0
+        for other in entries_above
+    )

@@ -1,0 +1,54 @@
+"""Groups cells into lines of tokens."""
+
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+
+from app.ocr.box import Box, merge_boxes
+from app.ocr.parsing.tokens import Token, TokenKind, tokenize_cell
+from app.ocr.text import Cell
+
+
+@dataclass(frozen=True, slots=True, eq=False)
+class Line:
+    tokens: tuple[Token, ...]
+    box: Box
+
+
+def select_tokens(tokens: Iterable[Token], *kinds: TokenKind) -> list[Token]:
+    return [token for token in tokens if token.kind in kinds]
+
+
+def get_preceding_text(tokens: Sequence[Token], token: Token) -> Token | None:
+    """Return the text that introduces `token`, unless another value comes between them."""
+    for other in reversed(tokens[: tokens.index(token)]):
+        if other.kind is TokenKind.TEXT:
+            return other
+        if other.kind not in (TokenKind.TIME, TokenKind.UNIT):
+            break
+    return None
+
+
+def build_lines(cells: Iterable[Cell]) -> list[Line]:
+    """Return the lines from top to bottom, each with its tokens from left to right."""
+    groups: list[list[tuple[Box, Cell]]] = []
+    for box, cell in sorted(((cell.box, cell) for cell in cells), key=lambda pair: pair[0].left):
+        # Comparing with the nearest cell alone lets a line follow the curl of a page.
+        best = max(groups, key=lambda group: _measure_continuity(group[-1][0], box), default=None)
+        if best is not None and _measure_continuity(best[-1][0], box) > 0:
+            best.append((box, cell))
+        else:
+            groups.append([(box, cell)])
+    lines = [
+        Line(tokens, merge_boxes(token.box for token in tokens))
+        for group in groups
+        if (tokens := tuple(token for _, cell in group for token in tokenize_cell(cell)))
+    ]
+    return sorted(lines, key=lambda line: line.box.center_y)
+
+
+def _measure_continuity(previous: Box, box: Box) -> float:
+    """Return how well `box` continues the line that ends with `previous`; 0 if it does not."""
+    overlap = previous.get_vertical_overlap(box)
+    if overlap < 0.5 * min(previous.height, box.height) or box.left < previous.center_x:
+        return 0
+    return overlap / max(previous.height, box.height)

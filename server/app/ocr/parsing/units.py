@@ -1,0 +1,79 @@
+"""Matches recognized text to units. Tesseract spells only about two thirds of them exactly."""
+
+import re
+
+from rapidfuzz.distance import Levenshtein
+
+from app.ocr.markers import PLAUSIBLE_RANGES, Marker
+from app.ocr.parsing.normalization import fold_text
+
+_ALTERNATIVE_SPELLINGS = {
+    "pg/mL": (),
+    "ng/mL": (),
+    "ng/L": (),
+    "pmol/L": (),
+    "nmol/L": (),
+    # The English model has no µ, and reads it as p, y or H.
+    "µg/L": ("mcg/L", "pg/L", "yg/L", "Hg/L", "pug/L"),
+    "mIU/mL": ("mUI/mL", "mU/mL", "mIE/mL"),
+    "IU/L": ("UI/L", "IE/L"),
+    "U/L": (),
+    "mIU/L": ("mUI/L", "mU/L", "mIE/L"),
+    "µIU/mL": ("µUI/mL", "µU/mL", "pIU/mL", "pUI/mL", "yIU/mL"),
+    "IU/mL": ("UI/mL",),
+    "U/mL": (),
+    "ng/dL": (),
+    "µg/dL": ("mcg/dL", "pg/dL"),
+    "µg/mL": ("mcg/mL",),
+    "mg/dL": (),
+    "mg/L": (),
+    "g/dL": (),
+    "g/L": (),
+    "mmol/L": (),
+    "µmol/L": (),
+}
+# Thin upright strokes are interchangeable to the recognizer, and so are a few round letters.
+_LOOKALIKES = str.maketrans("i1|!/tjf[]09q", "llllllllllogg", " .,:;'()-_")
+
+
+def _get_shape(text: str) -> str:
+    return fold_text(text).strip("[]").translate(_LOOKALIKES).replace("rn", "m")
+
+
+_UNITS_BY_SHAPE = {
+    _get_shape(spelling): unit
+    for unit, spellings in _ALTERNATIVE_SPELLINGS.items()
+    for spelling in (unit, *spellings)
+}
+
+
+def parse_unit(text: str) -> str | None:
+    """Return the canonical unit that `text` spells, allowing only for lookalike characters."""
+    return _UNITS_BY_SHAPE.get(_get_shape(text))
+
+
+def resembles_unit(text: str) -> bool:
+    shape = _get_shape(text)
+    if "/" not in text:
+        return len(shape) >= 4 and shape in _UNITS_BY_SHAPE and not re.fullmatch(r"[a-z]ull", text)
+    max_distance = 2 if len(shape) >= 6 else 1
+    return any(Levenshtein.distance(shape, known) <= max_distance for known in _UNITS_BY_SHAPE)
+
+
+def match_unit(text: str, marker: Marker) -> str | None:
+    """Return the unit of `marker` that `text` spells, or that alone is one edit away from it.
+
+    A correctly spelt unit is never corrected: mIU/L is a thousandth of mIU/mL.
+    """
+    unit = parse_unit(text)
+    if marker is Marker.OTHER:
+        return unit
+    if unit is not None:
+        return unit if unit in PLAUSIBLE_RANGES[marker] else None
+    shape = _get_shape(text)
+    near_units = {
+        unit
+        for known, unit in _UNITS_BY_SHAPE.items()
+        if unit in PLAUSIBLE_RANGES[marker] and Levenshtein.distance(shape, known) == 1
+    }
+    return near_units.pop() if len(near_units) == 1 else None

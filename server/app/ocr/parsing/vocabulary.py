@@ -1,0 +1,96 @@
+"""The wording of lab reports, as patterns over folded text."""
+
+import re
+
+
+def _compile(*alternatives: str) -> re.Pattern[str]:
+    # With re.ASCII, \b also separates a Latin word from a Chinese character.
+    return re.compile("|".join(alternatives), re.ASCII)
+
+
+NAME_HEADING = _compile(
+    r"\b(?:tests?|analy[ts]es?|analysis|investigations?|components?|param[ea]t\w+|examen\w*|assay)\b",
+    r"\b(?:examinations?|hormones?|markers?|description|untersuchung|prueba|determinac\w+|esame)\b",
+    "项目|名称|缩写|代号",
+)
+RESULT_HEADING = _compile(
+    r"\b(?:in|out ?of) ?range\b",
+    r"\b(?:resu[li1]t\w*|values?|observed|current|latest|today|level|conc\w*|findings?)\b",
+    r"\b(?:ergebnis\w*|messwert|wert|aktuell\w*|valeurs?|valor|risultat\w|esito|uitslag)\b",
+    "结果|结.$|测定值|检测值|数值|本次",
+)
+PREVIOUS = _compile(
+    r"\b(?:prev\w*|prior|last(?! name)|earlier|histor\w+|change|delta|vorwert\w*|vorbefund\w*)\b",
+    r"\b(?:anterio\w+|anterieur\w*|antecedent\w*|preceden\w+|vorige)\b",
+    "上次|前次|历史|上一次",
+)
+REFERENCE = _compile(
+    r"(?<!in )(?<!in)(?<!of )(?<!of)\branges?\b",
+    r"\b(?:ref|refer\w+|interval\w*|limits?|expected|target|normal\w*|norm\w*|usuelles|rango)\b",
+    r"\b(?:riferimento|richtwert\w*|sensitivity|detection)\b",
+    "参考|范围|区间|正常值",
+)
+REFERENCE_GROUP = _compile(
+    r"phase|fol+i[ck]ul|luteal|lutea|mid.?cyc|ovula|menopaus|pregnan|trimest|\b(?:weeks?|wks?)\b",
+    r"\b(?:males?|females?|women|men|adults?|child\w*|\w*pubert\w+|years?|yrs?|peak|fase)\b",
+    "卵泡期|黄体期|排卵|绝经|孕.?期|孕周|妊娠|未孕|非孕",
+)
+UNIT_HEADING = _compile(r"\b(?:units?|uom|einheit\w*|unites?|unidad\w*|unita|eenheid)\b", "单位")
+NOTE_HEADING = _compile(
+    r"\b(?:flags?|status|meth?od\w*|technology|lab|site|comments?|notes?|instrument)\b",
+    "提示|方法|标志|仪器|备注",
+)
+COUNTER_HEADING = _compile(
+    r"^\W*(?:s\W*)?(?:no|nr|#)\W*$", r"\b(?:code|loinc|cd|day|time|dose)\b", "序号|编号|周期"
+)
+
+BIRTH_DATE = _compile(
+    r"\bd\W?[o0]\W?[b8]\b|birth|\bborn\b|\bgeb|naissance|\bnee?(?:\(e\))? le"
+    r"|nacim|nascita|出生|生日"
+)
+COLLECTION_DATE = _compile(
+    r"co[l1i|]{1,2}ect|\bcoll\b|\bdrawn?\b|\btaken\b|\bsampl(?:ed|ing)|obtained",
+    r"(?:sample|specimen) ?(?:date|time)|date of (?:sample|specimen)",
+    r"ntnahme|abnahme|entnommen|prelev|\btoma\b|extracci|recogida|muestra|prelievo|coleta|afname",
+    "[采抽取][样集血]|采.[时日]|.样[时日]",
+)
+UNRELATED_DATE = _compile(
+    r"report|print|rece[ip]|regist|resulted|result date|releas|authori|verif"
+    r"|approv|valid|issue|sign",
+    r"order|request|enter|updat|generat|complet|final|review|export|\b(?:next|lmp|due|start|sent)\b",
+    r"period|appoint|transfer|retriev|expir|eingang|ausgang|befund|druck|\bedit|\brecu|rendu",
+    r"informe|emisi|impres|refert|报告|打印|审核|接收|签收|收样|申请|核收|末次|告[时日]",
+)
+GENERIC_DATE = _compile(
+    r"\b(?:dated?|datum|fecha|data|test\w*|visit|panel|results?|labs?|blood\w*|specimen|sample)\b",
+    r"\b(?:day|mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?\b|monitoring|profile",
+    "日期|送检|检[验查测]",
+)
+
+INTERPRETATION = _compile(
+    r"\b(?:above|below|over|under|between|exceed\w*|suggest\w*|indicat\w+|consistent|confirms?)\b",
+    r"\b(?:if|when|may|should|usually|typically|associated|considered|predict\w*|repeat|until)\b",
+    r"\b(?:comments?|notes?|interpret\w+|doubl\w+|spricht|indique|indica|sugiere|hinweis)\b",
+    "建议|大于|小于|高于|低于|提示.|说明|备注",
+)
+DOSE = _compile(
+    r"\b(?:doses?|dosage|trigger|inject\w*|tablets?|pessar\w+|patch\w*|valerate|daily|mg|mcg|oil)\b",
+    r"^\W*(?:iu|units)\W*$|\(iu\)|剂量|注射",
+)
+NO_RESULT = _compile(
+    r"pending|progress|to follow|cancel|not (?:done|performed|available)|insufficient|\btnp\b",
+    r"\bqns\b|ha?emoly|folgt|en cours|pendiente|待查|未出",
+)
+PERSONAL_DETAIL = _compile(
+    r"\b(?:age|sex|name|patient|phone|tel|fax|page|id|mrn|no|number|time|room|bed|account|ward)\b",
+    r"\b(?:specimen|sample|accession|request|date|cycle|day|dr|doctor)\b|姓名|年龄|号|电话",
+)
+DATE_HEADING = _compile(COLLECTION_DATE.pattern, r"\b(?:date|datum|fecha)\b|日期|时间")
+VALUE_CAPTION = _compile(
+    rf"^\W*(?:your |test |检[验测])?(?:{RESULT_HEADING.pattern})(?: value)?\W*$"
+)
+FLAG = _compile(
+    r"^\W*(?:[hlan]{1,2}|t|high|low|normal|abnormal|final)\W*$",
+    r"^\W*(?:in|out of|within|above|below) range\W*$",
+    r"^\W*(?:个|偏?[高低]|正常)\W*$",
+)

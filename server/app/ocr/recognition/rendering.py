@@ -1,0 +1,68 @@
+"""Reads one region of a page, under one of several renderings that fail in different ways."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+from cv2.typing import MatLike
+
+from app.ocr.box import Box
+from app.ocr.recognition.tesseract import Language, SegmentationMode, recognize_line
+from app.ocr.text import Cell, Word
+
+CROP_MARGIN = 3
+BORDER_WIDTH = 10
+
+
+@dataclass(frozen=True, slots=True)
+class Rendering:
+    language: Language = Language.ENGLISH
+    mode: SegmentationMode = SegmentationMode.SINGLE_LINE
+    height: int = 32
+    """The region is scaled to this height in pixels."""
+    stretch: float = 1.0
+    """The horizontal scale, relative to the vertical one."""
+    gamma: float = 1.0
+    """Above 1 thickens strokes; below 1 thins them."""
+    sharpening: float = 0.0
+
+
+def read_region(image: MatLike, box: Box, rendering: Rendering) -> Cell | None:
+    """Return the words inside `box`, in page coordinates, or None if there are none."""
+    left, top = max(0, box.left - CROP_MARGIN), max(0, box.top - CROP_MARGIN)
+    crop = image[top : box.bottom + CROP_MARGIN, left : box.right + CROP_MARGIN]
+    scale_y = rendering.height / box.height
+    scale_x = scale_y * rendering.stretch
+    rendered = _render_crop(crop, scale_x, scale_y, rendering)
+
+    def convert_x(x: int) -> int:
+        return min(max(round(left + (x - BORDER_WIDTH) / scale_x), box.left), box.right)
+
+    words = tuple(
+        Word(
+            word.text,
+            Box(convert_x(word.left), box.top, convert_x(word.right), box.bottom),
+            word.confidence,
+        )
+        for word in recognize_line(rendered, rendering.language, rendering.mode)
+    )
+    return Cell(words) if words else None
+
+
+def _render_crop(crop: MatLike, scale_x: float, scale_y: float, rendering: Rendering) -> MatLike:
+    size = (max(1, round(crop.shape[1] * scale_x)), max(1, round(crop.shape[0] * scale_y)))
+    interpolation = cv2.INTER_CUBIC if scale_y >= 1 else cv2.INTER_AREA
+    scaled = cv2.resize(crop, size, interpolation=interpolation)
+    if rendering.sharpening:
+        blurred = cv2.GaussianBlur(scaled, (0, 0), rendering.height / 14)
+        scaled = cv2.addWeighted(
+            scaled, 1 + rendering.sharpening, blurred, -rendering.sharpening, 0
+        )
+    levels = np.sort(scaled[::2, ::2], axis=None)
+    ink, paper = float(levels[len(levels) // 100]), float(levels[len(levels) * 7 // 10])
+    ramp = np.clip((np.arange(256) - ink) / max(paper - ink, 1), 0, 1) ** rendering.gamma
+    stretched = cv2.LUT(scaled, (255 * ramp).astype(np.uint8))
+    margin = rendering.height // 8
+    return cv2.copyMakeBorder(
+        stretched, margin, margin, BORDER_WIDTH, BORDER_WIDTH, cv2.BORDER_CONSTANT, value=255
+    )

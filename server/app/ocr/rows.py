@@ -1,0 +1,118 @@
+"""Turns parsed results into rows, giving each the confidence of its weakest part."""
+
+from collections import Counter
+from collections.abc import Sequence
+from datetime import date
+
+from cv2.typing import MatLike
+
+from app.ocr.markers import Marker, is_plausible
+from app.ocr.parsing.conventions import Conventions
+from app.ocr.parsing.date_roles import MIN_COLLECTION_YEAR
+from app.ocr.parsing.dates import parse_date
+from app.ocr.parsing.numbers import PrintedNumber, parse_number
+from app.ocr.parsing.results import ParsedResult
+from app.ocr.parsing.tokens import Token
+from app.ocr.parsing.units import match_unit, parse_unit
+from app.ocr.recognition.verification import verify_token
+from app.ocr.schemas import OcrRow
+
+MAX_CONFIDENCE = 0.99
+DOUBTFUL_CONFIDENCE = 0.6
+MISSING_CONFIDENCE = 0.5
+IMPLAUSIBLE_CONFIDENCE = 0.3
+
+
+def build_rows(
+    image: MatLike, results: Sequence[ParsedResult], conventions: Conventions
+) -> list[OcrRow]:
+    date_tokens = {result.date.token for result in results if result.date}
+    dates = {token: _read_date(image, token, conventions) for token in date_tokens}
+    rows = []
+    for result in results:
+        number = verify_token(image, result.value, parse_number)
+        if number is None:
+            continue
+        unit, unit_confidence = _read_unit(image, result)
+        value, value_confidence = _resolve_value(number.value, result.marker, unit, conventions)
+        collected_on, date_confidence = (
+            dates[result.date.token] if result.date else (None, MISSING_CONFIDENCE)
+        )
+        is_certain = result.is_layout_certain and (result.date is None or result.date.is_certain)
+        confidence = min(
+            number.agreement,
+            value_confidence,
+            unit_confidence,
+            date_confidence,
+            MAX_CONFIDENCE if is_certain else DOUBTFUL_CONFIDENCE,
+        )
+        rows.append(
+            OcrRow(
+                marker=result.marker,
+                value=value,
+                unit=unit,
+                date=collected_on,
+                confidence=round(confidence, 2),
+                comparator=number.value.comparator,
+                label=result.label,
+            )
+        )
+    return _reconcile_repeated_rows(rows)
+
+
+def _read_unit(image: MatLike, result: ParsedResult) -> tuple[str | None, float]:
+    if result.unit is None:
+        return None, MISSING_CONFIDENCE
+    unit = parse_unit(result.unit.text)
+    # A marker's units differ too much for one to be misread as exactly another.
+    if unit and match_unit(unit, result.marker):
+        return unit, MAX_CONFIDENCE
+    verdict = verify_token(
+        image, result.unit, lambda text: match_unit(text, result.marker) or parse_unit(text)
+    )
+    if verdict is None or match_unit(verdict.value, result.marker) is None:
+        return None, MISSING_CONFIDENCE
+    return verdict.value, verdict.agreement
+
+
+def _resolve_value(
+    number: PrintedNumber, marker: Marker, unit: str | None, conventions: Conventions
+) -> tuple[float, float]:
+    value = number.get_value(conventions.decimal_mark or ".")
+    confidence = MAX_CONFIDENCE
+    if number.is_ambiguous:
+        fraction, thousands = sorted((number.get_value("."), number.get_value(",")))
+        plausible = [other for other in (fraction, thousands) if is_plausible(marker, other, unit)]
+        if len(plausible) == 1:
+            value = plausible[0]
+        elif conventions.decimal_mark is None or value == fraction:
+            # Three decimals are rare, and a comma is easily misread as a point.
+            confidence = DOUBTFUL_CONFIDENCE
+    elif number.digits[0] in ".,":
+        confidence = DOUBTFUL_CONFIDENCE
+    return value, confidence if is_plausible(marker, value, unit) else IMPLAUSIBLE_CONFIDENCE
+
+
+def _read_date(image: MatLike, token: Token, conventions: Conventions) -> tuple[date | None, float]:
+    verdict = verify_token(image, token, parse_date)
+    resolved = verdict.value.resolve(conventions.date_order, conventions.year) if verdict else None
+    if verdict is None or resolved is None or resolved.year < MIN_COLLECTION_YEAR:
+        return None, MISSING_CONFIDENCE
+    printed = verdict.value
+    is_order_certain = printed.resolve(None, resolved.year) or conventions.is_date_order_certain
+    return resolved, verdict.agreement if is_order_certain else DOUBTFUL_CONFIDENCE
+
+
+def _reconcile_repeated_rows(rows: Sequence[OcrRow]) -> list[OcrRow]:
+    """Keep one of each identical row, and flag different values for the same marker and date."""
+    unique: dict[object, OcrRow] = {}
+    for row in rows:
+        name = row.label if row.marker is Marker.OTHER else row.marker
+        unique.setdefault((name, row.date, row.value, row.comparator), row)
+    counts = Counter((row.marker, row.date) for row in unique.values())
+    return [
+        row.model_copy(update={"confidence": min(row.confidence, DOUBTFUL_CONFIDENCE)})
+        if row.marker is not Marker.OTHER and counts[row.marker, row.date] > 1
+        else row
+        for row in unique.values()
+    ]
