@@ -1,1 +1,3 @@
-export const reminder = {};
+export const reminder = {
+  channels: { reminders: 'Reminders', timeCritical: 'Time-critical reminders' },
+};
