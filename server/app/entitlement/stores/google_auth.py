@@ -4,6 +4,7 @@ import time
 
 import httpx
 import jwt
+from jwt.algorithms import RSAAlgorithm
 from pydantic import BaseModel, ConfigDict, SecretStr
 
 ASSERTION_LIFETIME_SECONDS = 3600
@@ -29,6 +30,9 @@ class TokenResponse(BaseModel):
 class AccessTokenProvider:
     def __init__(self, key: ServiceAccountKey, scope: str, http_client: httpx.AsyncClient) -> None:
         self._key = key
+        self._private_key = RSAAlgorithm(RSAAlgorithm.SHA256).prepare_key(
+            key.private_key.get_secret_value()
+        )
         self._scope = scope
         self._http_client = http_client
         self._access_token = ""
@@ -52,7 +56,7 @@ class AccessTokenProvider:
         }
         assertion = jwt.encode(
             claims,
-            self._key.private_key.get_secret_value(),
+            self._private_key,
             "RS256",
             headers={"kid": self._key.private_key_id},
         )
