@@ -3,10 +3,10 @@ from dataclasses import dataclass
 from typing import Annotated
 
 from fastapi import Depends
-from sqlalchemy.ext.asyncio import AsyncEngine
 from starlette.requests import HTTPConnection
 
 from app.auth.mailer import Mailer
+from app.database import Database
 from app.entitlement.account_changes import AccountChangeListener
 from app.entitlement.stores.verifier import Store, StoreVerifier
 from app.ocr.service import ReadingQueue
@@ -19,9 +19,7 @@ class AppContext:
     """The resources that one server process shares between requests."""
 
     settings: Settings
-    engine: AsyncEngine
-    # The same pool without BEGIN and ROLLBACK round trips, for single-statement reads.
-    autocommit_engine: AsyncEngine
+    database: Database
     rate_limiter: RateLimiter
     account_changes: AccountChangeListener
     mailer: Mailer

@@ -18,7 +18,7 @@ Job = Callable[[AppContext], Awaitable[None]]
 
 
 async def delete_expired_rows(context: AppContext) -> None:
-    async with context.autocommit_engine.connect() as connection:
+    async with context.database.connect() as connection:
         for model in (SignInCode, RateLimitCounter, AccountSession):
             await connection.execute(delete(model).where(model.expires_at <= func.now()))
 
@@ -26,7 +26,7 @@ async def delete_expired_rows(context: AppContext) -> None:
 async def run_job_exclusively(job: Job, context: AppContext) -> None:
     """Run `job` unless another process is running it."""
     try:
-        async with context.engine.begin() as connection:
+        async with context.database.begin() as connection:
             lock_query = select(func.pg_try_advisory_xact_lock(func.hashtext(job.__name__)))
             if await connection.scalar(lock_query):
                 await job(context)

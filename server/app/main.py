@@ -8,7 +8,7 @@ from app.auth.mailer import Mailer
 from app.auth.router import router as auth_router
 from app.body_limit import BodyLimitMiddleware
 from app.context import AppContext
-from app.database import create_database_engine
+from app.database import Database
 from app.entitlement.account_changes import AccountChangeListener
 from app.entitlement.router import router as entitlement_router
 from app.entitlement.stores.verifier import Store, StoreVerifier
@@ -30,13 +30,12 @@ def create_app(
     report_reader: ReportReader,
 ) -> FastAPI:
     """Build the API. A store that is absent from `store_verifiers` refuses every purchase."""
-    engine = create_database_engine(settings)
+    database = Database(settings)
     context = AppContext(
         settings=settings,
-        engine=engine,
-        autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
-        rate_limiter=RateLimiter(engine, settings.secret_key),
-        account_changes=AccountChangeListener(engine),
+        database=database,
+        rate_limiter=RateLimiter(database, settings.secret_key),
+        account_changes=AccountChangeListener(database.engine),
         mailer=mailer,
         store_verifiers=store_verifiers,
         reading_queue=ReadingQueue(report_reader, settings),
@@ -46,7 +45,7 @@ def create_app(
     async def run_background_tasks(_app: FastAPI) -> AsyncIterator[None]:
         async with context.account_changes.run(), run_scheduler(context):
             yield
-        await engine.dispose()
+        await database.engine.dispose()
 
     app = FastAPI(
         title="Tendril",

@@ -9,8 +9,9 @@ from http import HTTPStatus
 from pydantic import SecretStr
 from sqlalchemy import case, func, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
+from sqlalchemy.ext.asyncio import AsyncConnection
 
+from app.database import Database
 from app.digest import compute_digest
 from app.errors import ApiError
 from app.models import RateLimitCounter
@@ -34,13 +35,13 @@ class RateLimit:
 class RateLimiter:
     """Subjects (email addresses, IP addresses, account ids) are stored only as HMACs."""
 
-    def __init__(self, engine: AsyncEngine, secret_key: SecretStr) -> None:
-        self._engine = engine
+    def __init__(self, database: Database, secret_key: SecretStr) -> None:
+        self._database = database
         self._secret_key = secret_key
 
     async def consume(self, subjects_by_limit: Mapping[RateLimit, str]) -> None:
         """Count one hit against every limit, or raise `RateLimitedError` and count none."""
-        async with self._engine.begin() as connection:
+        async with self._database.begin() as connection:
             exceeded_limits = []
             for limit, subject in subjects_by_limit.items():
                 hit_count, remaining_time = await self._count_hit(connection, limit, subject)
@@ -55,7 +56,7 @@ class RateLimiter:
 
     async def refund(self, subjects_by_limit: Mapping[RateLimit, str]) -> None:
         """Undo one `consume`."""
-        async with self._engine.begin() as connection:
+        async with self._database.begin() as connection:
             for limit, subject in subjects_by_limit.items():
                 await connection.execute(
                     update(RateLimitCounter)

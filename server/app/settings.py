@@ -5,6 +5,7 @@ from pathlib import Path
 from typing import TypeVar
 
 from pydantic import (
+    Field,
     NonNegativeInt,
     PositiveFloat,
     PositiveInt,
@@ -48,7 +49,8 @@ class Settings(DatabaseSettings):
     """The settings that `create_app` needs."""
 
     secret_key: SecretStr
-    database_pool_size: PositiveInt = 10
+    # Each of the two scheduled jobs holds one connection for its lock and needs another to work.
+    database_pool_size: int = Field(default=10, ge=3)
     client_codes_per_hour: PositiveInt = 30
     client_verifications_per_hour: PositiveInt = 100
     ocr_concurrency: PositiveInt = 2

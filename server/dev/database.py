@@ -11,6 +11,11 @@ from sqlalchemy import Connection, NullPool, create_engine, make_url, text
 from app.database import CONNECT_ARGUMENTS
 from app.settings import SERVER_DIRECTORY, DatabaseSettings
 
+TERMINATE_CLIENTS_STATEMENT = text("""
+    SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+    WHERE datname = :name AND backend_type = 'client backend' AND pid <> pg_backend_pid()
+""")
+
 
 class DevDatabaseSettings(DatabaseSettings):
     database_url: str = "postgresql+psycopg:///tendril"
@@ -45,7 +50,9 @@ def create_temporary_database() -> Iterator[str]:
         yield database_url
     finally:
         with connect_to_maintenance_database(database_url) as connection:
-            connection.exec_driver_sql(f"DROP DATABASE {name} WITH (FORCE)")
+            # WITH (FORCE) fails for an ordinary role while autovacuum is connected.
+            connection.execute(TERMINATE_CLIENTS_STATEMENT, {"name": name})
+            connection.exec_driver_sql(f"DROP DATABASE {name}")
 
 
 def connect_to_maintenance_database(database_url: str) -> Connection:

@@ -49,7 +49,7 @@ async def change_subscriptions(
     action: Literal["renew", "revoke", "expire"], body: AccountSelector, context: Context
 ) -> None:
     """Change every subscription of an account, as a notification from the store would."""
-    async with context.engine.connect() as connection:
+    async with context.database.connect() as connection:
         result = await connection.execute(
             select(Subscription).join(Account).where(Account.email == body.email)
         )
@@ -68,4 +68,4 @@ async def change_subscriptions(
             # The preview's clock can be ahead of the server's, so `now` may not be the latest.
             observed_at=subscription.observed_at + timedelta(milliseconds=1),
         )
-        await save_subscription(context.engine, Store(subscription.store), state)
+        await save_subscription(context.database, Store(subscription.store), state)

@@ -70,7 +70,7 @@ async def app(settings, mailer, store_verifiers, report_reader):
         settings, mailer=mailer, store_verifiers=store_verifiers, report_reader=report_reader
     )
     yield app
-    await app.state.context.engine.dispose()
+    await app.state.context.database.engine.dispose()
 
 
 @pytest.fixture

@@ -61,7 +61,7 @@ async def send_code(context: AppContext, email: str, client_network: str) -> UUI
 
     request_id = uuid4()
     code = f"{secrets.randbelow(1_000_000):06d}"
-    async with context.engine.begin() as connection:
+    async with context.database.begin() as connection:
         await connection.execute(
             insert(SignInCode).values(
                 request_id=request_id,
@@ -96,7 +96,7 @@ async def redeem_code(
         raise IncorrectCodeError
     await context.rate_limiter.refund({EMAIL_FAILURE_LIMIT: email})
 
-    async with context.engine.begin() as connection:
+    async with context.database.begin() as connection:
         result = await connection.execute(
             delete(SignInCode).where(SignInCode.request_id == request_id)
         )
@@ -106,7 +106,7 @@ async def redeem_code(
 
 async def count_attempt(context: AppContext, request_id: UUID, email: str) -> bytes:
     """Count one attempt on a live code and return its digest."""
-    async with context.engine.begin() as connection:
+    async with context.database.begin() as connection:
         result = await connection.execute(
             update(SignInCode)
             .where(

@@ -42,7 +42,7 @@ async def create_session(context: AppContext, email: str) -> Session:
     """Sign `email` in, creating its account on first use."""
     session_id = uuid4()
     expires_at = datetime.now(UTC) + SESSION_LIFETIME
-    async with context.engine.begin() as connection:
+    async with context.database.begin() as connection:
         result = await connection.execute(
             insert(Account)
             .values(email=email)
@@ -66,7 +66,7 @@ async def authenticate_token(context: AppContext, token: str) -> User:
 
 async def load_user(context: AppContext, session_id: UUID) -> User:
     """Return the session's user, or raise `InvalidTokenError` if the session was revoked."""
-    async with context.autocommit_engine.connect() as connection:
+    async with context.database.connect() as connection:
         result = await connection.execute(USER_QUERY, {"session_id": session_id})
     row = result.one_or_none()
     if row is None:
@@ -79,12 +79,12 @@ async def load_user(context: AppContext, session_id: UUID) -> User:
 
 
 async def revoke_session(context: AppContext, user: User) -> None:
-    async with context.engine.begin() as connection:
+    async with context.database.begin() as connection:
         await connection.execute(delete(AccountSession).where(AccountSession.id == user.session_id))
         await publish_account_change(connection, user.account_id)
 
 
 async def delete_account(context: AppContext, account_id: UUID) -> None:
-    async with context.engine.begin() as connection:
+    async with context.database.begin() as connection:
         await connection.execute(delete(Account).where(Account.id == account_id))
         await publish_account_change(connection, account_id)

@@ -26,7 +26,7 @@ async def recheck_due_subscriptions(context: AppContext) -> None:
         except (InvalidPurchaseError, StoreUnavailableError) as error:
             logger.warning("Recheck of a %s subscription failed: %s", store, error.detail)
         else:
-            await save_subscription(context.engine, store, state)
+            await save_subscription(context.database, store, state)
 
 
 async def claim_due_subscriptions(context: AppContext) -> list[tuple[Store, str]]:
@@ -42,7 +42,7 @@ async def claim_due_subscriptions(context: AppContext) -> list[tuple[Store, str]
         .limit(BATCH_SIZE)
         .with_for_update(skip_locked=True)
     )
-    async with context.engine.begin() as connection:
+    async with context.database.begin() as connection:
         result = await connection.execute(
             update(Subscription)
             .where(tuple_(Subscription.store, Subscription.purchase_id).in_(due_keys))

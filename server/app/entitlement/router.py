@@ -49,7 +49,9 @@ async def link_purchase(body: Purchase, user: CurrentUser, context: Context) -> 
         raise StoreUnavailableError(f"The store {body.store} is not configured.")
     await context.rate_limiter.consume({ACCOUNT_PURCHASE_LIMIT: str(user.account_id)})
     state = await verifier.verify_purchase(body.purchase_token)
-    await save_subscription(context.engine, body.store, state, claimant_account_id=user.account_id)
+    await save_subscription(
+        context.database, body.store, state, claimant_account_id=user.account_id
+    )
     return (await load_user(context, user.session_id)).entitlement
 
 
@@ -67,7 +69,7 @@ async def receive_app_store_notification(body: AppStoreNotification, context: Co
         raise StoreUnavailableError(f"The store {Store.APP_STORE} is not configured.")
     state = verifier.verify_notification(body.signed_payload)
     if state is not None:
-        await save_subscription(context.engine, Store.APP_STORE, state)
+        await save_subscription(context.database, Store.APP_STORE, state)
 
 
 @router.websocket("/entitlement/updates")

@@ -4,15 +4,16 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, tuple_, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
+from sqlalchemy.ext.asyncio import AsyncConnection
 
+from app.database import Database
 from app.entitlement.account_changes import publish_account_change
 from app.entitlement.stores.verifier import Store, SubscriptionState
 from app.models import Account, Subscription
 
 
 async def save_subscription(
-    engine: AsyncEngine,
+    database: Database,
     store: Store,
     state: SubscriptionState,
     *,
@@ -23,7 +24,7 @@ async def save_subscription(
     The purchase moves to `claimant_account_id` if given. Otherwise it keeps its account, and a
     purchase without one goes to its buyer.
     """
-    async with engine.begin() as connection:
+    async with database.begin() as connection:
         previous_account_id = await upsert_state(connection, store, state)
         replaced_account_id = await retire_replaced_purchase(connection, store, state)
         account_id = claimant_account_id or previous_account_id or state.buyer_account_id

@@ -17,6 +17,6 @@ class Health(ApiModel):
 @router.get("/health", responses=describe_errors())
 async def get_health(context: Context) -> Health:
     """Report whether PostgreSQL answers a query."""
-    async with context.autocommit_engine.connect() as connection:
+    async with context.database.connect() as connection:
         await connection.execute(select(1))
     return Health(status="ok")

@@ -4,11 +4,11 @@ from contextlib import asynccontextmanager
 from datetime import UTC, datetime, timedelta
 
 import pytest
-from sqlalchemy import text
 from websockets import ConnectionClosed, connect
 
 from app.entitlement import account_changes, live_updates
 from dev.application import DevSettings, create_dev_app
+from dev.database import TERMINATE_CLIENTS_STATEMENT
 from dev.fake_store import build_fake_purchase_token
 from dev.fake_store import router as fake_store_router
 from tests.support.api import FUTURE, NEVER_VIP, VIP_UNTIL_2100, get_token, link_purchase
@@ -101,13 +101,7 @@ async def test_pushes_a_change_made_while_the_database_connections_were_lost(
     websocket, client, user_headers, database, monkeypatch
 ):
     monkeypatch.setattr(account_changes, "RECONNECT_DELAY_SECONDS", 0.5)
-    database.execute(
-        text(
-            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
-            " WHERE datname = current_database() AND pid <> pg_backend_pid()"
-            " AND backend_type = 'client backend'"
-        )
-    )
+    database.execute(TERMINATE_CLIENTS_STATEMENT, {"name": database.engine.url.database})
 
     await link_purchase(client, user_headers, PURCHASE_TOKEN)
 

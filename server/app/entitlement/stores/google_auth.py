@@ -4,7 +4,8 @@ import time
 
 import httpx
 import jwt
-from jwt.algorithms import RSAAlgorithm
+from cryptography.hazmat.primitives.asymmetric.rsa import RSAPrivateKey
+from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import BaseModel, ConfigDict, SecretStr
 
 ASSERTION_LIFETIME_SECONDS = 3600
@@ -30,9 +31,10 @@ class TokenResponse(BaseModel):
 class AccessTokenProvider:
     def __init__(self, key: ServiceAccountKey, scope: str, http_client: httpx.AsyncClient) -> None:
         self._key = key
-        self._private_key = RSAAlgorithm(RSAAlgorithm.SHA256).prepare_key(
-            key.private_key.get_secret_value()
-        )
+        private_key = load_pem_private_key(key.private_key.get_secret_value().encode(), None)
+        if not isinstance(private_key, RSAPrivateKey):
+            raise ValueError("The service account's private_key must be an RSA key.")
+        self._private_key = private_key
         self._scope = scope
         self._http_client = http_client
         self._access_token = ""
