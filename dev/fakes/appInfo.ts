@@ -1,5 +1,5 @@
 import type { AppInfo } from '@/services/appInfo';
 
 export function createFakeAppInfo(): AppInfo {
-  return {};
+  return { version: '1.0.0', buildNumber: '1' };
 }

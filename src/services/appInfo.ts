@@ -1,1 +1,4 @@
-export type AppInfo = object;
+export interface AppInfo {
+  version: string;
+  buildNumber: string;
+}

@@ -1,5 +1,7 @@
+import { getBuildNumber, getVersion } from 'react-native-device-info';
+
 import type { AppInfo } from '../appInfo';
 
 export function createDeviceAppInfo(): AppInfo {
-  return {};
+  return { version: getVersion(), buildNumber: getBuildNumber() };
 }

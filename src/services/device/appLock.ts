@@ -1,5 +1,8 @@
+import Keychain from 'react-native-keychain';
+
 import type { AppLock } from '../appLock';
+import { createKeychainAppLock } from './keychainAppLock';
 
 export function createDeviceAppLock(): AppLock {
-  return {};
+  return createKeychainAppLock(Keychain);
 }

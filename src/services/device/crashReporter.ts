@@ -1,5 +1,13 @@
+import { getBuildNumber, getBundleId, getVersion } from 'react-native-device-info';
+
 import type { CrashReporter } from '../crashReporter';
+import { createSentryCrashReporter } from './sentryCrashReporter';
 
 export function createDeviceCrashReporter(): CrashReporter {
-  return { reportError() {} };
+  return createSentryCrashReporter({
+    dsn: undefined,
+    // The release name under which Sentry's build steps upload source maps.
+    release: `${getBundleId()}@${getVersion()}+${getBuildNumber()}`,
+    dist: getBuildNumber(),
+  });
 }
