@@ -1,1 +1,36 @@
-export const dose = {};
+export const dose = {
+  units: {
+    IU: 'IU',
+    mg: 'mg',
+    mcg: 'mcg',
+    ml: 'mL',
+    units: 'units',
+    tablet: 'tablets',
+    other: 'other',
+  },
+  amount: {
+    IU: '{{amount}} IU',
+    mg: '{{amount}} mg',
+    mcg: '{{amount}} mcg',
+    ml: '{{amount}} mL',
+    units_one: '{{amount}} unit',
+    units_other: '{{amount}} units',
+    tablet_one: '{{amount}} tablet',
+    tablet_other: '{{amount}} tablets',
+    other: '× {{amount}}',
+  },
+  title: '{{name}} {{amount}}',
+  dayAndTime: '{{day}}, {{time}}',
+  rowDetail: '{{time}} · {{status}}',
+  status: {
+    upcoming: 'Planned',
+    dueIn: 'Due in {{duration}}',
+    due: 'Due now',
+    overdue: 'Due {{duration}} ago',
+    missed: 'Missed',
+    notRecorded: 'Not recorded',
+    taken: 'Taken at {{time}}',
+    takenOn: 'Taken {{date}} at {{time}}',
+    skipped: 'Skipped',
+  },
+};

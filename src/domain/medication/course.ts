@@ -1,0 +1,56 @@
+import { addDays } from '@/domain/time/calendar';
+import type { ClockReading, LocalDate, TimeZone } from '@/domain/time/types';
+
+import { isDosePending, listDoses } from './doses';
+import type { MedicationRecord, ScheduledDose, SchedulePeriod } from './types';
+
+/** Every frequency repeats within this many days. */
+export const MAX_DOSE_INTERVAL_DAYS = 7;
+
+export type CourseStatus = 'active' | 'finished' | 'stopped';
+
+/** Returns null for a course with no end date. */
+export function getCourseEndDate(periods: readonly SchedulePeriod[]): LocalDate | null {
+  return periods.at(-1)?.endDate ?? null;
+}
+
+export function getCourseStatus(record: MedicationRecord, today: LocalDate): CourseStatus {
+  if (!record.active) {
+    return 'stopped';
+  }
+  const hasEnded = (getCourseEndDate(record.periods) ?? today) < today;
+  return hasEnded || record.cycleEndedAt !== null ? 'finished' : 'active';
+}
+
+/** Returns the first `count` doses that are still to be taken, however far ahead they start. */
+export function listNextDoses(
+  record: MedicationRecord,
+  count: number,
+  { now, zone, today }: ClockReading,
+): ScheduledDose[] {
+  const yesterday = addDays(today, -1);
+  return record.periods
+    .flatMap((period) => {
+      const start = period.startDate > yesterday ? period.startDate : yesterday;
+      const limit = addDays(start, (count + 1) * MAX_DOSE_INTERVAL_DAYS);
+      const end = period.endDate !== null && period.endDate < limit ? period.endDate : limit;
+      return listDoses([record], { start, end }, zone);
+    })
+    .filter((dose) => isDosePending(dose, now))
+    .slice(0, count);
+}
+
+/** Returns the doses from the first one of `records` to `end`. */
+export function listDosesUntil(
+  records: readonly MedicationRecord[],
+  end: LocalDate,
+  zone: TimeZone,
+): ScheduledDose[] {
+  const [start = end] = records
+    .flatMap(({ periods, logs }) => [
+      ...periods.map((period) => period.startDate),
+      ...logs.map((log) => log.scheduledDate),
+    ])
+    .sort();
+  return listDoses(records, { start, end }, zone);
+}
