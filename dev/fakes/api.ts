@@ -1,6 +1,8 @@
-import type { Clock } from '@/services/clock';
 import type { Api } from '@/services/api';
+import type { Clock } from '@/services/clock';
 
-export function createFakeApi(_clock: Clock): Api {
-  return {};
+import { createFakeAccountApi } from './accountApi';
+
+export function createFakeApi(clock: Clock) {
+  return { ...createFakeAccountApi(clock) } satisfies Api;
 }

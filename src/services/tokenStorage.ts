@@ -1,1 +1,6 @@
-export type TokenStorage = object;
+/** Holds the session token. */
+export interface TokenStorage {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  clear(): Promise<void>;
+}

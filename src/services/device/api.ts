@@ -1,5 +1,8 @@
+import { createHttpApi } from '@/api';
+import { CONFIG } from '@/config';
+
 import type { Api } from '../api';
 
 export function createDeviceApi(): Api {
-  return {};
+  return createHttpApi(CONFIG.apiUrl);
 }
