@@ -7,6 +7,10 @@ module.exports = {
       exclude: (fileName) => fileName?.includes('node_modules'),
       plugins: [
         ['module-resolver', { alias: { '^@/(.+)': './src/\\1', '^@dev/(.+)': './dev/\\1' } }],
+        [
+          'transform-inline-environment-variables',
+          { include: ['TENDRIL_API_URL', 'TENDRIL_SENTRY_DSN'] },
+        ],
       ],
     },
   ],

@@ -1,0 +1,4 @@
+<resources>
+    <color name="page">#0F1113</color>
+    <color name="brand">#89C6CD</color>
+</resources>
