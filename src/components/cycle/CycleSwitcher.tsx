@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Column, Icon, OptionCard, Sheet, Text, Touchable } from '@/components/ui';
+import type { Cycle } from '@/domain/cycle/types';
+import { useCycles, useSelectedCycle } from '@/hooks/queries/useCycles';
+import { useFormatter } from '@/hooks/useFormatter';
+import { selectCycle } from '@/store/selectedCycleStore';
+import { SPACING } from '@/theme';
+
+/** The subtitle of a tab: names the selected cycle, and opens the list when there are several. */
+export function CycleSwitcher() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const cycles = useCycles().data ?? [];
+  const selectedCycle = useSelectedCycle().data;
+  const [isOpen, setIsOpen] = useState(false);
+  if (!selectedCycle) {
+    return null;
+  }
+
+  function describeCycle(cycle: Cycle): string {
+    const status = t(
+      cycle.status === 'active' ? 'cycle.switcher.active' : 'cycle.switcher.archived',
+    );
+    const outcome = cycle.outcome === 'pending' ? [] : [t(`cycle.outcomes.${cycle.outcome}`)];
+    return [formatDate(cycle.startDate, 'withYear'), status, ...outcome].join(' · ');
+  }
+
+  const { protocol, startDate, endedOn } = selectedCycle;
+  const label = t(endedOn ? 'cycle.switcher.endedLabel' : 'cycle.switcher.label', {
+    protocol: t(`cycle.protocols.${protocol}`),
+    date: formatDate(endedOn ?? startDate, endedOn ? 'withYear' : 'short'),
+  });
+  if (cycles.length < 2) {
+    return (
+      <Text variant="caption" tone="neutral">
+        {label}
+      </Text>
+    );
+  }
+  return (
+    <>
+      <Touchable
+        aria-label={t('cycle.switcher.spokenLabel', { label })}
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      >
+        <Text variant="captionStrong" tone="brand" style={styles.label}>
+          {label}
+        </Text>
+        <Icon name="chevron-down" size={18} tone="brand" />
+      </Touchable>
+      <Sheet isVisible={isOpen} title={t('cycle.switcher.title')} onClose={() => setIsOpen(false)}>
+        <Column role="radiogroup" gap="sm">
+          {cycles.map((cycle) => (
+            <OptionCard
+              key={cycle.id}
+              title={t(`cycle.protocols.${cycle.protocol}`)}
+              subtitle={describeCycle(cycle)}
+              isSelected={cycle.id === selectedCycle.id}
+              onPress={() => {
+                selectCycle(cycle.id);
+                setIsOpen(false);
+              }}
+            />
+          ))}
+        </Column>
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The touch target extends over the title, so that the header keeps its height.
+  button: {
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: SPACING.xs,
+    marginTop: -29,
+    paddingTop: 29,
+  },
+  label: { flexShrink: 1 },
+});
