@@ -83,6 +83,7 @@ export async function createCycle(
       outcome: 'pending',
       currentStageIndex: input.currentStageIndex,
       createdAt: clock.now,
+      endedAt: null,
       endedOn: null,
       previousStageDates: null,
       stages,
@@ -151,7 +152,7 @@ export function recordOutcome(
 }
 
 export function endCycle(connection: Connection, cycleId: string, clock: ClockReading) {
-  return updateCycle(connection, cycleId, clock, archiveCycle);
+  return updateCycle(connection, cycleId, clock, (cycle) => archiveCycle(cycle, clock));
 }
 
 export function reopenCycle(connection: Connection, cycleId: string, clock: ClockReading) {

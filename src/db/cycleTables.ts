@@ -10,6 +10,7 @@ export const cycleTable = defineTable<Cycle>('cycle', {
   outcome: 'scalar',
   currentStageIndex: 'scalar',
   createdAt: 'scalar',
+  endedAt: 'scalar',
   endedOn: 'scalar',
   previousStageDates: 'json',
 });

@@ -1,5 +1,5 @@
 import { addDays } from '@/domain/time/calendar';
-import type { LocalDate } from '@/domain/time/types';
+import type { ClockReading, LocalDate } from '@/domain/time/types';
 import { toLocalDateTime } from '@/domain/time/zone';
 
 import { getStageStatus, isTestOutcome } from './outcome';
@@ -166,10 +166,14 @@ export function applyOutcome(cycle: CycleDetail, outcome: Outcome, today: LocalD
   return applyCycleChanges(cycle, { outcome, stages, status }, today);
 }
 
-export function archiveCycle(cycle: CycleDetail, today: LocalDate): CycleDetail {
-  return applyCycleChanges(cycle, { status: getEndedStatus(cycle.outcome), endedOn: today }, today);
+export function archiveCycle(cycle: CycleDetail, { now, today }: ClockReading): CycleDetail {
+  return applyCycleChanges(
+    cycle,
+    { status: getEndedStatus(cycle.outcome), endedAt: now, endedOn: today },
+    today,
+  );
 }
 
 export function reactivateCycle(cycle: CycleDetail, today: LocalDate): CycleDetail {
-  return applyCycleChanges(cycle, { status: 'active', endedOn: null }, today);
+  return applyCycleChanges(cycle, { status: 'active', endedAt: null, endedOn: null }, today);
 }

@@ -39,6 +39,8 @@ export const cycleSchema = z.object({
   /** Equals the stage count once the last stage is done. */
   currentStageIndex: z.int().min(0).max(STAGE_TYPES.length),
   createdAt: instantSchema,
+  endedAt: instantSchema.nullable(),
+  /** The local date of `endedAt`, which must not change with the zone. */
   endedOn: localDateSchema.nullable(),
   /** Each stage's start before the last Stage done, for its undo. Any other plan change clears it. */
   previousStageDates: z.array(localDateSchema).max(STAGE_TYPES.length).nullable(),

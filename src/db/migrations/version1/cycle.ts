@@ -9,9 +9,11 @@ export const CYCLE_SCHEMA = [
       ('pending', 'positive', 'negative', 'loss', 'freeze_all', 'cancelled')),
     currentStageIndex INTEGER NOT NULL CHECK (currentStageIndex >= 0),
     createdAt TEXT NOT NULL,
+    endedAt TEXT,
     endedOn TEXT,
     previousStageDates TEXT,
-    CHECK ((status = 'active') = (endedOn IS NULL))
+    CHECK ((status = 'active') = (endedAt IS NULL)),
+    CHECK ((endedAt IS NULL) = (endedOn IS NULL))
   )`,
   'CREATE INDEX cycleByStatus ON cycle (status)',
   `CREATE TABLE stage (
