@@ -1,16 +1,19 @@
 import { listDosesOn } from '@/domain/medication/doses';
+import { countMissedDoses } from '@/domain/medication/missedDoses';
 import type {
   DoseLog,
+  MedicationRecord,
   DoseReference,
   InjectionSite,
   ScheduledDose,
 } from '@/domain/medication/types';
-import type { ClockReading, Instant, TimeZone } from '@/domain/time/types';
+import type { ClockReading, Instant, LocalDate, TimeZone } from '@/domain/time/types';
 import { toLocalDateTime } from '@/domain/time/zone';
 
 import { createId } from './createId';
 import type { Connection } from './database';
 import { doseLogTable, findMedication } from './medicationRepository';
+import { createPlaceholders } from './table';
 
 const RECENT_INJECTION_COUNT = 20;
 
@@ -119,4 +122,28 @@ export function listRecentInjections(connection: Connection): Promise<DoseLog[]>
     connection,
     `WHERE injectionSite IS NOT NULL ORDER BY takenAt DESC, rowid DESC LIMIT ${RECENT_INJECTION_COUNT}`,
   );
+}
+
+/** Returns each cycle's number of missed doses before `beforeDate` (yesterday or earlier). */
+export async function countMissedDosesByCycle(
+  connection: Connection,
+  records: readonly MedicationRecord[],
+  beforeDate: LocalDate,
+  zone: TimeZone,
+): Promise<Record<string, number>> {
+  // One row per medication, since every row crosses the native bridge.
+  const rows = await connection.execute(
+    `SELECT medicationId, group_concat(scheduledDate || scheduledTime) AS wallClocks FROM doseLog
+     WHERE medicationId IN (${createPlaceholders(records.length)}) GROUP BY medicationId`,
+    records.map((record) => record.id),
+  );
+  const countByCycleId: Record<string, number> = {};
+  for (const record of records) {
+    const wallClocks = rows.find((row) => row.medicationId === record.id)?.wallClocks ?? '';
+    const loggedWallClocks = new Set(String(wallClocks).split(','));
+    countByCycleId[record.cycleId] =
+      (countByCycleId[record.cycleId] ?? 0) +
+      countMissedDoses(record, loggedWallClocks, beforeDate, zone);
+  }
+  return countByCycleId;
 }

@@ -61,7 +61,7 @@ export const doseLogTable = defineTable<DoseLog>('doseLog', {
 });
 
 /** `condition` is constant SQL on the tables `medication` and `cycle`. */
-export async function selectMedicationRecords(
+async function selectMedicationRecords(
   connection: Connection,
   condition: string,
   parameters: string[],
