@@ -9,7 +9,7 @@ module.exports = {
         ['module-resolver', { alias: { '^@/(.+)': './src/\\1', '^@dev/(.+)': './dev/\\1' } }],
         [
           'transform-inline-environment-variables',
-          { include: ['TENDRIL_API_URL', 'TENDRIL_SENTRY_DSN'] },
+          { include: ['TENDRIL_API_URL', 'TENDRIL_SENTRY_DSN', 'TENDRIL_VIP_PRODUCT_ID'] },
         ],
       ],
     },

@@ -1,11 +1,11 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
 const defaultConfig = getDefaultConfig(__dirname);
-const { TENDRIL_API_URL, TENDRIL_SENTRY_DSN } = process.env;
+const { TENDRIL_API_URL, TENDRIL_SENTRY_DSN, TENDRIL_VIP_PRODUCT_ID } = process.env;
 
 module.exports = mergeConfig(defaultConfig, {
   // Babel inlines these variables, so a cached transform is valid only for the same values.
-  cacheVersion: JSON.stringify([TENDRIL_API_URL, TENDRIL_SENTRY_DSN]),
+  cacheVersion: JSON.stringify([TENDRIL_API_URL, TENDRIL_SENTRY_DSN, TENDRIL_VIP_PRODUCT_ID]),
   resolver: { blockList: [/\/server\/\.venv\//] },
   transformer: {
     async getTransformOptions(entryPoints, options) {

@@ -53,6 +53,7 @@ export function createFakeServices({
     appLock: createFakeAppLock(),
     appInfo: createFakeAppInfo(),
     getLocaleSettings: () => LOCALES[locale],
+    setColorScheme: () => {},
     DateTimePicker: FakeDateTimePicker,
     GradientView: FakeGradientView,
   } satisfies AppServices;

@@ -37,6 +37,8 @@ export interface AppServices {
   appLock: AppLock;
   appInfo: AppInfo;
   getLocaleSettings(): LocaleSettings;
+  /** Sets the scheme of native dialogs and keyboards. `unspecified` follows the system. */
+  setColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   GradientView: ComponentType<GradientViewProps>;
 }

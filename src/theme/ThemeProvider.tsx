@@ -1,7 +1,8 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, type ReactNode } from 'react';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { z } from 'zod';
 
+import { useServices } from '@/services/appServices';
 import { useSetting, type Setting } from '@/store/settingsStore';
 
 import {
@@ -33,9 +34,13 @@ export const THEME_MODE_SETTING: Setting<z.infer<typeof themeModeSchema>> = {
 const ThemeContext = createContext(LIGHT_THEME);
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
+  const { setColorScheme } = useServices();
   const [mode] = useSetting(THEME_MODE_SETTING);
   const systemScheme = useColorScheme();
   const isDark = (mode === 'system' ? systemScheme : mode) === 'dark';
+
+  useEffect(() => setColorScheme(mode === 'system' ? 'unspecified' : mode), [mode, setColorScheme]);
+
   return (
     <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />

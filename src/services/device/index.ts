@@ -1,3 +1,5 @@
+import { Appearance } from 'react-native';
+
 import { createDatabase } from '@/db/database';
 
 import type { AppServices } from '../appServices';
@@ -38,6 +40,7 @@ export function createDeviceServices(): AppServices {
     appLock: createDeviceAppLock(),
     appInfo: createDeviceAppInfo(),
     getLocaleSettings: getDeviceLocaleSettings,
+    setColorScheme: Appearance.setColorScheme,
     DateTimePicker: DeviceDateTimePicker,
     GradientView: DeviceGradientView,
   };
