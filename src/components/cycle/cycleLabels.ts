@@ -1,5 +1,6 @@
 import type { IconName } from '@/components/ui';
 import { getStageKey } from '@/domain/cycle/protocols';
+import type { StageDateError } from '@/domain/cycle/transitions';
 import type { Protocol, StageType, TaskType, TriggerShot } from '@/domain/cycle/types';
 import { i18n } from '@/i18n';
 import type { Formatter } from '@/i18n/formatter';
@@ -19,7 +20,26 @@ export function getStageName(protocol: Protocol, type: StageType): string {
 export function formatTriggerDrugs(shot: Pick<TriggerShot, 'drugs'>, formatter: Formatter): string {
   return shot.drugs
     .map(({ name, amount, unit }) =>
-      [name, formatter.formatNumber(amount), i18n.t(`cycle.triggerUnits.${unit}`)].join(' '),
+      i18n.t('dose.title', {
+        name,
+        amount: i18n.t(`dose.amount.${unit}`, {
+          amount: formatter.formatNumber(amount),
+          count: amount,
+        }),
+      }),
     )
     .join(' + ');
+}
+
+export function formatStageDateError(
+  error: StageDateError,
+  protocol: Protocol,
+  formatter: Formatter,
+): string {
+  return 'stage' in error
+    ? i18n.t(`cycle.stageDate.errors.${error.reason}`, {
+        stage: getStageName(protocol, error.stage.type),
+        date: formatter.formatDate(error.stage.plannedStart),
+      })
+    : i18n.t(`cycle.stageDate.errors.${error.reason}`);
 }

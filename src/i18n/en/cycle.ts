@@ -36,7 +36,6 @@ export const cycle = {
     transfer: 'Embryo transfer',
     pregnancyTest: 'Pregnancy blood test',
   },
-  triggerUnits: { mcg: 'mcg', IU: 'IU', mg: 'mg', ml: 'ml', units: 'units' },
   empty: {
     title: 'No cycle yet',
     message: 'Choose your protocol and start date, and Tendril lays out each stage.',
@@ -49,6 +48,30 @@ export const cycle = {
     spokenLabel: 'Switch cycle, {{label}}',
     active: 'Active',
     archived: 'Archived',
+  },
+  stageDate: {
+    title: '{{stage}}',
+    field: 'Start date',
+    movesLater: 'Later stages and suggested visits move with it.',
+    keepsLater: 'The stages you have entered since keep their dates.',
+    keepsTrigger: 'Your trigger shot keeps the time you set.',
+    errors: {
+      beforeStage: 'This can’t be before {{stage}} on {{date}}. Move that first.',
+      afterStage: 'This can’t be after {{stage}} on {{date}}. Move that first.',
+      inFuture: 'This stage is done, so choose today or earlier.',
+      tooDistant: 'Choose a date within a year of the rest of your plan.',
+    },
+  },
+  stageDone: {
+    button: 'Stage done',
+    title: '{{stage}} done?',
+    next: 'Next is {{stage}}. Check its date, since your day counts follow it.',
+    last: 'That is the last stage. Keep taking your medicines until your clinic says otherwise.',
+    early: 'It was planned for {{date}}, and will be recorded as today.',
+    field: '{{stage}} starts',
+    noTransfer: 'No transfer this cycle? Carry on, then choose Record outcome on the Cycle tab.',
+    confirm: 'Mark as done',
+    toast: '{{stage}} marked as done',
   },
   call: {
     button: 'Call clinic',
