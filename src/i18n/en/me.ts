@@ -1,8 +1,177 @@
 export const me = {
+  footnote: 'Your data stays on this device.',
+  profile: {
+    title: 'Edit profile',
+    born: 'Born {{year}}',
+    height: 'Height',
+    weight: 'Weight',
+    centimetres: 'cm',
+    kilograms: 'kg',
+    invalidHeight: 'Enter a height in centimetres, from {{min}} to {{max}}.',
+    invalidWeight: 'Enter a weight in kilograms, from {{min}} to {{max}}.',
+    saved: 'Profile saved',
+    loadFailed: 'Your profile didn’t load',
+  },
+  mood: { title: 'Mood and milestones', subtitle: 'Your journal and cards' },
+  reminders: {
+    title: 'Reminders',
+    onTime: 'On time',
+    early: '{{duration}} early',
+    withQuietHours: '{{lead}} · quiet {{start}} – {{end}}',
+  },
+  appearance: {
+    title: 'Appearance',
+    modes: { system: 'Same as phone', light: 'Light', dark: 'Dark' },
+    darkHint: 'Gentler for late injections',
+  },
   privacy: {
+    title: 'Privacy',
+    summary: 'App lock, crash reports',
+    summaryWithLock: 'App lock is on',
+    onPhoneHeading: 'On this phone',
+    sentHeading: 'Sent only if you allow it',
+    appLock: {
+      title: 'App lock',
+      subtitle: 'Ask for your face, fingerprint or passcode after a minute away.',
+      prompt: 'Turn on app lock',
+      unavailableTitle: 'App lock needs a screen lock',
+      unavailableMessage:
+        'Set a passcode in your phone’s settings, then try again. On Android, it also needs version 11 or later.',
+    },
+    reminderText: {
+      title: 'Reminder text',
+      discreet: 'Discreet: no medication names',
+      named: 'Shows medication names',
+    },
     crashReports: {
       title: 'Send crash reports',
       subtitle: 'Tells us, through Sentry, where the app failed. Never includes what you entered.',
     },
+    policy: 'Privacy policy',
+    footnote: 'No adverts, no analytics and no tracking.',
+  },
+  lock: {
+    title: 'Tendril is locked',
+    message: 'Use your face, fingerprint or your phone’s passcode to continue.',
+    unlock: 'Unlock',
+    prompt: 'Unlock Tendril',
+    turnedOff: 'App lock is now off, because this phone’s screen lock isn’t available.',
+  },
+  about: {
+    title: 'About Tendril',
+    version: 'Version {{version}}',
+    versionWithBuild: 'Version {{version}} ({{buildNumber}})',
+    safetyTitle: 'Your clinic comes first',
+    safety:
+      'Tendril records what your clinic prescribed. It never suggests a dose or judges a result, and its guidance is general information that has had no clinical review. Always follow your clinic’s instructions. In an emergency, call your local emergency number.',
+    privacyTitle: 'Your data stays with you',
+    privacy:
+      'Your cycles, medications, results and journal are stored only on this phone. They leave it when you export or share them, or when you send a report photo for reading. Phone backups don’t include them, so export now and then.',
+    terms: 'Terms of use',
+  },
+  export: {
+    title: 'Export all data',
+    lastExport: 'Last export: {{date}}',
+    never: 'Last export: never',
+    preparing: 'Preparing your file…',
+    message:
+      'This file is your only backup, and it brings everything to a new phone. It holds your health data and isn’t encrypted, so keep it somewhere private.',
+    confirm: 'Export',
+    failed: 'The export couldn’t be made. Check that your phone has free space, then try again.',
+  },
+  restore: {
+    title: 'Restore from a file',
+    introTitle: 'Bring your data back',
+    introMessage:
+      'Choose a file that you exported from Tendril. You’ll see what it holds before anything changes.',
+    chooseFile: 'Choose a file',
+    chooseAnotherFile: 'Choose another file',
+    checking: 'Checking the file…',
+    summaryTitle: '{{nickname}}’s data',
+    exportedAt: 'Exported {{date}} at {{time}}',
+    counts: {
+      cycle: 'Cycles',
+      medication: 'Medications',
+      doseLog: 'Doses logged',
+      hormoneResult: 'Hormone results',
+      follicleScan: 'Follicle scans',
+    },
+    scheduleNote:
+      'Reminders will follow this file. Check them against any change your clinic has made since.',
+    replaceTitle: 'This replaces everything now in Tendril',
+    replaceMessage: 'Anything that isn’t in the file will be lost.',
+    restore: 'Restore',
+    confirmTitle: 'Replace your data?',
+    confirmMessage:
+      'What’s in Tendril now will be replaced by the export from {{date}}. This can’t be undone.',
+    confirm: 'Replace',
+    succeeded: 'Your data has been restored.',
+    failedTitle: 'The restore didn’t finish',
+    failedMessage: 'Nothing was changed. Check that your phone has free space, then try again.',
+    unchanged: 'Nothing on this phone was changed.',
+    errors: {
+      unreadable: {
+        title: 'This file couldn’t be opened',
+        message:
+          'If it’s in cloud storage, download it first. Check that your phone has free space.',
+      },
+      tooLarge: {
+        title: 'This file is too large',
+        message:
+          'It’s over {{megabytes}} MB, far more than a Tendril export. Please check that it’s the right file.',
+      },
+      empty: {
+        title: 'This file is empty',
+        message: 'It may not have finished downloading. Download or export it again.',
+      },
+      foreign: {
+        title: 'This isn’t a Tendril export',
+        message: 'Look for a file whose name begins with “tendril-export”.',
+      },
+      truncated: {
+        title: 'This export is cut short or damaged',
+        message: 'It may not have finished downloading. Download or export it again.',
+      },
+      wrongEncoding: {
+        title: 'This export was saved in another text encoding',
+        message: 'Use the original file, or save this one again as UTF-8.',
+      },
+      newerVersion: {
+        title: 'This export is from a newer Tendril',
+        message: 'Update the app, then choose the file again.',
+      },
+      invalidRecord: {
+        title: 'Part of this export is damaged',
+        message:
+          'A value is missing or invalid at {{path}}. Use the original file, or export again.',
+      },
+      inconsistent: {
+        title: 'This export’s records don’t fit together',
+        message:
+          'Some are missing, repeated or in conflict. Use the original file, or export again.',
+      },
+    },
+  },
+  deleteAll: {
+    title: 'Delete all data',
+    warningTitle: 'This can’t be undone',
+    warningMessage: 'There is no copy anywhere else. Tendril will erase from this phone:',
+    items: {
+      treatment: 'Cycles, tasks, medications and doses',
+      results: 'Results, scans and embryo records',
+      journal: 'Your journal and milestones',
+      profile: 'Your profile, settings and sign-in',
+      reminders: 'Every reminder, including any for a trigger shot',
+    },
+    exportFirst: 'Export a copy first',
+    keptNote: 'This doesn’t cancel VIP or delete your account. You can do both from Me beforehand.',
+    keyword: 'DELETE',
+    fieldLabel: 'Type {{keyword}} to confirm',
+    fieldError: 'Type the word {{keyword}} to go ahead.',
+    confirm: 'Delete everything',
+    failedTitle: 'Not everything could be deleted',
+    failedMessage:
+      'Please try again. If this keeps happening, uninstalling Tendril removes the rest.',
+    succeeded: 'Everything has been deleted from this phone.',
   },
 };

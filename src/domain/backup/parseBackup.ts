@@ -1,0 +1,85 @@
+import { z } from 'zod';
+
+import { instantSchema } from '@/domain/time/types';
+
+import {
+  BACKUP_APP_ID,
+  BACKUP_BATCH_SIZE,
+  BACKUP_SCHEMA_VERSION,
+  BackupError,
+  type Backup,
+  type RecordsByTable,
+  type TableSchema,
+} from './types';
+
+const APP_ID_PATTERN = new RegExp(`"app"\\s*:\\s*"${BACKUP_APP_ID}"`);
+/** What a UTF-16 or Windows code page file contains after it is decoded as UTF-8. */
+const DECODING_FAILURE_PATTERN = /[\0\ufffd]/;
+
+const headerSchema = z.object({ app: z.literal(BACKUP_APP_ID), schemaVersion: z.int().positive() });
+const contentSchema = z.object({
+  exportedAt: instantSchema,
+  tables: z.record(z.string(), z.unknown()),
+});
+
+function parseJson(text: string): unknown {
+  // `trim` also removes a byte order mark.
+  const json = text.trim();
+  if (json === '') {
+    throw new BackupError('empty');
+  }
+  if (DECODING_FAILURE_PATTERN.test(json)) {
+    const header = json.slice(0, 200).replaceAll('\0', '');
+    throw new BackupError(APP_ID_PATTERN.test(header) ? 'wrongEncoding' : 'foreign');
+  }
+  try {
+    return JSON.parse(json);
+  } catch {
+    throw new BackupError(APP_ID_PATTERN.test(json) ? 'truncated' : 'foreign');
+  }
+}
+
+function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, path: PropertyKey[]): Value {
+  const result = schema.safeParse(value);
+  if (!result.success) {
+    const issuePath = [...path, ...(result.error.issues[0]?.path ?? [])];
+    throw new BackupError('invalidRecord', z.core.toDotPath(issuePath));
+  }
+  return result.data;
+}
+
+/**
+ * Validates the text of an export against `tableSchemas`, and rejects with a `BackupError`.
+ * Unknown tables and fields are dropped. `yieldThread` is awaited after each batch of records.
+ */
+export async function parseBackup(
+  text: string,
+  tableSchemas: readonly TableSchema[],
+  yieldThread: () => Promise<void>,
+): Promise<Backup> {
+  const document = parseJson(text);
+  const header = headerSchema.safeParse(document);
+  if (!header.success) {
+    throw new BackupError('foreign');
+  }
+  if (header.data.schemaVersion > BACKUP_SCHEMA_VERSION) {
+    throw new BackupError('newerVersion');
+  }
+  const content = parseValue(contentSchema, document, []);
+  const tables: RecordsByTable = {};
+  for (const { name, schema } of tableSchemas) {
+    const values = content.tables[name];
+    if (!Array.isArray(values)) {
+      throw new BackupError('invalidRecord', `tables.${name}`);
+    }
+    const records = [];
+    for (const [index, value] of values.entries()) {
+      records.push(parseValue(schema, value, ['tables', name, index]));
+      if (records.length % BACKUP_BATCH_SIZE === 0) {
+        await yieldThread();
+      }
+    }
+    tables[name] = records;
+  }
+  return { exportedAt: content.exportedAt, tables };
+}
