@@ -1,13 +1,21 @@
 """The production entry point: `python -m app`."""
 
-import logging
-
 import uvicorn
 
 from app.production import ProductionSettings, create_production_app
 from app.settings import load_settings
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+
+# An IP address in this server's log suggests IVF treatment. At INFO level, uvicorn logs one for
+# each WebSocket even without its access log, and httpx logs URLs that hold purchase tokens.
+LOG_CONFIG = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"default": {"format": "%(asctime)s %(levelname)s %(name)s: %(message)s"}},
+    "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "default"}},
+    "root": {"level": "WARNING", "handlers": ["stderr"]},
+}
 
 
 def main() -> None:
@@ -23,10 +31,8 @@ def main() -> None:
         forwarded_allow_ips=settings.forwarded_allow_ips,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         server_header=False,
-        # An IP address in this server's log suggests IVF treatment. uvicorn writes one at INFO
-        # level for each request and, even without the access log, for each WebSocket.
         access_log=False,
-        log_level=logging.WARNING,
+        log_config=LOG_CONFIG,
     )
 
 

@@ -4,12 +4,15 @@ import shutil
 import subprocess
 import sys
 
+import httpx
 import pytest
+from websockets.sync.client import connect
 
 from app.production import create_production_app
 from app.settings import SERVER_DIRECTORY, DatabaseSettings, EnvironmentSettings
 from dev.application import DevSettings
 from tests.support.certificates import create_identity
+from tests.support.network import get_unused_port
 from tests.support.play_store import SERVICE_ACCOUNT_KEY
 
 ENVIRONMENT = {
@@ -27,7 +30,10 @@ def environment(monkeypatch):
     for settings_type in settings_types:
         monkeypatch.setitem(settings_type.model_config, "env_file", None)
         settings_types.extend(settings_type.__subclasses__())
-    environment = {**ENVIRONMENT, "PATH": os.environ["PATH"]}
+    inherited = {
+        name: value for name, value in os.environ.items() if name.startswith(("PATH", "PG", "HOME"))
+    }
+    environment = {**inherited, **ENVIRONMENT}
     monkeypatch.setattr(os, "environ", environment)
     return environment
 
@@ -77,15 +83,29 @@ def test_configures_both_stores_from_the_environment(environment, tmp_path):
     assert verifiers.keys() == {"app_store", "play_store"}
 
 
-def test_builds_without_the_dev_package(environment, tmp_path):
+def test_serves_without_the_dev_package_and_logs_no_request(environment, database_url, tmp_path):
     shutil.copytree(SERVER_DIRECTORY / "app", tmp_path / "app")
-    script = "import app.__main__ as entry; entry.create_production_app()"
+    port = get_unused_port()
+    environment.update(DATABASE_URL=database_url, PORT=str(port))
 
-    result = subprocess.run(
-        [sys.executable, "-c", script], cwd=tmp_path, env=environment, capture_output=True
-    )
+    with subprocess.Popen(
+        [sys.executable, "-m", "app"],
+        cwd=tmp_path,
+        env=environment,
+        stdout=subprocess.PIPE,
+        stderr=subprocess.STDOUT,
+    ) as process:
+        try:
+            # The transport retries the connection until the server listens.
+            with httpx.Client(transport=httpx.HTTPTransport(retries=8)) as client:
+                response = client.get(f"http://127.0.0.1:{port}/health")
+            with connect(f"ws://127.0.0.1:{port}/entitlement/updates", proxy=None):
+                pass
+        finally:
+            process.terminate()
+        output, _ = process.communicate()
 
-    assert (result.returncode, result.stderr) == (0, b"")
+    assert (response.status_code, output) == (200, b"")
 
 
 @pytest.mark.parametrize("scheme", ["postgres", "postgresql", "postgresql+psycopg"])

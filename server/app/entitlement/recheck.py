@@ -24,7 +24,7 @@ async def recheck_due_subscriptions(context: AppContext) -> None:
         try:
             state = await context.store_verifiers[store].verify_purchase(purchase_id)
         except (InvalidPurchaseError, StoreUnavailableError) as error:
-            logger.warning("Recheck of a %s subscription failed: %s", store, error.detail)
+            logger.warning("Subscription recheck failed for store %s: %s", store, error.detail)
         else:
             await save_subscription(context.database, store, state)
 

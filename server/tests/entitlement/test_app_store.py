@@ -103,7 +103,10 @@ async def test_non_granting_status_ends_vip(client, user_headers, status):
 
     await send_notification(client, app_store.sign_notification(TRANSACTION, status=status))
 
-    assert (await get_entitlement(client, user_headers))["isVip"] is False
+    assert await get_entitlement(client, user_headers) == {
+        "isVip": False,
+        "expiresAt": f"{PURCHASE_DATE + timedelta(days=1):%Y-%m-%dT%H:%M:%SZ}",
+    }
 
 
 async def test_grace_period_outranks_the_expired_transaction(client, user_headers):

@@ -85,7 +85,8 @@ class AppStoreVerifier:
 
         state = replace(convert_transaction(transaction), observed_at=notification.signed_date)
         if data.status not in set(SubscriptionStatus):
-            return replace(state, grants_access=False)
+            ended_at = state.expires_at and min(state.expires_at, notification.signed_date)
+            return replace(state, grants_access=False, expires_at=ended_at)
         if data.status == SubscriptionStatus.BILLING_GRACE_PERIOD and data.signed_renewal_info:
             renewal = decode_apple_jws(
                 data.signed_renewal_info, self._root_certificate, RenewalInfo
