@@ -41,7 +41,7 @@ export function openReconnectingSocket(options: SocketOptions): () => void {
   connect();
   return () => {
     clearTimeout(reconnectTimer);
-    // React Native cannot close a socket that is still connecting, so it is closed once it opens.
+    // Android ignores `close` on a socket that is still connecting, so it is closed once it opens.
     socket.onopen = () => socket.close();
     socket.onmessage = null;
     socket.onclose = null;

@@ -23,3 +23,9 @@ export function usePurchase() {
   const { subscription } = useAccountServices();
   return useMutation({ mutationFn: (action: 'purchase' | 'restore') => subscription[action]() });
 }
+
+/** Refreshes the entitlement on mount. Its data is false when the server did not answer. */
+export function useEntitlementCheck() {
+  const { subscription } = useAccountServices();
+  return useQuery({ queryKey: ['entitlementCheck'], queryFn: subscription.refresh, gcTime: 0 });
+}

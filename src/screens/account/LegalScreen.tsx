@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card, Column, StackScreen, Text } from '@/components/ui';
+import type { ScreenProps } from '@/navigation/types';
+
+export function LegalScreen({ route }: ScreenProps<'Legal'>) {
+  const { t } = useTranslation();
+  const { title, sections } = t(`account.legal.${route.params.document}`, { returnObjects: true });
+  return (
+    <StackScreen title={title}>
+      <Card gap="xl">
+        {sections.map(({ heading, body }) => (
+          <Column key={heading} gap="xs">
+            <Text role="heading" variant="subheading">
+              {heading}
+            </Text>
+            <Text tone="neutral" selectable>
+              {body}
+            </Text>
+          </Column>
+        ))}
+      </Card>
+    </StackScreen>
+  );
+}

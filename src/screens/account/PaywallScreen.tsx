@@ -1,0 +1,76 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, StackScreen, Text } from '@/components/ui';
+import { useAccount } from '@/hooks/queries/useAccount';
+import { useEntitlement } from '@/hooks/queries/useEntitlement';
+import type { ScreenProps } from '@/navigation/types';
+import { useServices } from '@/services/appServices';
+import { showToast } from '@/store/toastStore';
+
+import { FreeFeatureCard, VipBenefitCard } from './components/BenefitCards';
+import { LegalLinks } from './components/LegalLinks';
+import { PaywallHeader } from './components/PaywallHeader';
+import { PurchaseControls } from './components/PurchaseControls';
+
+function SubscriberControls() {
+  const { t } = useTranslation();
+  const { billing } = useServices();
+  const openSettings = () =>
+    billing
+      .openSubscriptionSettings()
+      .catch(() => showToast({ message: t('account.paywall.manageFailed'), isError: true }));
+  return (
+    <>
+      <Button
+        variant="tinted"
+        icon="open-in-new"
+        label={t('account.paywall.manage')}
+        onPress={openSettings}
+      />
+      <LegalLinks />
+    </>
+  );
+}
+
+export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
+  const { feature } = route.params;
+  const { t } = useTranslation();
+  const { billing } = useServices();
+  const entitlement = useEntitlement();
+  const account = useAccount();
+  const isFocused = useIsFocused();
+  const [wasVipOnOpen] = useState(entitlement.isVip);
+  const isFeatureUnlocked = feature !== undefined && entitlement.isVip && !wasVipOnOpen;
+
+  useEffect(() => {
+    if (isFeatureUnlocked && isFocused) {
+      showToast({ message: t('account.paywall.unlocked') });
+      navigation.goBack();
+    }
+  }, [isFeatureUnlocked, isFocused, navigation, t]);
+
+  return (
+    <StackScreen
+      leadingButton="close"
+      footer={entitlement.isVip ? <SubscriberControls /> : <PurchaseControls />}
+    >
+      <PaywallHeader entitlement={entitlement} feature={feature} />
+      {entitlement.isVip && !account && (
+        <Banner
+          icon="account-outline"
+          tone="brand"
+          title={t('account.paywall.signIn.title')}
+          message={t('account.paywall.signIn.message')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      )}
+      <VipBenefitCard firstFeature={feature} />
+      {!entitlement.isVip && <FreeFeatureCard />}
+      <Text variant="caption" tone="neutral" isCentered>
+        {t(`account.paywall.renewalTerms.${billing.store}`)}
+      </Text>
+    </StackScreen>
+  );
+}
