@@ -85,6 +85,7 @@ export function useRestoreBackup() {
       restartApp();
       showToast({ message: t('me.restore.succeeded') });
     },
+    onError: () => showToast({ message: t('me.restore.failed'), isError: true }),
     gcTime: 0,
   });
 }

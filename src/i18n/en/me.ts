@@ -9,7 +9,6 @@ export const me = {
     kilograms: 'kg',
     invalidHeight: 'Enter a height in centimetres, from {{min}} to {{max}}.',
     invalidWeight: 'Enter a weight in kilograms, from {{min}} to {{max}}.',
-    saved: 'Profile saved',
     loadFailed: 'Your profile didn’t load',
   },
   mood: { title: 'Mood and milestones', subtitle: 'Your journal and cards' },
@@ -22,7 +21,6 @@ export const me = {
   appearance: {
     title: 'Appearance',
     modes: { system: 'Same as phone', light: 'Light', dark: 'Dark' },
-    darkHint: 'Gentler for late injections',
   },
   privacy: {
     title: 'Privacy',
@@ -34,9 +32,8 @@ export const me = {
       title: 'App lock',
       subtitle: 'Ask for your face, fingerprint or passcode after a minute away.',
       prompt: 'Turn on app lock',
-      unavailableTitle: 'App lock needs a screen lock',
-      unavailableMessage:
-        'Set a passcode in your phone’s settings, then try again. On Android, it also needs version 11 or later.',
+      unavailable:
+        'Set a passcode in your phone’s settings first. On Android, this needs version 11 or later.',
     },
     reminderText: {
       title: 'Reminder text',
@@ -86,7 +83,6 @@ export const me = {
       'Choose a file that you exported from Tendril. You’ll see what it holds before anything changes.',
     chooseFile: 'Choose a file',
     chooseAnotherFile: 'Choose another file',
-    checking: 'Checking the file…',
     summaryTitle: '{{nickname}}’s data',
     exportedAt: 'Exported {{date}} at {{time}}',
     counts: {
@@ -96,18 +92,15 @@ export const me = {
       hormoneResult: 'Hormone results',
       follicleScan: 'Follicle scans',
     },
-    scheduleNote:
-      'Reminders will follow this file. Check them against any change your clinic has made since.',
-    replaceTitle: 'This replaces everything now in Tendril',
-    replaceMessage: 'Anything that isn’t in the file will be lost.',
+    remindersTitle: 'Reminders will follow this file',
+    remindersMessage: 'Check them against any change your clinic has made since it was exported.',
     restore: 'Restore',
     confirmTitle: 'Replace your data?',
     confirmMessage:
-      'What’s in Tendril now will be replaced by the export from {{date}}. This can’t be undone.',
+      'Everything now in Tendril will be replaced. Anything that isn’t in this file will be lost.',
     confirm: 'Replace',
     succeeded: 'Your data has been restored.',
-    failedTitle: 'The restore didn’t finish',
-    failedMessage: 'Nothing was changed. Check that your phone has free space, then try again.',
+    failed: 'The restore didn’t finish, and nothing was changed. Check your phone’s free space.',
     unchanged: 'Nothing on this phone was changed.',
     errors: {
       unreadable: {
@@ -155,7 +148,7 @@ export const me = {
   deleteAll: {
     title: 'Delete all data',
     warningTitle: 'This can’t be undone',
-    warningMessage: 'There is no copy anywhere else. Tendril will erase from this phone:',
+    warningMessage: 'We keep no copy. This erases from your phone:',
     items: {
       treatment: 'Cycles, tasks, medications and doses',
       results: 'Results, scans and embryo records',
@@ -164,14 +157,13 @@ export const me = {
       reminders: 'Every reminder, including any for a trigger shot',
     },
     exportFirst: 'Export a copy first',
-    keptNote: 'This doesn’t cancel VIP or delete your account. You can do both from Me beforehand.',
+    keptNote:
+      'If you have VIP or an account, this doesn’t cancel or close them. You can do that from Me first.',
     keyword: 'DELETE',
     fieldLabel: 'Type {{keyword}} to confirm',
     fieldError: 'Type the word {{keyword}} to go ahead.',
     confirm: 'Delete everything',
-    failedTitle: 'Not everything could be deleted',
-    failedMessage:
-      'Please try again. If this keeps happening, uninstalling Tendril removes the rest.',
+    failed: 'Not everything could be deleted. Please try again.',
     succeeded: 'Everything has been deleted from this phone.',
   },
 };

@@ -1,0 +1,79 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ProfileFields } from '@/components/profile/ProfileFields';
+import { Button, FormTextField, QueryState, StackScreen } from '@/components/ui';
+import type { Profile } from '@/domain/profile/types';
+import { useProfile, useUpdateProfile } from '@/hooks/queries/useProfile';
+import { useToday } from '@/hooks/useClock';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFormatter } from '@/hooks/useFormatter';
+
+import { createProfileFormSchema } from './profileFormSchema';
+
+function ProfileForm({ profile }: { profile: Profile }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const updateProfile = useUpdateProfile();
+  const formatMeasurement = (value: number | null) =>
+    value === null ? '' : formatter.formatNumberInput(value);
+  const form = useForm({
+    resolver: zodResolver(createProfileFormSchema(t, useToday(), formatter)),
+    defaultValues: {
+      nickname: profile.nickname,
+      birthYear: String(profile.birthYear),
+      clinic: profile.clinic ?? '',
+      clinicPhone: profile.clinicPhone ?? '',
+      heightCm: formatMeasurement(profile.heightCm),
+      weightKg: formatMeasurement(profile.weightKg),
+    },
+  });
+  const { discardSheet, leaveScreen } = useDiscardGuard(form.formState.isDirty);
+  const saveProfile = form.handleSubmit((changes) =>
+    updateProfile.mutate(changes, { onSuccess: () => leaveScreen() }),
+  );
+
+  return (
+    <StackScreen
+      title={t('me.profile.title')}
+      footer={
+        <Button label={t('common.save')} isBusy={updateProfile.isPending} onPress={saveProfile} />
+      }
+    >
+      <FormProvider {...form}>
+        <ProfileFields />
+      </FormProvider>
+      <FormTextField
+        control={form.control}
+        name="heightCm"
+        label={t('me.profile.height')}
+        suffix={t('me.profile.centimetres')}
+        isOptional
+        isDecimal
+      />
+      <FormTextField
+        control={form.control}
+        name="weightKg"
+        label={t('me.profile.weight')}
+        suffix={t('me.profile.kilograms')}
+        isOptional
+        isDecimal
+      />
+      {discardSheet}
+    </StackScreen>
+  );
+}
+
+export function EditProfileScreen() {
+  const { t } = useTranslation();
+  const profileQuery = useProfile();
+  // A failed refresh must not replace a form that holds input.
+  return profileQuery.data ? (
+    <ProfileForm profile={profileQuery.data} />
+  ) : (
+    <StackScreen title={t('me.profile.title')}>
+      <QueryState query={profileQuery}>{() => null}</QueryState>
+    </StackScreen>
+  );
+}
