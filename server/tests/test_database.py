@@ -40,18 +40,21 @@ async def test_first_request_after_a_disconnect_succeeds(client, database):
     assert (await client.get("/health")).status_code == 200
 
 
-async def test_connections_are_granted_in_request_order(context):
-    task_names = []
+async def test_connections_are_granted_in_request_order(context, client):
+    await client.get("/health")
+    granted_indexes = []
 
-    async def connect_twice(task_name):
-        for _ in range(2):
-            async with context.database.connect() as connection:
-                await connection.execute(select(1))
-                task_names.append(task_name)
+    async def request_connection(index):
+        async with context.database.connect():
+            granted_indexes.append(index)
 
-    await asyncio.gather(connect_twice("a"), connect_twice("b"), connect_twice("c"))
+    # One request on each event loop iteration, so that some arrive just as a connection is freed.
+    async with asyncio.TaskGroup() as task_group:
+        for index in range(30):
+            task_group.create_task(request_connection(index))
+            await asyncio.sleep(0)
 
-    assert task_names == ["a", "b", "c", "a", "b", "c"]
+    assert granted_indexes == list(range(30))
 
 
 async def test_exhausted_pool_returns_503(client, context, monkeypatch):
