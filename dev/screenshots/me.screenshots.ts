@@ -91,7 +91,7 @@ const PREPARATIONS: Record<string, (page: Page) => Promise<unknown>> = {
 };
 
 export const screenshots: Screenshot[] = Object.entries(PREPARATIONS).map(([name, prepare]) => ({
-  name: `me-${name}`,
+  name,
   scenario: 'history',
   prepare: async (page) => void (await prepare(page)),
 }));
