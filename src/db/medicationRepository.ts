@@ -3,6 +3,7 @@ import {
   getEarliestEffectiveDate,
   reviseSchedule,
 } from '@/domain/medication/revision';
+import { adjustSupply, type SupplyAdjustment } from '@/domain/medication/supply';
 import type {
   DateRange,
   DoseLog,
@@ -211,4 +212,23 @@ export async function undoStopMedications(
 
 export function deleteMedication(connection: Connection, id: string): Promise<void> {
   return medicationTable.deleteById(connection, id);
+}
+
+/** Returns the running medications of active cycles whose supply is tracked, with all their logs. */
+export function listSuppliedMedications(connection: Connection) {
+  const condition = "cycle.status = 'active' AND medication.active = 1 AND supply IS NOT NULL";
+  return selectMedicationRecords(connection, condition, []);
+}
+
+export async function updateSupply(
+  connection: Connection,
+  { id, ...adjustment }: { id: string } & SupplyAdjustment,
+  clock: ClockReading,
+): Promise<void> {
+  const supply = adjustSupply(await getMedication(connection, id), adjustment, clock);
+  await medicationTable.update(connection, id, { supply });
+}
+
+export function clearSupply(connection: Connection, id: string): Promise<void> {
+  return medicationTable.update(connection, id, { supply: null });
 }

@@ -54,3 +54,11 @@ export function listDosesUntil(
     .sort();
   return listDoses(records, { start, end }, zone);
 }
+
+/** Returns the period in force, else the next one to start, else the last one. */
+export function getCurrentPeriod(
+  periods: readonly SchedulePeriod[],
+  today: LocalDate,
+): SchedulePeriod | undefined {
+  return periods.find(({ endDate }) => (endDate ?? today) >= today) ?? periods.at(-1);
+}

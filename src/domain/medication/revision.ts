@@ -10,9 +10,10 @@ import type { MedicationRecord, Prescription, SchedulePeriod } from './types';
  * - `replace`: the start date of a medication without logs moved, so it is scheduled afresh.
  * - `change`: amount, times or frequency differ from an effective date on.
  * - `restart`: a stopped or finished medication resumes on an effective date.
+ * - `planned`: a change that has not begun stays as it is, or starts earlier.
  * - `endDate`: at most the end date differs.
  */
-export type RevisionKind = 'replace' | 'change' | 'restart' | 'endDate';
+export type RevisionKind = 'replace' | 'change' | 'restart' | 'planned' | 'endDate';
 
 export function createPeriod(prescription: Prescription): SchedulePeriod {
   const { doseAmount, unit, frequency, startDate, endDate } = prescription;
@@ -46,7 +47,10 @@ export function getRevisionKind(
   if (!latestPeriod || (hasStartMoved && record.logs.length === 0)) {
     return 'replace';
   }
-  return getRegimenKey(latestPeriod) === getRegimenKey(prescription) ? 'endDate' : 'change';
+  if (getRegimenKey(latestPeriod) !== getRegimenKey(prescription)) {
+    return 'change';
+  }
+  return record.periods.length > 1 && latestPeriod.startDate > today ? 'planned' : 'endDate';
 }
 
 function truncatePeriods(periods: readonly SchedulePeriod[], end: LocalDate): SchedulePeriod[] {
@@ -139,9 +143,11 @@ export function reviseSchedule(
       : { ...record, periods: moveEndDate(record.periods, prescription.endDate) };
   }
   const period = createPeriod({ ...prescription, startDate: effectiveDate });
-  const previousPeriod = findPeriod(record.periods, effectiveDate);
+  const previousPeriod = record.periods
+    .filter(({ startDate }) => startDate <= effectiveDate)
+    .at(-1);
   const keepsAlternation =
-    kind === 'change' &&
+    kind !== 'restart' &&
     period.frequency === 'every_other_day' &&
     previousPeriod?.frequency === 'every_other_day';
   const anchorDate = keepsAlternation ? previousPeriod.anchorDate : effectiveDate;
@@ -199,21 +205,23 @@ export function getDefaultEffectiveDate(
   clock: ClockReading,
 ): LocalDate {
   const { today, zone } = clock;
-  const latestStartDate = record.periods.at(-1)?.startDate ?? today;
+  const latestPeriod = record.periods.at(-1);
+  const latestStartDate = latestPeriod?.startDate ?? today;
   if (getRevisionKind(record, prescription, today) === 'restart') {
     const restartDate = getDefaultRestartDate(record, prescription, clock);
     const firstStartDate = record.periods[0]?.startDate ?? today;
     return firstStartDate > restartDate ? firstStartDate : restartDate;
   }
   const earliestDate = getEarliestEffectiveDate(record, today);
-  if (earliestDate > today) {
-    return addDays(earliestDate, 1);
-  }
-  const doses = listDosesOn(record, today, zone);
-  const isTodayLogged = doses.length > 0 && doses.every((dose) => dose.log);
   // The form shows the latest period, so an edit of one that has not begun starts with it.
-  if (latestStartDate > today) {
+  // A single dose keeps its date, since a later one would schedule a second dose.
+  const isSingleDose = latestPeriod?.frequency === 'once' && prescription.frequency === 'once';
+  if (latestStartDate > earliestDate || isSingleDose) {
     return latestStartDate;
   }
-  return isTodayLogged || getEffectOnToday(record, prescription, clock) ? addDays(today, 1) : today;
+  const doses = listDosesOn(record, earliestDate, zone);
+  const isDayLogged = doses.length > 0 && doses.every((dose) => dose.log);
+  const isPostponed =
+    earliestDate > today || isDayLogged || getEffectOnToday(record, prescription, clock) !== null;
+  return isPostponed ? addDays(earliestDate, 1) : today;
 }

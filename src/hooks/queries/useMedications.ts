@@ -7,6 +7,7 @@ import {
   undoStopMedications,
   updateMedication,
 } from '@/db/medicationRepository';
+import { markMedicationsReviewed } from '@/db/triggerShotRepository';
 
 import { useDatabaseMutation, useDatabaseQuery } from './useDatabase';
 
@@ -41,4 +42,14 @@ export function useUndoStopMedications() {
 
 export function useDeleteMedication() {
   return useDatabaseMutation(deleteMedication);
+}
+
+/** Stops the chosen medications and records the answer in one transaction. */
+export function useStopMedicationsAfterTrigger() {
+  return useDatabaseMutation(
+    async (connection, input: { triggerShotId: string; medicationIds: string[] }, clock) => {
+      await stopMedications(connection, input.medicationIds, clock);
+      await markMedicationsReviewed(connection, input.triggerShotId);
+    },
+  );
 }

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, QueryState, Sheet, SheetHeading } from '@/components/ui';
+import { getDoseKey } from '@/domain/medication/doses';
+import type { DoseReference } from '@/domain/medication/types';
+import { useDose } from '@/hooks/queries/useDoses';
+import { useClock } from '@/hooks/useClock';
+
+import { useDoseSubject } from './useDoseSubject';
+import { useSheetSubject } from './useSheetSubject';
+import { useTwoStepContent } from './useTwoStepContent';
+
+interface ConfirmDoseSheetProps {
+  /** Null hides the sheet. Another dose returns it to step 1. */
+  dose: DoseReference | null;
+  onClose(): void;
+  onHidden?(): void;
+}
+
+interface LoadedSheetProps extends Omit<ConfirmDoseSheetProps, 'dose'> {
+  reference: DoseReference;
+  isVisible: boolean;
+  openCount: number;
+}
+
+function DoseSheet({ reference, isVisible, openCount, onClose, onHidden }: LoadedSheetProps) {
+  const { t } = useTranslation();
+  const query = useDose(reference, useClock().zone);
+  const subject = useDoseSubject(query.data ?? null, openCount, onClose);
+  const content = useTwoStepContent(subject, openCount, onClose);
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={t('dose.sheet.title')}
+      isTitleHidden
+      onClose={onClose}
+      onHidden={onHidden}
+      footer={
+        content?.footer ?? <Button variant="neutral" label={t('common.done')} onPress={onClose} />
+      }
+    >
+      {content?.body ?? (
+        <QueryState query={query}>
+          {() => (
+            <SheetHeading
+              icon="calendar-remove-outline"
+              tone="neutral"
+              title={t('dose.sheet.gone.title')}
+              message={t('dose.sheet.gone.message')}
+            />
+          )}
+        </QueryState>
+      )}
+    </Sheet>
+  );
+}
+
+/** Logs a dose in two steps, and skips, corrects or undoes one. */
+export function ConfirmDoseSheet({ dose, ...props }: ConfirmDoseSheetProps) {
+  const { subject, openCount } = useSheetSubject(dose, dose && getDoseKey(dose));
+  return (
+    subject && (
+      <DoseSheet reference={subject} isVisible={dose !== null} openCount={openCount} {...props} />
+    )
+  );
+}
