@@ -20,6 +20,10 @@ body,
   overflow: hidden;
 }
 
+svg text {
+  font-family: 'Segoe UI';
+}
+
 * {
   scrollbar-width: none;
 }

@@ -17,7 +17,7 @@ const VARIANTS = {
   largeText: { colorScheme: 'light', viewport: { width: 390, height: 844 } },
 } as const;
 const SETTLE_DURATION_MS = 450;
-const ACTION_TIMEOUT_MS = 15_000;
+const ACTION_TIMEOUT_MS = 30_000;
 
 type VariantName = keyof typeof VARIANTS;
 
@@ -71,15 +71,11 @@ async function assertAccessible(page: Page): Promise<void> {
 }
 
 async function captureScreenshot(
-  browser: Browser,
+  page: Page,
   appUrl: string,
   { name, prepare, ...urlParameters }: Screenshot,
   variant: VariantName,
 ): Promise<void> {
-  const context = await browser.newContext({ ...VARIANTS[variant], deviceScaleFactor: 1.5 });
-  const page = await context.newPage();
-  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  page.on('pageerror', (error) => reportFailure(name, error));
   try {
     await page.goto(`${appUrl}?${new URLSearchParams(urlParameters)}`);
     await page.getByRole('heading').first().waitFor();
@@ -94,7 +90,7 @@ async function captureScreenshot(
     reportFailure(`${name} (${variant})`, error);
   }
   await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
-  await context.close();
+  await page.evaluate(() => localStorage.clear());
 }
 
 function reportFailure(name: string, error: unknown): void {
@@ -102,16 +98,27 @@ function reportFailure(name: string, error: unknown): void {
   process.exitCode = 1;
 }
 
+async function openPage(browser: Browser, variant: VariantName): Promise<Page> {
+  const context = await browser.newContext({ ...VARIANTS[variant], deviceScaleFactor: 1.5 });
+  const page = await context.newPage();
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  page.on('pageerror', (error) => reportFailure(page.url(), error));
+  return page;
+}
+
 async function main(): Promise<void> {
   const screenshots = await loadScreenshots();
   const variants = options.variants.split(',') as VariantName[];
   const server = await startPreviewServer();
   const browser = await chromium.launch(getChromiumLaunchOptions());
-  for (const screenshot of screenshots) {
-    await Promise.all(
-      variants.map((variant) => captureScreenshot(browser, server.appUrl, screenshot, variant)),
-    );
-  }
+  await Promise.all(
+    variants.map(async (variant) => {
+      const page = await openPage(browser, variant);
+      for (const screenshot of screenshots) {
+        await captureScreenshot(page, server.appUrl, screenshot, variant);
+      }
+    }),
+  );
   await browser.close();
   await server.close();
   console.log(`Wrote ${screenshots.length * variants.length} images to screenshots/`);
