@@ -1,0 +1,95 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { ConfirmationSheet, ListCard, ListRow, Text } from '@/components/ui';
+import type { Measurement } from '@/domain/result/types';
+import { isAtRecheckLimit } from '@/domain/result/units';
+
+import { useResultText } from './useResultText';
+
+interface RecheckItem {
+  name: string;
+  quantity: string;
+}
+
+interface RecheckedSaveOptions<Input> {
+  mutation: UseMutationResult<void, Error, Input>;
+  listRecheckItems(input: Input): RecheckItem[];
+  onSaved(input: Input): void;
+}
+
+interface RecheckedSave<Input> {
+  requestSave(input: Input): void;
+  /** Must be rendered by the screen. */
+  recheckSheet: ReactElement;
+}
+
+/** Saves once, after asking about any value that looks like a typing error. */
+export function useRecheckedSave<Input>(
+  options: RecheckedSaveOptions<Input>,
+): RecheckedSave<Input> {
+  const { mutation, listRecheckItems, onSaved } = options;
+  const { t } = useTranslation();
+  const hasStartedSaving = useRef(false);
+  const [recheck, setRecheck] = useState<{ input: Input; items: RecheckItem[] } | null>(null);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function saveOnce(input: Input): void {
+    if (hasStartedSaving.current) {
+      return;
+    }
+    hasStartedSaving.current = true;
+    mutation.mutate(input, {
+      onSuccess: () => onSaved(input),
+      onError: () => {
+        hasStartedSaving.current = false;
+      },
+    });
+  }
+
+  return {
+    requestSave(input) {
+      const items = listRecheckItems(input);
+      if (items.length === 0) {
+        saveOnce(input);
+        return;
+      }
+      Keyboard.dismiss();
+      setRecheck({ input, items });
+      setIsSheetVisible(true);
+    },
+    recheckSheet: (
+      <ConfirmationSheet
+        isVisible={isSheetVisible}
+        icon="magnify"
+        tone="warning"
+        title={t('result.recheck.title')}
+        message={t('result.recheck.message', { count: recheck?.items.length ?? 0 })}
+        confirmLabel={t('result.recheck.confirm')}
+        cancelLabel={t('result.recheck.cancel')}
+        onConfirm={() => recheck && saveOnce(recheck.input)}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        <ListCard>
+          {recheck?.items.map(({ name, quantity }, index) => (
+            <ListRow
+              key={index}
+              title={name}
+              trailing={<Text variant="subheading">{quantity}</Text>}
+            />
+          ))}
+        </ListCard>
+      </ConfirmationSheet>
+    ),
+  };
+}
+
+export function useHormoneRecheckItems(): (results: readonly Measurement[]) => RecheckItem[] {
+  const { getTestName, formatQuantity } = useResultText();
+  return (results) =>
+    results
+      .filter(isAtRecheckLimit)
+      .map((result) => ({ name: getTestName(result), quantity: formatQuantity(result) }));
+}
