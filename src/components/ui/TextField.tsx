@@ -18,7 +18,7 @@ interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
-function useAmbiguousNumberHint(text: string): string | undefined {
+export function useAmbiguousNumberHint(text: string): string | undefined {
   const { t } = useTranslation();
   const { parseNumber, formatNumberInput } = useFormatter();
   const value = isAmbiguousDecimal(text) ? parseNumber(text) : null;

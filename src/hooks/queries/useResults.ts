@@ -17,6 +17,12 @@ export function useHormoneResults(cycleId: string) {
   );
 }
 
+export function useHormoneResult(resultId: string) {
+  return useDatabaseQuery(['hormoneResult', resultId], (connection) =>
+    hormoneResultTable.getById(connection, resultId),
+  );
+}
+
 export function useLatestUnits() {
   return useDatabaseQuery(['latestUnits'], findLatestUnits);
 }
@@ -36,6 +42,12 @@ export function useDeleteHormoneResult() {
 export function useFollicleScans(cycleId: string) {
   return useDatabaseQuery(['follicleScans', cycleId], (connection) =>
     listFollicleScans(connection, cycleId),
+  );
+}
+
+export function useFollicleScan(scanId: string) {
+  return useDatabaseQuery(['follicleScan', scanId], (connection) =>
+    follicleScanTable.getById(connection, scanId),
   );
 }
 

@@ -1,10 +1,7 @@
 export const result = {
   tabs: { hormones: 'Hormones', follicles: 'Follicles' },
-  noCycle: {
-    title: 'No cycle yet',
-    message: 'Start a cycle, and your blood results and scans will have a home here.',
-    action: 'Start cycle',
-  },
+  noCycle: 'Start a cycle, and your blood results and scans will have a home here.',
+  day: { stimulation: 'Stimulation day {{day}}', cycle: 'Cycle day {{day}}' },
   add: {
     title: 'Add results',
     manual: 'Enter blood results',
@@ -16,6 +13,10 @@ export const result = {
     folliclesDetail: 'Sizes and lining from an ultrasound',
   },
   footnote: 'Your clinic is the one to say what these numbers mean for you.',
+  scanProblem: {
+    offline: 'Reading needs a connection; enter values by hand.',
+    unavailable: 'Your photo couldn’t be read just now. Try again, or enter values by hand.',
+  },
   marker: {
     E2: { short: 'E2', name: 'Estradiol', full: 'Estradiol (E2)' },
     LH: { short: 'LH', name: 'Luteinising hormone', full: 'LH' },
@@ -30,7 +31,6 @@ export const result = {
       title: 'No blood results yet',
       message: 'Add the values from a blood draw, and each hormone gets its own chart.',
     },
-    seriesGroup: 'Hormone',
     fromPhoto: 'from a photo',
     change: {
       rise: '↑ {{percent}}% {{period}}',
@@ -40,6 +40,7 @@ export const result = {
       days_one: 'in {{count}} day',
       days_other: 'in {{count}} days',
     },
+    chartUnit: 'The chart is in {{unit}}, the unit of your first result.',
     logScale: 'Log scale: equal steps up are equal multiples.',
     hollowPoint: 'A hollow point was reported as below or above that value.',
     summary_one: '{{name}} chart: one result, {{last}}.',
@@ -70,8 +71,10 @@ export const result = {
   },
   recheck: {
     title: 'Please recheck',
-    message_one: 'This is higher than we’d expect to be typed. Compare it with your report.',
-    message_other: 'These are higher than we’d expect to be typed. Compare them with your report.',
+    message_one:
+      'A number this large can be a typing slip or the wrong unit. Compare it with your report.',
+    message_other:
+      'Numbers this large can be typing slips or the wrong unit. Compare them with your report.',
     confirm: 'It’s correct',
     cancel: 'Change it',
   },
@@ -83,7 +86,7 @@ export const result = {
     timePlaceholder: 'Add time',
     intro: 'Fill in the ones you have, and check each unit against your report.',
     addOther: 'Add another test',
-    noValues: 'Enter at least one value.',
+    noValues: 'Enter at least one value to save.',
     saved_one: 'Result saved',
     saved_other: '{{count}} results saved',
     delete: 'Delete result',
@@ -105,7 +108,7 @@ export const result = {
     count_other: '{{count}} follicles',
     side: { left: 'Left', right: 'Right' },
     smallCount: '{{count}} small',
-    lining: 'lining {{size}}',
+    lining: 'Lining {{size}}',
     millimetres: '{{size}} mm',
   },
   follicleForm: {
@@ -113,10 +116,11 @@ export const result = {
     editTitle: 'Edit scan',
     date: 'Scan date',
     ovary: { left: 'Left ovary', right: 'Right ovary' },
-    sizeLabel: { left: 'Left follicle size', right: 'Right follicle size' },
-    smallLabel: { left: 'Small on the left', right: 'Small on the right' },
-    sizeHint: 'Type each size, then the key that moves on. Small ones can be just a count.',
-    addSize: { left: 'Add left follicle', right: 'Add right follicle' },
+    sizeLabel: { left: 'Left size', right: 'Right size' },
+    smallLabel: { left: 'Left small ones', right: 'Right small ones' },
+    countPlaceholder: 'Count',
+    sizeHint:
+      'Type a size, press Next, and keep going. Small follicles that weren’t measured can be just a count.',
     removeSize: 'Remove {{size}}',
     unit: 'mm',
     lining: 'Lining',
