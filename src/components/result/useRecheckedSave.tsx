@@ -16,7 +16,7 @@ interface RecheckItem {
 
 interface RecheckedSaveOptions<Input> {
   mutation: UseMutationResult<void, Error, Input>;
-  listRecheckItems(input: Input): RecheckItem[];
+  listRecheckItems(input: NoInfer<Input>): RecheckItem[];
   onSaved(input: Input): void;
 }
 

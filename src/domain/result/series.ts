@@ -30,18 +30,18 @@ export function getSeriesKey({ marker, label, unit }: Measurement): string {
   return marker === 'other' ? JSON.stringify([label, unit]).toLowerCase() : marker;
 }
 
-function groupBy<Key>(
-  results: readonly HormoneResult[],
-  getKey: (result: HormoneResult) => Key,
-): Map<Key, [HormoneResult, ...HormoneResult[]]> {
-  const groups = new Map<Key, [HormoneResult, ...HormoneResult[]]>();
-  for (const result of results) {
-    const key = getKey(result);
+function groupBy<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Map<string, [Item, ...Item[]]> {
+  const groups = new Map<string, [Item, ...Item[]]>();
+  for (const item of items) {
+    const key = getKey(item);
     const group = groups.get(key);
     if (group) {
-      group.push(result);
+      group.push(item);
     } else {
-      groups.set(key, [result]);
+      groups.set(key, [item]);
     }
   }
   return groups;
@@ -79,6 +79,14 @@ export function buildHormoneSeries(results: readonly HormoneResult[]): HormoneSe
       return { key, marker, label, unit, points: createPoints(seriesResults, sampledOn, unit) };
     })
     .sort((first, second) => MARKERS.indexOf(first.marker) - MARKERS.indexOf(second.marker));
+}
+
+/** Returns each sample date once, at the mean position of its points. */
+export function listDatePositions({ points }: HormoneSeries): { date: LocalDate; x: number }[] {
+  return [...groupBy(points, ({ result }) => result.sampledOn)].map(([date, dayPoints]) => ({
+    date,
+    x: dayPoints.reduce((sum, { x }) => sum + x, 0) / dayPoints.length,
+  }));
 }
 
 /** Returns null when either value is only a bound, or when the earlier one is 0. */

@@ -13,10 +13,6 @@ export const result = {
     folliclesDetail: 'Sizes and lining from an ultrasound',
   },
   footnote: 'Your clinic is the one to say what these numbers mean for you.',
-  scanProblem: {
-    offline: 'Reading needs a connection; enter values by hand.',
-    unavailable: 'Your photo couldn’t be read just now. Try again, or enter values by hand.',
-  },
   marker: {
     E2: { short: 'E2', name: 'Estradiol', full: 'Estradiol (E2)' },
     LH: { short: 'LH', name: 'Luteinising hormone', full: 'LH' },

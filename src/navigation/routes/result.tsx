@@ -3,11 +3,8 @@ import { EditFollicleScanScreen } from '@/screens/data/EditFollicleScanScreen';
 
 import { Stack } from '../stack';
 
-/** Why Scan report handed over to the manual form. */
-export type ScanProblem = 'offline' | 'unavailable';
-
 export type ResultParamList = {
-  EditBloodDraw: { cycleId: string; resultId?: string; scanProblem?: ScanProblem };
+  EditBloodDraw: { cycleId: string; resultId?: string };
   EditFollicleScan: { cycleId: string; scanId?: string };
 };
 

@@ -1,19 +1,9 @@
-import { useHormoneResult, useLatestUnits } from '@/hooks/queries/useResults';
+import { useHormoneResult } from '@/hooks/queries/useResults';
 import type { ScreenProps } from '@/navigation/types';
 
 import { FormQueryState } from './components/FormQueryState';
 import { HormoneResultForm } from './components/HormoneResultForm';
 import { NewBloodDrawForm } from './components/NewBloodDrawForm';
-
-function NewBloodDraw({ cycleId, scanProblem }: ScreenProps<'EditBloodDraw'>['route']['params']) {
-  return (
-    <FormQueryState query={useLatestUnits()}>
-      {(latestUnits) => (
-        <NewBloodDrawForm cycleId={cycleId} latestUnits={latestUnits} scanProblem={scanProblem} />
-      )}
-    </FormQueryState>
-  );
-}
 
 function SavedResult({ resultId }: { resultId: string }) {
   return (
@@ -27,6 +17,6 @@ export function EditBloodDrawScreen({ route: { params } }: ScreenProps<'EditBloo
   return params.resultId ? (
     <SavedResult resultId={params.resultId} />
   ) : (
-    <NewBloodDraw {...params} />
+    <NewBloodDrawForm cycleId={params.cycleId} />
   );
 }

@@ -20,8 +20,8 @@ import { useSizeBandColors } from '@/theme/sizeBandColors';
 import { joinDetails, useVisitText } from '../useVisitText';
 
 const MIN_BUBBLE_DIAMETER = 24;
-const MAX_BUBBLE_DIAMETER = 46;
-const BUBBLE_DIAMETER_PER_MM = 2.3;
+const MAX_BUBBLE_DIAMETER = 41;
+const BUBBLE_DIAMETER_PER_MM = 2.2;
 
 function FollicleBubble({ sizeMm }: { sizeMm: number }) {
   const { formatNumber } = useFormatter();

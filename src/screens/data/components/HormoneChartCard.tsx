@@ -8,6 +8,7 @@ import { Badge, Card, Column, Row, Text } from '@/components/ui';
 import { createValueAxis } from '@/domain/chart/axis';
 import {
   getValueChange,
+  listDatePositions,
   type HormonePoint,
   type HormoneSeries,
   type ValueChange,
@@ -58,19 +59,21 @@ function PointReadout({ series, point, previousPoint }: PointReadoutProps) {
           formatVisitDate(result.sampledOn, result.sampledTime),
         )}
       </Text>
-      <Row gap="xs" style={styles.valueLine}>
-        <Text variant="display">{formatValue(result)}</Text>
-        <Text>{result.unit}</Text>
-      </Row>
-      {(convertedQuantity || series.points.length > 1) && (
-        <Row gap="sm" style={styles.detailLine}>
-          {convertedQuantity && (
-            <Text variant="caption" tone="neutral">
-              {formatConvertedQuantity({ ...result, ...convertedQuantity })}
-            </Text>
-          )}
-          {change && <ChangeBadge change={change} />}
+      <Row gap="xs" style={styles.readoutLine}>
+        <Row gap="xs" style={styles.quantity}>
+          <Text variant="display">{formatValue(result)}</Text>
+          <Text>{result.unit}</Text>
         </Row>
+        {change && (
+          <Column>
+            <ChangeBadge change={change} />
+          </Column>
+        )}
+      </Row>
+      {convertedQuantity && (
+        <Text variant="caption" tone="neutral">
+          {formatConvertedQuantity({ ...result, ...convertedQuantity })}
+        </Text>
       )}
     </Column>
   );
@@ -110,12 +113,10 @@ export function HormoneChartCard({ series }: { series: HormoneSeries }) {
   const spokenSummary = useSpokenSummary(series);
   const [touchedPoint, setTouchedPoint] = useState<HormonePoint | null>(null);
   const { points, valueAxis, xLabels } = useMemo(() => {
-    // Each date is labelled once, under its last sample.
-    const xByDate = new Map(series.points.map(({ x, result }) => [result.sampledOn, x]));
     return {
       points: series.points.map((item) => ({ ...item, isHollow: item.result.comparator !== null })),
       valueAxis: createValueAxis(series.points.map(({ y }) => y)),
-      xLabels: [...xByDate].map(([date, x]) => ({ x, text: formatDate(date) })),
+      xLabels: listDatePositions(series).map(({ date, x }) => ({ x, text: formatDate(date) })),
     };
   }, [series, formatDate]);
   const touchedIndex = points.findIndex((item) => item === touchedPoint);
@@ -143,7 +144,7 @@ export function HormoneChartCard({ series }: { series: HormoneSeries }) {
         xLabels={xLabels}
         spokenSummary={spokenSummary}
         selectedPoint={selectedPoint}
-        onSelectPoint={setTouchedPoint}
+        onSelectPoint={(point) => setTouchedPoint(point)}
       />
       {notes.length > 0 && (
         <Text variant="caption" tone="neutral">
@@ -155,7 +156,6 @@ export function HormoneChartCard({ series }: { series: HormoneSeries }) {
 }
 
 const styles = StyleSheet.create({
-  valueLine: { flexWrap: 'wrap', alignItems: 'baseline' },
-  // As high as the badge, so that the chart stays still while a finger moves across it.
-  detailLine: { minHeight: 24, flexWrap: 'wrap', justifyContent: 'space-between' },
+  readoutLine: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  quantity: { flexShrink: 1, flexWrap: 'wrap', alignItems: 'baseline' },
 });

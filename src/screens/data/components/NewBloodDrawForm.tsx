@@ -1,42 +1,34 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { FormProvider, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MeasurementFields } from '@/components/result/MeasurementFields';
 import { useHormoneRecheckItems, useRecheckedSave } from '@/components/result/useRecheckedSave';
-import { Banner, Button, Card, Field, StackScreen, Text } from '@/components/ui';
+import { Button, Card, Field, StackScreen, Text } from '@/components/ui';
 import { createBlankDraft } from '@/domain/result/measurementDraft';
 import { getBaseUnit, KNOWN_MARKERS, type Marker } from '@/domain/result/units';
-import { useCreateHormoneResults } from '@/hooks/queries/useResults';
+import { useCreateHormoneResults, useLatestUnits } from '@/hooks/queries/useResults';
 import { useToday } from '@/hooks/useClock';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import type { ScanProblem } from '@/navigation/routes/result';
 import { revealResults } from '@/store/dataViewStore';
 import { showToast } from '@/store/toastStore';
 
 import { useBloodDrawForm } from '../bloodDrawForm';
+import { FormQueryState } from './FormQueryState';
 import { SampleTimeFields } from './SampleTimeFields';
 
 interface NewBloodDrawFormProps {
   cycleId: string;
+  /** Shown above the fields. */
+  renderNotice?(isDirty: boolean): ReactNode;
+}
+
+interface LoadedFormProps extends NewBloodDrawFormProps {
   latestUnits: Partial<Record<Marker, string>>;
-  scanProblem: ScanProblem | undefined;
 }
 
-function ScanProblemBanner({ problem, onRetry }: { problem: ScanProblem; onRetry(): void }) {
+function LoadedForm({ cycleId, latestUnits, renderNotice }: LoadedFormProps) {
   const { t } = useTranslation();
-  return (
-    <Banner
-      icon={problem === 'offline' ? 'wifi-off' : 'alert-circle-outline'}
-      title={t(`result.scanProblem.${problem}`)}
-      actions={[{ label: t('common.retry'), onPress: onRetry }]}
-    />
-  );
-}
-
-export function NewBloodDrawForm({ cycleId, latestUnits, scanProblem }: NewBloodDrawFormProps) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const form = useBloodDrawForm({
     sampledOn: useToday(),
     sampledTime: null,
@@ -65,12 +57,7 @@ export function NewBloodDrawForm({ cycleId, latestUnits, scanProblem }: NewBlood
       title={t('result.draw.addTitle')}
       footer={<Button label={t('common.save')} isBusy={mutation.isPending} onPress={submit} />}
     >
-      {scanProblem && (
-        <ScanProblemBanner
-          problem={scanProblem}
-          onRetry={() => navigation.dispatch(StackActions.replace('ScanReport', { cycleId }))}
-        />
-      )}
+      {renderNotice?.(form.formState.isDirty)}
       <FormProvider {...form}>
         <SampleTimeFields />
         <Card>
@@ -106,5 +93,14 @@ export function NewBloodDrawForm({ cycleId, latestUnits, scanProblem }: NewBlood
       {recheckSheet}
       {discardSheet}
     </StackScreen>
+  );
+}
+
+/** Takes a whole blood draw in one save, with each marker in the unit of its latest result. */
+export function NewBloodDrawForm(props: NewBloodDrawFormProps) {
+  return (
+    <FormQueryState query={useLatestUnits()}>
+      {(latestUnits) => <LoadedForm {...props} latestUnits={latestUnits} />}
+    </FormQueryState>
   );
 }

@@ -6,6 +6,7 @@ import { useResultText } from '@/components/result/useResultText';
 import {
   Card,
   ChipRow,
+  FieldError,
   FormTextField,
   Icon,
   SectionHeader,
@@ -94,7 +95,6 @@ export function OvaryFields({ side }: { side: Side }) {
           blurOnSubmit={false}
           maxLength={MAX_SIZE_TEXT_LENGTH}
           value={sizeText.value}
-          error={fieldState.error?.message}
           onChangeText={changeSizeText}
           onSubmitEditing={addTypedSizes}
           onEndEditing={addTypedSizes}
@@ -109,6 +109,7 @@ export function OvaryFields({ side }: { side: Side }) {
           maxLength={MAX_COUNT_TEXT_LENGTH}
         />
       </FieldPair>
+      {fieldState.error?.message && <FieldError message={fieldState.error.message} />}
       {/* Below the input, so that new chips never push it under the keyboard. */}
       {sizes.value.length > 0 && (
         <ChipRow>
