@@ -6,7 +6,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@notifee|@react-navigation|standard-navigation|uuid))',
+    'node_modules/(?!(@?react-native|@notifee|@sentry|@react-navigation|standard-navigation|uuid))',
   ],
   // The first whole-app test of a run transforms React Native with an empty cache.
   testTimeout: 120_000,
