@@ -23,11 +23,11 @@ export const account = {
     title: 'Sign in',
     summary: 'Optional, for VIP and scanning',
     email: {
-      title: 'Sign in with your email',
+      title: 'Sign in by email',
       message: 'You only need an account to scan lab reports, or to take VIP to another phone.',
     },
     expired: {
-      title: 'Please sign in again',
+      title: 'Sign in again',
       message: 'You were signed out. Your records and reminders are safe on this phone.',
     },
     emailLabel: 'Email',
@@ -36,7 +36,7 @@ export const account = {
     send: 'Send code',
     code: { title: 'Check your email', message: 'We sent a code to {{email}}.' },
     codeLabel: 'Six-digit code',
-    codeHint: 'It works for {{minutes}} minutes. If it hasn’t come, look in spam.',
+    codeHint: 'Valid for {{minutes}} minutes. It may land in spam.',
     resend: 'Send a new code',
     resendIn_one: 'You can ask for a new code in {{count}} second',
     resendIn_other: 'You can ask for a new code in {{count}} seconds',
@@ -54,7 +54,7 @@ export const account = {
     inProgress: 'Deleting account…',
     title: 'Delete your account?',
     message:
-      'Your email and subscription details leave our server for good. Your records stay on this phone.',
+      'Your account and email address are removed from our server for good. Your records stay on this phone.',
     subscription: {
       title: 'This doesn’t cancel VIP',
       message: 'To stop payments, cancel the subscription in your app store.',
@@ -77,7 +77,7 @@ export const account = {
   },
   paywall: {
     title: {
-      general: 'A little less to do, every cycle',
+      general: 'Less typing, and room for every cycle',
       scan: 'Read lab reports from a photo with VIP',
       cycles: 'Keep every cycle together with VIP',
       cardStyles: 'Use every card style with VIP',
@@ -116,7 +116,7 @@ export const account = {
     unlocked: 'VIP is on. Thank you.',
     signIn: {
       title: 'Sign in to scan reports',
-      message: 'It also lets you take VIP to another phone.',
+      message: 'And to take VIP to another phone.',
     },
     notices: {
       pending: {

@@ -58,6 +58,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const account = useAccount();
+  const { status } = useEntitlement();
   const signOut = useSignOut();
   const deleteAccount = useDeleteAccount();
   const [openSheet, setOpenSheet] = useState<'signOut' | 'delete' | null>(null);
@@ -146,11 +147,13 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
           })
         }
       >
-        <Banner
-          icon="crown-outline"
-          title={t('account.delete.subscription.title')}
-          message={t('account.delete.subscription.message')}
-        />
+        {status !== 'free' && (
+          <Banner
+            icon="crown-outline"
+            title={t('account.delete.subscription.title')}
+            message={t('account.delete.subscription.message')}
+          />
+        )}
       </ConfirmationSheet>
     </StackScreen>
   );

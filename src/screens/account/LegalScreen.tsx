@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, StackScreen, Text } from '@/components/ui';
+import { Column, StackScreen, Text } from '@/components/ui';
 import type { ScreenProps } from '@/navigation/types';
 
 export function LegalScreen({ route }: ScreenProps<'Legal'>) {
@@ -8,7 +8,7 @@ export function LegalScreen({ route }: ScreenProps<'Legal'>) {
   const { title, sections } = t(`account.legal.${route.params.document}`, { returnObjects: true });
   return (
     <StackScreen title={title}>
-      <Card gap="xl">
+      <Column gap="xl">
         {sections.map(({ heading, body }) => (
           <Column key={heading} gap="xs">
             <Text role="heading" variant="subheading">
@@ -19,7 +19,7 @@ export function LegalScreen({ route }: ScreenProps<'Legal'>) {
             </Text>
           </Column>
         ))}
-      </Card>
+      </Column>
     </StackScreen>
   );
 }

@@ -1,7 +1,9 @@
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addMinutes } from '@/domain/time/instant';
+import { useAccount } from '@/hooks/queries/useAccount';
 import type { ScreenProps } from '@/navigation/types';
 import type { SignInChallenge } from '@/services/api';
 import { useServices } from '@/services/appServices';
@@ -17,6 +19,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const expiredEmail = useSessionStore((state) => state.expiredEmail);
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
   const [step, setStep] = useState<'email' | 'code'>('email');
+  const isSignedIn = useAccount() !== null;
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (isSignedIn && isFocused) {
+      showToast({ message: t('account.signIn.done') });
+      navigation.goBack();
+    }
+  }, [isSignedIn, isFocused, navigation, t]);
 
   function showCodeStep(challenge: SignInChallenge): void {
     const resendAt = addMinutes(clock.getNow(), challenge.resendAfterSeconds / 60);
@@ -33,18 +44,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     return canResume;
   }
 
-  function finishSignIn(): void {
-    showToast({ message: t('account.signIn.done') });
-    navigation.goBack();
-  }
-
   return step === 'code' && sentCode ? (
-    <CodeStep
-      sentCode={sentCode}
-      onCodeSent={showCodeStep}
-      onSignedIn={finishSignIn}
-      onBack={() => setStep('email')}
-    />
+    <CodeStep sentCode={sentCode} onCodeSent={showCodeStep} onBack={() => setStep('email')} />
   ) : (
     <EmailStep
       defaultEmail={sentCode?.challenge.email ?? expiredEmail ?? ''}

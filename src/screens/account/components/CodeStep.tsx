@@ -54,11 +54,10 @@ function ResendButton({ resendAt, isBusy, onPress }: ResendButtonProps) {
 interface CodeStepProps {
   sentCode: SentCode;
   onCodeSent(challenge: SignInChallenge): void;
-  onSignedIn(): void;
   onBack(): void;
 }
 
-export function CodeStep({ sentCode, onCodeSent, onSignedIn, onBack }: CodeStepProps) {
+export function CodeStep({ sentCode, onCodeSent, onBack }: CodeStepProps) {
   const { challenge, resendAt } = sentCode;
   const { t } = useTranslation();
   const signIn = useSignIn(challenge);
@@ -79,7 +78,7 @@ export function CodeStep({ sentCode, onCodeSent, onSignedIn, onBack }: CodeStepP
       setErrorText(t('account.errors.incompleteCode'));
     } else {
       setErrorText(undefined);
-      signIn.mutate(digits, { onSuccess: onSignedIn, onError: showError });
+      signIn.mutate(digits, { onError: showError });
     }
   }
 

@@ -13,17 +13,17 @@ import { GRADIENTS, RADII, SPACING } from '@/theme';
 function useStatusText({ status, expiresAt }: Entitlement): string | null {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const { now, zone } = useClock();
-  const date = expiresAt && formatDate(toLocalDateTime(expiresAt, zone).date, 'withYear');
-  const isPast = expiresAt !== null && expiresAt <= now;
+  const { today, zone } = useClock();
+  const endDate = expiresAt && toLocalDateTime(expiresAt, zone).date;
+  // A grace period runs past the expiry, so a date is shown only where it agrees with the status.
   if (status === 'active') {
-    return date && !isPast
-      ? t('account.paywall.status.paidUntil', { date })
+    return endDate && endDate >= today
+      ? t('account.paywall.status.paidUntil', { date: formatDate(endDate, 'withYear') })
       : t('account.paywall.status.active');
   }
   if (status === 'lapsed') {
-    return isPast
-      ? t('account.paywall.status.endedOn', { date })
+    return endDate && endDate <= today
+      ? t('account.paywall.status.endedOn', { date: formatDate(endDate, 'withYear') })
       : t('account.paywall.status.ended');
   }
   return null;

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Column, IconTile, Text, type IconName } from '@/components/ui';
+import { Column, IconTile, Row, Text, type IconName } from '@/components/ui';
 import { SPACING } from '@/theme';
 
 interface StepHeadingProps {
@@ -12,13 +12,15 @@ interface StepHeadingProps {
 export function StepHeading({ icon, title, message }: StepHeadingProps) {
   return (
     <Column gap="sm" style={styles.heading}>
-      <IconTile name={icon} size={52} />
-      <Text role="heading" variant="title">
-        {title}
-      </Text>
+      <Row>
+        <IconTile name={icon} size={44} />
+        <Text role="heading" variant="title" style={styles.title}>
+          {title}
+        </Text>
+      </Row>
       <Text tone="neutral">{message}</Text>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ heading: { marginBottom: SPACING.xs } });
+const styles = StyleSheet.create({ heading: { marginBottom: SPACING.xs }, title: { flex: 1 } });
