@@ -7,11 +7,15 @@ import {
   medicationScheduleSchema,
   medicationSchema,
 } from '@/domain/medication/types';
+import { milestoneCardSchema } from '@/domain/milestone/types';
+import { moodEntrySchema } from '@/domain/mood/types';
 import { profileSchema } from '@/domain/profile/types';
 import { follicleScanSchema, hormoneResultSchema } from '@/domain/result/types';
 
 import { cycleTable, stageTable, taskTable, triggerShotTable } from './cycleTables';
 import { doseLogTable, medicationScheduleTable, medicationTable } from './medicationRepository';
+import { milestoneCardTable } from './milestoneRepository';
+import { moodEntryTable } from './moodRepository';
 import { profileTable } from './profileRepository';
 import { follicleScanTable, hormoneResultTable } from './resultRepository';
 import type { Table } from './table';
@@ -39,4 +43,6 @@ export const BACKUP_TABLES: readonly BackupTable[] = [
   createBackupTable(doseLogTable, doseLogSchema),
   createBackupTable(hormoneResultTable, hormoneResultSchema),
   createBackupTable(follicleScanTable, follicleScanSchema),
+  createBackupTable(moodEntryTable, moodEntrySchema),
+  createBackupTable(milestoneCardTable, milestoneCardSchema),
 ];
