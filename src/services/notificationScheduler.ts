@@ -1,5 +1,8 @@
 import type { Instant } from '@/domain/time/types';
 
+/** The test reminder is outside the plan, and the reconciler leaves it pending. */
+export const TEST_NOTIFICATION_ID = 'test';
+
 /** `alarm` uses the system's highest priority and a channel of its own. */
 export type NotificationUrgency = 'standard' | 'timeSensitive' | 'alarm';
 

@@ -1,1 +1,135 @@
-export const today = {};
+export const today = {
+  greeting: {
+    morning: 'Good morning, {{name}}',
+    afternoon: 'Good afternoon, {{name}}',
+    evening: 'Good evening, {{name}}',
+    plain: 'Hello, {{name}}',
+  },
+  chooseDay: 'Choose a day',
+  chooseDayLabel: '{{date}}. Choose another day',
+  backToToday: 'Back to today',
+  week: { today: 'today', marked: 'has tasks' },
+  stage: {
+    day: 'Day',
+    countdownUnit_one: 'day to go',
+    countdownUnit_other: 'days to go',
+    badge: '{{protocol}} · cycle day {{day}}',
+    starts: 'Planned for {{date}}',
+    milestones: {
+      stimulation: 'Stimulation',
+      retrieval: 'Retrieval',
+      transfer: 'Transfer',
+      pregnancy_test: 'Test',
+    },
+    expected_zero: '{{milestone}} expected today',
+    expected_one: '{{milestone}} expected tomorrow',
+    expected_other: '{{milestone}} expected in about {{count}}\u00a0days',
+    noMilestone: 'See what to do and what to watch',
+    question: 'Has the next stage begun?',
+    questionDetail: '{{stage}} was planned for {{date}}.',
+    questionDetailToday: '{{stage}} was planned for today.',
+    notYet: 'Not yet',
+    hasBegun: 'Yes, it has',
+  },
+  outcomes: {
+    pending: {
+      title: 'Every stage is done',
+      message: 'Record the outcome whenever you’re ready.',
+    },
+    positive: {
+      title: 'Positive test',
+      message: 'Keep taking your medication until your clinic tells you to stop.',
+    },
+    freeze_all: {
+      title: 'Time to recover',
+      message: 'There’s no transfer in this cycle. Your clinic will plan the next step with you.',
+    },
+    negative: {
+      title: 'We’re so sorry',
+      message: 'Take the time you need. Ask your clinic before you stop any medication.',
+    },
+    loss: {
+      title: 'We’re so sorry for your loss',
+      message: 'Take the time you need. Ask your clinic before you stop any medication.',
+    },
+    cancelled: {
+      title: 'We’re sorry this cycle stopped',
+      message: 'Take the time you need. Ask your clinic what to do about your medication.',
+    },
+  },
+  noActiveCycle: {
+    title: 'No active cycle',
+    message: 'Everything you recorded is kept. A new cycle can start whenever you’re ready.',
+    mood: 'Open your mood journal',
+  },
+  trigger: {
+    name: 'Trigger shot',
+    headings: {
+      today: 'Trigger shot today',
+      tonight: 'Trigger shot tonight',
+      tomorrow: 'Trigger shot tomorrow',
+      due: 'Trigger shot due now',
+      late: 'Trigger shot not confirmed',
+    },
+    countdown: 'In {{duration}} · {{drugs}}',
+    overdue: 'Due {{duration}} ago · {{drugs}}',
+    originalTime: 'Entered as {{time}} {{city}} time',
+    retrieval: 'Retrieval estimate, 36 h later: {{day}} {{time}}',
+    lateAdvice: 'If you haven’t taken it, call your clinic now, even out of hours.',
+    log: 'Log the shot',
+    status: {
+      planned: 'Exact time matters',
+      due: 'Due now',
+      late: 'Not confirmed',
+      taken: 'Taken at {{time}}',
+    },
+    timeNeeded: {
+      title: 'Set your trigger time',
+      message: 'Ask your clinic for the exact time, then add it here for reminders.',
+    },
+    review: {
+      title: 'Which medications stop now?',
+      message: 'Tell Tendril what your clinic said, so your reminders stay right.',
+    },
+  },
+  rowDetail: '{{when}} · {{status}}',
+  agenda: {
+    progress: '{{doneCount}} of {{count}} done',
+    overdue: 'Overdue',
+    empty: 'Nothing planned',
+    emptyDetail: 'No doses or tasks on this day.',
+    addMedication: 'Add your medications',
+    addMedicationDetail: 'Get a reminder for every dose',
+  },
+  task: {
+    done: 'Done',
+    planned: 'Planned',
+    notDone: 'Not done yet',
+    suggested: 'Suggested · tap to set a time',
+    completed: '{{title}} marked as done.',
+  },
+  missed: {
+    title_one: '{{count}} earlier dose wasn’t logged',
+    title_other: '{{count}} earlier doses weren’t logged',
+    message: 'You can log late. If you missed one, ask your clinic and never double up.',
+  },
+  zone: {
+    title: 'Your phone is now on {{city}} time',
+    later:
+      'Doses follow your phone’s clock. The next one, at {{time}}, is {{duration}} later than it would have been. Ask your clinic if that matters.',
+    earlier:
+      'Doses follow your phone’s clock. The next one, at {{time}}, is {{duration}} earlier than it would have been. Ask your clinic if that matters.',
+    noDose: 'Tasks follow your phone’s clock. A trigger shot keeps its exact moment.',
+    dismiss: 'Got it',
+  },
+  shortcuts: { mood: 'Mood', addResult: 'Add result' },
+  add: {
+    title: 'Add',
+    medication: 'Medication',
+    task: 'Task or visit',
+    trigger: 'Trigger shot time',
+    bloodTest: 'Blood test result',
+    follicleScan: 'Follicle scan',
+  },
+  reminderExpired: 'That reminder is out of date. Here is today.',
+};

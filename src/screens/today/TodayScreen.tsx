@@ -1,12 +1,107 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LoadingState, TabScreen } from '@/components/ui';
+import { ConfirmDoseSheet } from '@/components/dose/ConfirmDoseSheet';
+import { ConfirmTriggerSheet } from '@/components/dose/ConfirmTriggerSheet';
+import { IconButton, QueryState, TabScreen } from '@/components/ui';
+import { isUnsuccessfulOutcome } from '@/domain/cycle/progress';
+import type { LocalDate } from '@/domain/time/types';
+import { toLocalDateTime } from '@/domain/time/zone';
+import { useDaySource } from '@/hooks/queries/useAgenda';
+import { useProfile } from '@/hooks/queries/useProfile';
+import { useClock } from '@/hooks/useClock';
+import { useSelectedCycleStore } from '@/store/selectedCycleStore';
+
+import { AddSheet } from './components/AddSheet';
+import { DatePickerButton } from './components/DatePickerButton';
+import { DayContent } from './components/DayContent';
+import { NoActiveCycleState } from './components/NoActiveCycleState';
+import { Shortcuts } from './components/Shortcuts';
+import { useItemOpener } from './useItemOpener';
+import { useZoneChange } from './useZoneChange';
+
+function getGreetingKey(time: string) {
+  if (time < '05:00') {
+    return 'plain';
+  }
+  if (time < '12:00') {
+    return 'morning';
+  }
+  return time < '18:00' ? 'afternoon' : 'evening';
+}
+
+/** The selection lasts until the date changes, so that a new day always opens on itself. */
+function useSelectedDate(today: LocalDate): [LocalDate, (date: LocalDate) => void] {
+  const [selection, setSelection] = useState({ date: today, today });
+  return [
+    selection.today === today ? selection.date : today,
+    (date) => setSelection({ date, today }),
+  ];
+}
 
 export function TodayScreen() {
   const { t } = useTranslation();
+  const { now, zone, today } = useClock();
+  const [selectedDate, selectDate] = useSelectedDate(today);
+  const [isAddSheetVisible, setIsAddSheetVisible] = useState(false);
+  const { dose, triggerCycleId, openItem, closeSheet } = useItemOpener(() => selectDate(today));
+  const name = useProfile().data?.nickname;
+  const daySource = useDaySource(selectedDate);
+  const selectedCycleId = useSelectedCycleStore((state) => state.cycleId);
+  const cycles = daySource.data?.cycles ?? [];
+  const targetCycle = cycles.find(({ id }) => id === selectedCycleId) ?? cycles[0];
+  const zoneChange = useZoneChange(daySource.data?.cycles.length === 0);
+  const greetingKey = cycles.some(({ outcome }) => isUnsuccessfulOutcome(outcome))
+    ? 'plain'
+    : getGreetingKey(toLocalDateTime(now, zone).time);
+
   return (
-    <TabScreen title={t('common.tabs.today')}>
-      <LoadingState />
+    <TabScreen
+      title={name ? t(`today.greeting.${greetingKey}`, { name }) : t('common.today')}
+      subtitle={
+        <DatePickerButton
+          date={selectedDate}
+          isEnabled={Boolean(targetCycle)}
+          onChange={selectDate}
+        />
+      }
+      headerAction={
+        targetCycle && (
+          <IconButton
+            icon="plus"
+            label={t('common.add')}
+            isTinted
+            onPress={() => setIsAddSheetVisible(true)}
+          />
+        )
+      }
+    >
+      <QueryState query={daySource}>
+        {(source) =>
+          targetCycle ? (
+            <>
+              <DayContent
+                source={source}
+                selectedDate={selectedDate}
+                zoneChange={zoneChange}
+                onSelectDate={selectDate}
+                onOpenItem={openItem}
+              />
+              <Shortcuts cycleId={targetCycle.id} />
+              <AddSheet
+                isVisible={isAddSheetVisible}
+                cycle={targetCycle}
+                date={selectedDate}
+                onClose={() => setIsAddSheetVisible(false)}
+              />
+            </>
+          ) : (
+            <NoActiveCycleState />
+          )
+        }
+      </QueryState>
+      <ConfirmDoseSheet dose={dose} onClose={closeSheet} />
+      <ConfirmTriggerSheet cycleId={triggerCycleId} onClose={closeSheet} />
     </TabScreen>
   );
 }

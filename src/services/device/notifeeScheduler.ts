@@ -2,6 +2,7 @@ import type * as NotifeeLibrary from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 
 import { i18n } from '@/i18n';
+import { LIGHT_COLORS } from '@/theme/colors';
 
 import type {
   NotificationRequest,
@@ -76,6 +77,7 @@ export function createNotifeeScheduler(library: typeof NotifeeLibrary): Notifica
           importance: AndroidImportance.HIGH,
           sound: 'default',
           smallIcon: 'ic_notification',
+          color: LIGHT_COLORS.brand,
           pressAction: { id: 'default' },
           style: { type: library.AndroidStyle.BIGTEXT, text: body },
         },

@@ -1,0 +1,68 @@
+import { findCurrentStage, findNextStage, getStageDay } from '@/domain/cycle/progress';
+import type { CycleDetail, Stage, StageType } from '@/domain/cycle/types';
+import { getDaysBetween } from '@/domain/time/calendar';
+import type { LocalDate } from '@/domain/time/types';
+
+const MILESTONE_TYPES = ['stimulation', 'retrieval', 'transfer', 'pregnancy_test'] as const;
+
+type MilestoneType = (typeof MILESTONE_TYPES)[number];
+
+export type StageSummary =
+  | { type: 'countdown'; stage: Stage; remainingDays: number }
+  | {
+      type: 'inProgress';
+      stage: Stage;
+      day: number;
+      /** From 0 to 1. */
+      progress: number;
+      /** Null when none is left, or when its estimated date has passed. */
+      milestone: { type: MilestoneType; remainingDays: number } | null;
+    };
+
+function isMilestoneType(type: StageType): type is MilestoneType {
+  return MILESTONE_TYPES.some((milestoneType) => milestoneType === type);
+}
+
+function findNextMilestone({ stages }: CycleDetail, today: LocalDate) {
+  for (const { type, status, plannedStart } of stages) {
+    if (status === 'upcoming' && isMilestoneType(type)) {
+      const remainingDays = getDaysBetween(today, plannedStart);
+      return remainingDays >= 0 ? { type, remainingDays } : null;
+    }
+  }
+  return null;
+}
+
+/** Null when no stage is current, which leaves the outcome to show. */
+export function summarizeStage(cycle: CycleDetail, today: LocalDate): StageSummary | null {
+  const stage = findCurrentStage(cycle);
+  if (!stage) {
+    return null;
+  }
+  const day = getStageDay(stage, today);
+  if (day < 1) {
+    return { type: 'countdown', stage, remainingDays: 1 - day };
+  }
+  const dayCount = getStageDay(stage, stage.plannedEnd ?? stage.plannedStart);
+  const milestone = findNextMilestone(cycle, today);
+  return { type: 'inProgress', stage, day, progress: Math.min(day / dayCount, 1), milestone };
+}
+
+/** Returns the next stage once its planned date has come. */
+export function findDueStage(cycle: CycleDetail, today: LocalDate): Stage | undefined {
+  const nextStage = findNextStage(cycle);
+  return nextStage && nextStage.plannedStart <= today ? nextStage : undefined;
+}
+
+/** True from the day before the planned trigger, until the shot has a time. */
+export function isTriggerTimeNeeded(cycle: CycleDetail, today: LocalDate): boolean {
+  return (
+    cycle.triggerShot === null &&
+    cycle.stages.some(
+      ({ type, status, plannedStart }) =>
+        type === 'trigger' &&
+        (status === 'current' ||
+          (status === 'upcoming' && getDaysBetween(today, plannedStart) <= 1)),
+    )
+  );
+}

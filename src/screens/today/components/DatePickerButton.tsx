@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Icon, Text, Touchable } from '@/components/ui';
+import type { LocalDate } from '@/domain/time/types';
+import { useToday } from '@/hooks/useClock';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useServices } from '@/services/appServices';
+
+interface DatePickerButtonProps {
+  date: LocalDate;
+  /** Without a cycle there are no other days to see, and the date is plain text. */
+  isEnabled: boolean;
+  onChange(date: LocalDate): void;
+}
+
+/** Reaches any day without the week strip's swipe, also with a screen reader. */
+export function DatePickerButton({ date, isEnabled, onChange }: DatePickerButtonProps) {
+  const { t } = useTranslation();
+  const { DateTimePicker } = useServices();
+  const { formatDate } = useFormatter();
+  const isCurrentYear = useToday().slice(0, 4) === date.slice(0, 4);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const dateText = formatDate(date, isCurrentYear ? 'long' : 'withYear');
+  const label = (
+    <Text variant="caption" tone="neutral" style={styles.label}>
+      {dateText}
+    </Text>
+  );
+  if (!isEnabled) {
+    return label;
+  }
+  return (
+    <>
+      <Touchable
+        aria-label={t('today.chooseDayLabel', { date: dateText })}
+        onPress={() => setIsPickerOpen(true)}
+        style={styles.button}
+      >
+        {label}
+        <Icon name="chevron-down" size={18} />
+      </Touchable>
+      {isPickerOpen && (
+        <DateTimePicker
+          mode="date"
+          title={t('today.chooseDay')}
+          value={date}
+          onCancel={() => setIsPickerOpen(false)}
+          onConfirm={(pickedDate) => {
+            setIsPickerOpen(false);
+            onChange(pickedDate);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The target extends upwards over the greeting, so it is 48 high without a taller header.
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: 2,
+    marginTop: -29,
+    paddingTop: 29,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,69 @@
+import { SupplyBanner } from '@/components/dose/SupplyBanner';
+import { ReminderProblemBanner } from '@/components/reminder/ReminderProblemBanner';
+import type { LocalDate } from '@/domain/time/types';
+import {
+  getTriggerPhase,
+  listMarkedDates,
+  type AgendaItem,
+  type DaySource,
+} from '@/domain/today/agenda';
+import { useClock } from '@/hooks/useClock';
+
+import type { ZoneChange } from '../useZoneChange';
+import { Agenda, OverdueTasks } from './Agenda';
+import { CyclePrompts } from './CyclePrompts';
+import { MissedDosesBanners } from './MissedDosesBanners';
+import { StageCard } from './StageCard';
+import { TriggerCard } from './TriggerCard';
+import { WeekStrip } from './WeekStrip';
+import { ZoneChangeBanner } from './ZoneChangeBanner';
+
+interface DayContentProps {
+  source: DaySource;
+  selectedDate: LocalDate;
+  zoneChange: ZoneChange | null;
+  onSelectDate(date: LocalDate): void;
+  onOpenItem(item: AgendaItem): void;
+}
+
+/** One cycle's card leads, so that the day's first item stays in view on a small phone. */
+export function DayContent(props: DayContentProps) {
+  const { source, selectedDate, zoneChange, onSelectDate, onOpenItem } = props;
+  const { now, zone, today } = useClock();
+  const cards = source.cycles.map((cycle) => {
+    const shot = cycle.triggerShot;
+    const phase = shot && getTriggerPhase(shot, now);
+    return shot && phase ? (
+      <TriggerCard
+        key={cycle.id}
+        shot={shot}
+        phase={phase}
+        onOpen={() => onOpenItem({ type: 'trigger', shot })}
+      />
+    ) : (
+      <StageCard key={cycle.id} cycle={cycle} />
+    );
+  });
+  const leadingCard = cards.find((card) => card.type === TriggerCard) ?? cards[0];
+
+  return (
+    <>
+      <WeekStrip
+        selectedDate={selectedDate}
+        markedDates={listMarkedDates(source, zone)}
+        onSelectDate={onSelectDate}
+      />
+      {leadingCard}
+      <ReminderProblemBanner />
+      {zoneChange && <ZoneChangeBanner {...zoneChange} />}
+      <Agenda source={source} onOpenItem={onOpenItem} onBackToToday={() => onSelectDate(today)} />
+      {source.cycles.map((cycle) => (
+        <CyclePrompts key={cycle.id} cycle={cycle} onOpenItem={onOpenItem} />
+      ))}
+      <SupplyBanner />
+      <MissedDosesBanners />
+      <OverdueTasks tasks={source.overdueTasks} onOpenItem={onOpenItem} />
+      {cards.filter((card) => card !== leadingCard)}
+    </>
+  );
+}
