@@ -1,6 +1,7 @@
 import { addDays, listDates } from '@/domain/time/calendar';
 import type { LocalDate } from '@/domain/time/types';
 
+import { isStagePending } from './progress';
 import type { Stage, StageType, Task, TaskType } from './types';
 
 const FIRST_MONITORING_DAY = 5;
@@ -49,19 +50,17 @@ function listTaskDates({ type, plannedStart, plannedEnd }: Stage): LocalDate[] {
 
 /** Returns the suggested tasks of the current and upcoming stages. */
 export function generateAutoTasks(stages: readonly Stage[]): AutoTask[] {
-  return stages
-    .filter(({ status }) => status === 'current' || status === 'upcoming')
-    .flatMap((stage) =>
-      listTaskDates(stage).flatMap((dueDate, index) =>
-        (KINDS_BY_STAGE[stage.type] ?? []).map((kind) => ({
-          kind,
-          autoKey: `${kind}:${index}`,
-          stageId: stage.id,
-          type: TYPE_BY_KIND[kind],
-          dueDate,
-        })),
-      ),
-    );
+  return stages.filter(isStagePending).flatMap((stage) =>
+    listTaskDates(stage).flatMap((dueDate, index) =>
+      (KINDS_BY_STAGE[stage.type] ?? []).map((kind) => ({
+        kind,
+        autoKey: `${kind}:${index}`,
+        stageId: stage.id,
+        type: TYPE_BY_KIND[kind],
+        dueDate,
+      })),
+    ),
+  );
 }
 
 function isPinned(task: Task): boolean {

@@ -28,6 +28,14 @@ export function findNextStage(cycle: StagedCycle): Stage | undefined {
   return cycle.stages.find(({ status }) => status === 'upcoming');
 }
 
+export function findLastDoneStage(cycle: StagedCycle): Stage | undefined {
+  return cycle.stages.filter(({ status }) => status === 'done').pop();
+}
+
+export function isStagePending(stage: Stage): boolean {
+  return stage.status === 'current' || stage.status === 'upcoming';
+}
+
 /** The date on which a stage really began, or null when it has not begun or was skipped. */
 export function getActualStart(
   cycle: StagedCycle,

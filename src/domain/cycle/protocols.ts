@@ -54,7 +54,7 @@ export function hasRetrieval(protocol: Protocol): boolean {
   return STAGE_TEMPLATES[protocol].some(([type]) => type === 'retrieval');
 }
 
-/** The key of a stage's name and guidance. A frozen transfer's baseline prepares the lining. */
+/** The key of a stage's name. A frozen transfer's baseline prepares the lining. */
 export function getStageKey(protocol: Protocol, type: StageType): StageType | 'lining' {
   return protocol === 'frozen_transfer' && type === 'baseline' ? 'lining' : type;
 }

@@ -41,12 +41,18 @@ export function createStagePlan(input: PlanInput): PlannedStage[] {
   return shiftStages(stages, triggerIndex, triggerDate);
 }
 
-/** The first retrieval date that leaves a day for the stage before the trigger shot. */
-export function getEarliestRetrievalDate(protocol: Protocol, startDate: LocalDate): LocalDate {
+/** The earliest retrieval leaves one day for the stage before the trigger shot. */
+export function getRetrievalDateRange(
+  protocol: Protocol,
+  startDate: LocalDate,
+): { min: LocalDate; max: LocalDate } {
   const template = STAGE_TEMPLATES[protocol];
   const triggerIndex = template.findIndex(([type]) => type === 'trigger');
   const [, previousStartDay = 1] = template[triggerIndex - 1] ?? [];
-  return addDays(startDate, previousStartDay + TRIGGER_TO_RETRIEVAL_DAYS);
+  return {
+    min: addDays(startDate, previousStartDay + TRIGGER_TO_RETRIEVAL_DAYS),
+    max: addDays(startDate, MAX_PLAN_OFFSET_DAYS),
+  };
 }
 
 /** The day before the next stage, or the stage's own start when both begin on the same day. */

@@ -3,7 +3,13 @@ import type { ClockReading, LocalDate } from '@/domain/time/types';
 import { toLocalDateTime } from '@/domain/time/zone';
 
 import { getStageStatus, isTestOutcome } from './outcome';
-import { findCurrentStage, findNextStage, findStage } from './progress';
+import {
+  findCurrentStage,
+  findLastDoneStage,
+  findNextStage,
+  findStage,
+  isStagePending,
+} from './progress';
 import { getPlannedEnd, MAX_PLAN_OFFSET_DAYS, shiftStages } from './stagePlan';
 import { estimateRetrievalTime } from './triggerShot';
 import type { CycleDetail, Outcome, Stage, TriggerShot } from './types';
@@ -31,7 +37,7 @@ export function applyCycleChanges(
 }
 
 /** The following stage, when it was already entered and so keeps its date. */
-function findFixedSuccessor(cycle: CycleDetail, stage: Stage): Stage | undefined {
+export function findFixedSuccessor(cycle: CycleDetail, stage: Stage): Stage | undefined {
   const successor = cycle.stages[stage.order + 1];
   return successor?.status === 'current' || successor?.status === 'done' ? successor : undefined;
 }
@@ -113,9 +119,7 @@ export function advanceStage(
 /** The stage that an undo of Stage done would make current again. */
 export function findReopenableStage(cycle: CycleDetail): Stage | undefined {
   const isPlanOpen = cycle.outcome === 'pending' || cycle.outcome === 'freeze_all';
-  return cycle.status === 'active' && isPlanOpen
-    ? cycle.stages.filter(({ status }) => status === 'done').pop()
-    : undefined;
+  return cycle.status === 'active' && isPlanOpen ? findLastDoneStage(cycle) : undefined;
 }
 
 /** Undoes Stage done, with the dates from before it unless the plan has changed since. */
@@ -131,6 +135,15 @@ export function reopenStage(cycle: CycleDetail, today: LocalDate): CycleDetail {
   return applyCycleChanges(cycle, { stages, currentStageIndex: reopenedStage.order }, today);
 }
 
+/** Checks the shot's date against the stage before the trigger. Later stages do not limit it. */
+export function validateTriggerDate(cycle: CycleDetail, date: LocalDate): StageDateError | null {
+  const predecessor = cycle.stages[(findStage(cycle, 'trigger')?.order ?? 0) - 1];
+  if (predecessor && date < predecessor.plannedStart) {
+    return { reason: 'beforeStage', stage: predecessor };
+  }
+  return date > addDays(cycle.startDate, MAX_PLAN_OFFSET_DAYS) ? { reason: 'tooDistant' } : null;
+}
+
 /** Moves the trigger and retrieval stages to the shot's dates, unless they are already over. */
 export function alignStagesToTrigger(
   cycle: CycleDetail,
@@ -144,8 +157,7 @@ export function alignStagesToTrigger(
   return instants.reduce((alignedCycle, [type, instant]) => {
     const stage = findStage(alignedCycle, type);
     const { date } = toLocalDateTime(instant, shot.zone);
-    const isPending = stage?.status === 'upcoming' || stage?.status === 'current';
-    return isPending && !validateStageDate(alignedCycle, stage, date, today)
+    return stage && isStagePending(stage) && !validateStageDate(alignedCycle, stage, date, today)
       ? moveStage(alignedCycle, stage, date, today)
       : alignedCycle;
   }, cycle);

@@ -1,12 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LoadingState, TabScreen } from '@/components/ui';
+import { CycleSwitcher } from '@/components/cycle/CycleSwitcher';
+import { NoCycleState } from '@/components/cycle/NoCycleState';
+import { Banner, Footnote, QueryState, TabScreen } from '@/components/ui';
+import { findCurrentStage } from '@/domain/cycle/progress';
+import type { CycleDetail } from '@/domain/cycle/types';
+import { useSelectedCycle } from '@/hooks/queries/useCycles';
+import { useFormatter } from '@/hooks/useFormatter';
+
+import { CycleLinks } from './components/CycleLinks';
+import { CycleMenu } from './components/CycleMenu';
+import { EndCycleSheet } from './components/EndCycleSheet';
+import { OutcomeCard } from './components/OutcomeCard';
+import { OutcomeSheet } from './components/OutcomeSheet';
+import { StageTimeline } from './components/StageTimeline';
+import { TaskSection } from './components/TaskSection';
+import { TriggerCard } from './components/TriggerCard';
+
+interface CycleContentProps {
+  cycle: CycleDetail;
+  onRecordOutcome(): void;
+  onEnd(): void;
+}
+
+function CycleContent({ cycle, onRecordOutcome, onEnd }: CycleContentProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormatter();
+  const currentStage = findCurrentStage(cycle);
+  const isTriggerStage = currentStage?.type === 'trigger';
+  return (
+    <>
+      {cycle.endedOn !== null && (
+        <Banner
+          icon="archive-outline"
+          tone="neutral"
+          title={t('cycle.end.archivedTitle', { date: formatDate(cycle.endedOn, 'withYear') })}
+          message={t('cycle.end.archivedMessage')}
+          actions={[
+            { label: t('cycle.menu.start'), onPress: () => navigation.navigate('NewCycle') },
+          ]}
+        />
+      )}
+      {cycle.status === 'active' && !currentStage && (
+        <OutcomeCard cycle={cycle} onRecordOutcome={onRecordOutcome} onEnd={onEnd} />
+      )}
+      {isTriggerStage && <TriggerCard cycle={cycle} />}
+      <StageTimeline cycle={cycle} onRecordOutcome={onRecordOutcome} />
+      {!isTriggerStage && <TriggerCard cycle={cycle} />}
+      <TaskSection cycle={cycle} />
+      <CycleLinks cycle={cycle} onRecordOutcome={onRecordOutcome} />
+      <Footnote icon="information-outline" text={t('guidance.footer')} />
+    </>
+  );
+}
 
 export function CycleScreen() {
   const { t } = useTranslation();
+  const selectedCycle = useSelectedCycle();
+  const [openSheet, setOpenSheet] = useState<'outcome' | 'end' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const actions = {
+    onRecordOutcome: () => setOpenSheet('outcome'),
+    onEnd: () => setOpenSheet('end'),
+  };
   return (
-    <TabScreen title={t('common.tabs.cycle')}>
-      <LoadingState />
+    <TabScreen
+      title={t('common.tabs.cycle')}
+      subtitle={<CycleSwitcher />}
+      headerAction={selectedCycle.data && <CycleMenu cycle={selectedCycle.data} {...actions} />}
+    >
+      <QueryState query={selectedCycle}>
+        {(cycle) =>
+          cycle ? (
+            <Fragment key={cycle.id}>
+              <CycleContent cycle={cycle} {...actions} />
+              <OutcomeSheet
+                cycle={cycle}
+                isVisible={openSheet === 'outcome'}
+                onClose={closeSheet}
+              />
+              <EndCycleSheet cycle={cycle} isVisible={openSheet === 'end'} onClose={closeSheet} />
+            </Fragment>
+          ) : (
+            <NoCycleState />
+          )
+        }
+      </QueryState>
     </TabScreen>
   );
 }

@@ -1,0 +1,125 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, FieldError, QueryState, StackScreen } from '@/components/ui';
+import { canStartCycle } from '@/domain/cycle/freeTier';
+import { createStagePlan, getStageIndexOnDate, type PlanInput } from '@/domain/cycle/stagePlan';
+import { useCreateCycle, useCycles } from '@/hooks/queries/useCycles';
+import { useEntitlement } from '@/hooks/queries/useEntitlement';
+import { useToday } from '@/hooks/useClock';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { ScreenProps } from '@/navigation/types';
+import { selectCycle } from '@/store/selectedCycleStore';
+
+import { DatesStep, PlanStep, ProtocolStep, StepIndicator } from './components/NewCycleSteps';
+import { createNewCycleSchema } from './newCycleForm';
+
+type Step =
+  { name: 'protocol' | 'dates' } | { name: 'plan'; input: PlanInput; currentStageIndex: number };
+
+const STEP_NAMES: Step['name'][] = ['protocol', 'dates', 'plan'];
+
+export function NewCycleScreen({ navigation }: ScreenProps<'NewCycle'>) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const cycles = useCycles();
+  const { isVip } = useEntitlement();
+  const createCycle = useCreateCycle();
+  const [step, setStep] = useState<Step>({ name: 'protocol' });
+  const form = useForm({
+    resolver: zodResolver(createNewCycleSchema(t, useFormatter(), today)),
+    defaultValues: { protocol: null, startDate: today, expectedRetrievalDate: null },
+  });
+  const protocolError = form.formState.errors.protocol?.message;
+  const isSaving = createCycle.isPending || createCycle.isSuccess;
+  // The cycle that is being saved must not count against the limit.
+  const isAllowed = isSaving || (cycles.isSuccess && canStartCycle(cycles.data, isVip));
+
+  usePreventRemove(isAllowed && step.name !== 'protocol', ({ data }) =>
+    data.action.type === 'POP_TO'
+      ? navigation.dispatch(data.action)
+      : setStep({ name: step.name === 'plan' ? 'dates' : 'protocol' }),
+  );
+
+  const showPlan = form.handleSubmit((input) => {
+    const currentStageIndex = getStageIndexOnDate(createStagePlan(input), today);
+    setStep({ name: 'plan', input, currentStageIndex });
+  });
+
+  async function submitStep(): Promise<void> {
+    if (step.name === 'plan') {
+      createCycle.mutate(
+        { ...step.input, currentStageIndex: step.currentStageIndex },
+        {
+          onSuccess: (cycle) => {
+            selectCycle(cycle.id);
+            navigation.popTo('Tabs', { screen: 'Today' });
+          },
+        },
+      );
+    } else if (step.name === 'dates') {
+      await showPlan();
+    } else if (await form.trigger('protocol')) {
+      setStep({ name: 'dates' });
+    }
+  }
+
+  if (!isAllowed) {
+    return (
+      <StackScreen>
+        <QueryState query={cycles}>
+          {(storedCycles) => {
+            const cause = storedCycles.some(({ status }) => status === 'active')
+              ? 'active'
+              : 'archived';
+            return (
+              <EmptyState
+                icon="crown-outline"
+                tone="gold"
+                title={t(`cycle.create.limit.${cause}Title`)}
+                message={t(`cycle.create.limit.${cause}Message`)}
+                action={{
+                  label: t('cycle.create.limit.action'),
+                  onPress: () => navigation.navigate('Paywall', { feature: 'cycles' }),
+                }}
+              />
+            );
+          }}
+        </QueryState>
+      </StackScreen>
+    );
+  }
+
+  return (
+    <FormProvider {...form}>
+      {/* The key starts each step scrolled to its top. */}
+      <StackScreen
+        key={step.name}
+        title={<StepIndicator index={STEP_NAMES.indexOf(step.name)} count={STEP_NAMES.length} />}
+        footer={
+          <>
+            {protocolError !== undefined && <FieldError message={protocolError} />}
+            <Button
+              label={t(step.name === 'plan' ? 'cycle.create.save' : 'common.continue')}
+              isBusy={isSaving}
+              onPress={submitStep}
+            />
+          </>
+        }
+      >
+        {step.name === 'protocol' && <ProtocolStep />}
+        {step.name === 'dates' && <DatesStep />}
+        {step.name === 'plan' && (
+          <PlanStep
+            input={step.input}
+            currentStageIndex={step.currentStageIndex}
+            onSelectStage={(currentStageIndex) => setStep({ ...step, currentStageIndex })}
+          />
+        )}
+      </StackScreen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+
+import { Column, Row, Text } from '@/components/ui';
+import { createStyles, RADII } from '@/theme';
+
+export function BulletList({ title, items }: { title: string; items: readonly string[] }) {
+  const styles = useStyles();
+  return (
+    <Column gap="xs">
+      <Text role="heading" variant="bodyStrong">
+        {title}
+      </Text>
+      {items.map((item, index) => (
+        <Row key={index} gap="sm" style={styles.item}>
+          <View style={styles.bullet} />
+          <Text variant="caption" tone="neutral" style={styles.text}>
+            {item}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  item: { alignItems: 'flex-start' },
+  bullet: {
+    width: 5,
+    height: 5,
+    marginTop: 7,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.brand,
+  },
+  text: { flex: 1 },
+}));

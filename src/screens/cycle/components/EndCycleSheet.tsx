@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner, ConfirmationSheet, QueryState, Text } from '@/components/ui';
+import type { CycleDetail } from '@/domain/cycle/types';
+import { getCourseStatus } from '@/domain/medication/course';
+import { useEndCycle, useReopenCycle } from '@/hooks/queries/useCycles';
+import { useCycleMedications } from '@/hooks/queries/useMedications';
+import { useToday } from '@/hooks/useClock';
+import { selectCycle } from '@/store/selectedCycleStore';
+import { showToast } from '@/store/toastStore';
+
+import { BulletList } from './BulletList';
+
+function StoppingReminders({ cycle }: { cycle: CycleDetail }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  return (
+    <QueryState query={useCycleMedications(cycle.id)}>
+      {(medications) => {
+        const names = [
+          ...medications
+            .filter((item) => getCourseStatus(item, today) === 'active')
+            .map(({ name }) => name),
+          ...(cycle.triggerShot?.takenAt === null ? [t('cycle.trigger.title')] : []),
+        ];
+        if (names.length === 0) {
+          return (
+            <Text tone="neutral" isCentered>
+              {t('cycle.end.noneStopping')}
+            </Text>
+          );
+        }
+        return (
+          <>
+            <BulletList title={t('cycle.end.stopping')} items={names} />
+            <Banner
+              icon="alert-outline"
+              title={t('cycle.end.askClinic')}
+              message={cycle.outcome === 'positive' ? t('cycle.end.positiveWarning') : undefined}
+            />
+          </>
+        );
+      }}
+    </QueryState>
+  );
+}
+
+interface EndCycleSheetProps {
+  cycle: CycleDetail;
+  isVisible: boolean;
+  onClose(): void;
+}
+
+export function EndCycleSheet({ cycle, isVisible, onClose }: EndCycleSheetProps) {
+  const { t } = useTranslation();
+  const endCycle = useEndCycle();
+  const reopenCycle = useReopenCycle();
+
+  function confirmEnd(): void {
+    // With another cycle active, the default selection would switch to it.
+    selectCycle(cycle.id);
+    endCycle.mutate(cycle.id, {
+      onSuccess: () =>
+        showToast({
+          message: t('cycle.end.toast'),
+          action: { label: t('common.undo'), onPress: () => reopenCycle.mutate(cycle.id) },
+        }),
+    });
+  }
+
+  return (
+    <ConfirmationSheet
+      isVisible={isVisible}
+      icon="archive-outline"
+      title={t('cycle.end.title')}
+      message={t('cycle.end.message')}
+      confirmLabel={t('cycle.end.action')}
+      onConfirm={confirmEnd}
+      onClose={onClose}
+    >
+      <StoppingReminders cycle={cycle} />
+    </ConfirmationSheet>
+  );
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  ButtonRow,
+  Card,
+  Column,
+  IconTile,
+  Row,
+  Text,
+  type IconName,
+} from '@/components/ui';
+import { findLastDoneStage, isUnsuccessfulOutcome } from '@/domain/cycle/progress';
+import type { CycleDetail, Outcome } from '@/domain/cycle/types';
+
+import { RedFlagBanner } from './RedFlagBanner';
+
+const OUTCOME_ICONS: Record<Outcome, IconName> = {
+  pending: 'timer-sand',
+  positive: 'sprout-outline',
+  negative: 'heart-outline',
+  loss: 'heart-outline',
+  freeze_all: 'snowflake',
+  cancelled: 'heart-outline',
+};
+
+interface OutcomeCardProps {
+  cycle: CycleDetail;
+  onRecordOutcome(): void;
+  onEnd(): void;
+}
+
+/** Takes the place of the current stage once an active cycle has none. */
+export function OutcomeCard({ cycle, onRecordOutcome, onEnd }: OutcomeCardProps) {
+  const { t } = useTranslation();
+  const { outcome } = cycle;
+  const lastStage = findLastDoneStage(cycle);
+  return (
+    <Card>
+      <Row>
+        <IconTile
+          name={OUTCOME_ICONS[outcome]}
+          tone={isUnsuccessfulOutcome(outcome) ? 'neutral' : 'brand'}
+        />
+        <Column isFlexible>
+          <Text role="heading" variant="subheading">
+            {t(`cycle.outcomes.${outcome}`)}
+          </Text>
+        </Column>
+      </Row>
+      <Text>{t(`cycle.outcome.messages.${outcome}`)}</Text>
+      {lastStage && <RedFlagBanner protocol={cycle.protocol} type={lastStage.type} />}
+      {outcome === 'pending' ? (
+        <Button label={t('cycle.outcome.record')} onPress={onRecordOutcome} />
+      ) : (
+        <ButtonRow>
+          <Button variant="neutral" label={t('cycle.outcome.change')} onPress={onRecordOutcome} />
+          <Button variant="neutral" label={t('cycle.end.action')} onPress={onEnd} />
+        </ButtonRow>
+      )}
+    </Card>
+  );
+}
