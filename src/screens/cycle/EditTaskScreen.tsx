@@ -23,6 +23,7 @@ import { useCycle } from '@/hooks/queries/useCycles';
 import { useCycleTasks, useDeleteTask, useSaveTask } from '@/hooks/queries/useTasks';
 import { useToday } from '@/hooks/useClock';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useSingleSubmit } from '@/hooks/useSingleSubmit';
 import type { ScreenProps } from '@/navigation/types';
 
 import { DeleteButton } from './components/DeleteButton';
@@ -32,7 +33,7 @@ function TaskForm({ navigation, route, tasks }: ScreenProps<'EditTask'> & { task
   const { t } = useTranslation();
   const today = useToday();
   const cycle = useCycle(cycleId).data;
-  const saveTask = useSaveTask();
+  const saveTask = useSingleSubmit(useSaveTask());
   const deleteTask = useDeleteTask();
   // Held in state, so that the screen does not change while it leaves after a save or a delete.
   const [task] = useState(() => tasks.find(({ id }) => id === taskId));
@@ -58,12 +59,11 @@ function TaskForm({ navigation, route, tasks }: ScreenProps<'EditTask'> & { task
   const dueTime = useController({ control, name: 'dueTime' }).field;
   const { isDirty } = formState;
   const { discardSheet, leaveScreen } = useDiscardGuard(isDirty);
-  const leaveOnSuccess = { onSuccess: () => leaveScreen() };
 
   // Saving an unchanged suggestion would mark it as edited, and stop it following its stage.
   const submitForm = handleSubmit((fields) =>
     isDirty
-      ? saveTask.mutate({ ...fields, cycleId, taskId: task?.id }, leaveOnSuccess)
+      ? saveTask.submit({ ...fields, cycleId, taskId: task?.id }, () => leaveScreen())
       : leaveScreen(),
   );
 
@@ -71,11 +71,7 @@ function TaskForm({ navigation, route, tasks }: ScreenProps<'EditTask'> & { task
     <StackScreen
       title={t(task ? 'cycle.task.editTitle' : 'cycle.task.addTitle')}
       footer={
-        <Button
-          label={t('common.save')}
-          isBusy={saveTask.isPending || saveTask.isSuccess}
-          onPress={submitForm}
-        />
+        <Button label={t('common.save')} isBusy={saveTask.isSubmitted} onPress={submitForm} />
       }
     >
       {task && isSuggestedTask(task) && (
@@ -131,7 +127,7 @@ function TaskForm({ navigation, route, tasks }: ScreenProps<'EditTask'> & { task
           label={t('cycle.task.remove')}
           question={t('cycle.task.removeTitle')}
           message={task.title}
-          onConfirm={() => deleteTask.mutate(task.id, leaveOnSuccess)}
+          onConfirm={() => deleteTask.mutate(task.id, { onSuccess: () => leaveScreen() })}
         />
       )}
       {discardSheet}

@@ -11,6 +11,7 @@ import { useDeleteTriggerShot, useSaveTriggerShot } from '@/hooks/queries/useTri
 import { useClock } from '@/hooks/useClock';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useSingleSubmit } from '@/hooks/useSingleSubmit';
 import type { ScreenProps } from '@/navigation/types';
 import { showToast } from '@/store/toastStore';
 
@@ -25,7 +26,7 @@ function TriggerForm({ cycle }: { cycle: CycleDetail }) {
   const formatter = useFormatter();
   const clock = useClock();
   const { formatInstant } = useTriggerTimeText();
-  const saveTriggerShot = useSaveTriggerShot();
+  const saveTriggerShot = useSingleSubmit(useSaveTriggerShot());
   const deleteTriggerShot = useDeleteTriggerShot();
   // Held in state, so that the screen does not change while it leaves after a save or a delete.
   const [shot] = useState(cycle.triggerShot);
@@ -38,15 +39,10 @@ function TriggerForm({ cycle }: { cycle: CycleDetail }) {
 
   const submitForm = form.handleSubmit(({ drugs, ...enteredTime }) => {
     const timing = resolveTriggerTime(enteredTime, clock.zone, shot);
-    saveTriggerShot.mutate(
-      { ...timing, cycleId: cycle.id, drugs },
-      {
-        onSuccess: () => {
-          leaveScreen();
-          showToast({ message: t('cycle.trigger.saved', { when: formatInstant(timing.dueAt) }) });
-        },
-      },
-    );
+    saveTriggerShot.submit({ ...timing, cycleId: cycle.id, drugs }, () => {
+      leaveScreen();
+      showToast({ message: t('cycle.trigger.saved', { when: formatInstant(timing.dueAt) }) });
+    });
   });
 
   return (
@@ -57,7 +53,7 @@ function TriggerForm({ cycle }: { cycle: CycleDetail }) {
           {Object.keys(errors).length > 0 && <FieldError message={t('cycle.trigger.formError')} />}
           <Button
             label={t('common.save')}
-            isBusy={saveTriggerShot.isPending || saveTriggerShot.isSuccess}
+            isBusy={saveTriggerShot.isSubmitted}
             onPress={submitForm}
           />
         </>

@@ -11,6 +11,7 @@ import { useCreateCycle, useCycles } from '@/hooks/queries/useCycles';
 import { useEntitlement } from '@/hooks/queries/useEntitlement';
 import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useSingleSubmit } from '@/hooks/useSingleSubmit';
 import type { ScreenProps } from '@/navigation/types';
 import { selectCycle } from '@/store/selectedCycleStore';
 
@@ -27,16 +28,16 @@ export function NewCycleScreen({ navigation }: ScreenProps<'NewCycle'>) {
   const today = useToday();
   const cycles = useCycles();
   const { isVip } = useEntitlement();
-  const createCycle = useCreateCycle();
+  const createCycle = useSingleSubmit(useCreateCycle());
   const [step, setStep] = useState<Step>({ name: 'protocol' });
   const form = useForm({
     resolver: zodResolver(createNewCycleSchema(t, useFormatter(), today)),
     defaultValues: { protocol: null, startDate: today, expectedRetrievalDate: null },
   });
   const protocolError = form.formState.errors.protocol?.message;
-  const isSaving = createCycle.isPending || createCycle.isSuccess;
   // The cycle that is being saved must not count against the limit.
-  const isAllowed = isSaving || (cycles.isSuccess && canStartCycle(cycles.data, isVip));
+  const isAllowed =
+    createCycle.isSubmitted || (cycles.isSuccess && canStartCycle(cycles.data, isVip));
 
   usePreventRemove(isAllowed && step.name !== 'protocol', ({ data }) =>
     data.action.type === 'POP_TO'
@@ -51,15 +52,10 @@ export function NewCycleScreen({ navigation }: ScreenProps<'NewCycle'>) {
 
   async function submitStep(): Promise<void> {
     if (step.name === 'plan') {
-      createCycle.mutate(
-        { ...step.input, currentStageIndex: step.currentStageIndex },
-        {
-          onSuccess: (cycle) => {
-            selectCycle(cycle.id);
-            navigation.popTo('Tabs', { screen: 'Today' });
-          },
-        },
-      );
+      createCycle.submit({ ...step.input, currentStageIndex: step.currentStageIndex }, (cycle) => {
+        selectCycle(cycle.id);
+        navigation.popTo('Tabs', { screen: 'Today' });
+      });
     } else if (step.name === 'dates') {
       await showPlan();
     } else if (await form.trigger('protocol')) {
@@ -104,7 +100,7 @@ export function NewCycleScreen({ navigation }: ScreenProps<'NewCycle'>) {
             {protocolError !== undefined && <FieldError message={protocolError} />}
             <Button
               label={t(step.name === 'plan' ? 'cycle.create.save' : 'common.continue')}
-              isBusy={isSaving}
+              isBusy={createCycle.isSubmitted}
               onPress={submitStep}
             />
           </>

@@ -12,12 +12,13 @@ import { useCreateProfile } from '@/hooks/queries/useProfile';
 import { useToday } from '@/hooks/useClock';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useSingleSubmit } from '@/hooks/useSingleSubmit';
 import type { ScreenProps } from '@/navigation/types';
 
 export function OnboardingProfileScreen({ navigation }: ScreenProps<'OnboardingProfile'>) {
   const { t } = useTranslation();
   const { locale } = useFormatter();
-  const createProfile = useCreateProfile();
+  const createProfile = useSingleSubmit(useCreateProfile());
   const form = useForm({
     resolver: zodResolver(z.object(createProfileFieldSchemas(t, useToday()))),
     defaultValues: { nickname: '', birthYear: '', clinic: '', clinicPhone: '' },
@@ -30,9 +31,8 @@ export function OnboardingProfileScreen({ navigation }: ScreenProps<'OnboardingP
   }
 
   const submitForm = form.handleSubmit((fields) =>
-    createProfile.mutate(
-      { ...fields, locale: locale.languageTag },
-      { onSuccess: () => leaveScreen(openNewCycle) },
+    createProfile.submit({ ...fields, locale: locale.languageTag }, () =>
+      leaveScreen(openNewCycle),
     ),
   );
 
@@ -41,7 +41,7 @@ export function OnboardingProfileScreen({ navigation }: ScreenProps<'OnboardingP
       footer={
         <Button
           label={t('common.continue')}
-          isBusy={createProfile.isPending || createProfile.isSuccess}
+          isBusy={createProfile.isSubmitted}
           onPress={submitForm}
         />
       }

@@ -1,0 +1,107 @@
+import type { Page } from '@playwright/test';
+
+import { openTab, pickValue, press, setSqlFault, typeText } from '../browser/actions';
+import type { Screenshot } from './screenshot';
+
+type Step = string | RegExp | ((page: Page) => Promise<unknown>);
+
+const TRIGGER_DAY = '2027-01-17T12:00:00Z';
+const TEST_DAY = '2027-02-02T12:00:00Z';
+
+/** A step that is not a function is the name of a button to press. */
+function runSteps(...steps: Step[]) {
+  return async (page: Page) => {
+    for (const step of steps) {
+      await (typeof step === 'function' ? step(page) : press(page, step));
+    }
+  };
+}
+
+function defineCycleScreenshot(name: string, steps: Step[], now?: string): Screenshot {
+  const prepare = runSteps((page) => openTab(page, 'Cycle'), ...steps);
+  return { name, scenario: 'cyclePlan', prepare, ...(now && { now }) };
+}
+
+function defineNewCycleScreenshot(name: string, steps: Step[]): Screenshot {
+  const prepare = runSteps((page) => openTab(page, 'Cycle'), 'Start cycle', ...steps);
+  return { name, scenario: 'noCycle', prepare };
+}
+
+function chooseOption(name: RegExp): Step {
+  return (page) => press(page, name, 'radio');
+}
+
+function pickField(name: RegExp, value: string): Step {
+  return (page) => pickValue(page, name, value);
+}
+
+function scrollToText(text: string): Step {
+  return (page) =>
+    page
+      .getByText(text)
+      .last()
+      .evaluate((element) => element.scrollIntoView());
+}
+
+const openDatesStep = [chooseOption(/^Antagonist/), 'Continue'];
+const enterTrigger: Step[] = [
+  'Set your trigger time',
+  pickField(/^Exact time/, '21:30'),
+  'Ovitrelle',
+  (page) => typeText(page, 'Dose', '250'),
+];
+
+export const screenshots: Screenshot[] = [
+  { name: 'welcome' },
+  { name: 'profile', prepare: runSteps('Get started') },
+  { name: 'profile-errors', prepare: runSteps('Get started', 'Continue') },
+  defineNewCycleScreenshot('new-protocol', [chooseOption(/^Antagonist/)]),
+  defineNewCycleScreenshot('new-dates-error', [
+    ...openDatesStep,
+    pickField(/^Expected retrieval/, '2027-01-15'),
+    'Continue',
+  ]),
+  defineNewCycleScreenshot('new-plan', [
+    ...openDatesStep,
+    pickField(/^Start date/, '2027-01-06'),
+    'Continue',
+  ]),
+  defineCycleScreenshot('new-limit', ['Cycle options', 'Start a new cycle']),
+  { name: 'tab-empty', scenario: 'noCycle', prepare: (page) => openTab(page, 'Cycle') },
+  ...(['readError', 'readPending'] as const).map((fault) => ({
+    name: `tab-${fault}`,
+    scenario: 'cyclePlan',
+    prepare: runSteps(
+      (page) => setSqlFault(page, fault),
+      (page) => openTab(page, 'Cycle'),
+    ),
+  })),
+  defineCycleScreenshot('tab-timeline', []),
+  defineCycleScreenshot('tab-tasks', [scrollToText('Set your trigger time')]),
+  defineCycleScreenshot('tab-links', [scrollToText('General information')]),
+  defineCycleScreenshot('tab-trigger', [...enterTrigger, 'Save'], TRIGGER_DAY),
+  defineCycleScreenshot('tab-trigger-late', [...enterTrigger, 'Save'], '2027-01-17T22:00:00Z'),
+  defineCycleScreenshot(
+    'tab-negative',
+    ['Record outcome', chooseOption(/^Negative/), 'Save', scrollToText('We’re so sorry')],
+    TEST_DAY,
+  ),
+  defineCycleScreenshot(
+    'tab-freeze-all',
+    ['No transfer this cycle?', chooseOption(/^Freeze-all/), 'Save'],
+    '2027-01-24T09:00:00Z',
+  ),
+  defineCycleScreenshot('tab-archived', [/^Switch cycle/, chooseOption(/^Long/)]),
+  defineCycleScreenshot('sheet-switcher', [/^Switch cycle/]),
+  defineCycleScreenshot('sheet-red-flags', ['When to call your clinic']),
+  defineCycleScreenshot('sheet-stage-done', ['Stage done']),
+  defineCycleScreenshot('sheet-stage-date', ['Edit dates', pickField(/^Start date/, '2027-01-02')]),
+  defineCycleScreenshot('sheet-menu', ['Cycle options']),
+  defineCycleScreenshot('sheet-outcome', ['Record outcome'], TEST_DAY),
+  defineCycleScreenshot('sheet-end', ['Cycle options', /^End cycle/]),
+  defineCycleScreenshot('sheet-delete', ['Cycle options', 'Delete cycle']),
+  defineCycleScreenshot('task-new', ['Add task', 'Save']),
+  defineCycleScreenshot('task-suggested', [/^Ultrasound/]),
+  defineCycleScreenshot('trigger-form', [...enterTrigger, pickField(/^Exact time/, '00:30')]),
+  defineCycleScreenshot('trigger-errors', ['Set your trigger time', 'Save']),
+];

@@ -1,0 +1,305 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { seedCycle, seedTriggerShot } from '@dev/seeds/cycle';
+import { seedMedication } from '@dev/seeds/medication';
+import { seedProfile } from '@dev/seeds/profile';
+import {
+  foregroundApp,
+  openTab,
+  pickValue,
+  press,
+  relaunchApp,
+  renderApp,
+  typeText,
+} from '@dev/testing/renderApp';
+
+import { listCycleDetails } from '@/db/cycleRepository';
+
+/** By default 2027-01-14 is day 7 of stimulation, with the trigger planned for 2027-01-17. */
+async function openCycle({ cycleOptions = {}, seedMore = async () => {}, ...appOptions } = {}) {
+  const services = await renderApp({
+    ...appOptions,
+    seed: async (connection, clock) => {
+      await seedProfile(connection);
+      const cycle = await seedCycle(connection, clock, {
+        startDate: '2027-01-06',
+        ...cycleOptions,
+      });
+      await seedMore(connection, clock, cycle.id);
+    },
+  });
+  await openTab('Cycle');
+  return services;
+}
+
+async function completeStage() {
+  await press('Stage done');
+  await press('Mark as done');
+}
+
+async function recordOutcome(name) {
+  await press(/^Record outcome/);
+  await press(name, 'radio');
+  await press('Save');
+}
+
+async function enterTriggerShot(time) {
+  await pickValue(/^Exact time/, time);
+  await press('Ovitrelle');
+  await typeText('Dose', '250');
+}
+
+function expectButton(name) {
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+}
+
+it('follows a whole cycle to its outcome, and shows it after a relaunch', async () => {
+  const services = await openCycle({
+    now: '2027-01-08T09:00:00Z',
+    cycleOptions: { currentStage: 'baseline' },
+  });
+  await completeStage();
+  await foregroundApp(services, { now: '2027-01-18T12:00:00Z' });
+  await completeStage();
+  await enterTriggerShot('21:30');
+  await press('Save');
+  for (const date of ['2027-01-19', '2027-01-20', '2027-01-25', '2027-02-03', '2027-02-03']) {
+    await foregroundApp(services, { now: `${date}T15:00:00Z` });
+    await completeStage();
+  }
+  await recordOutcome(/^Positive test/);
+
+  await relaunchApp(services);
+  await openTab('Cycle');
+
+  expect(screen.getByRole('heading', { name: 'Positive test' })).toBeOnTheScreen();
+  expectButton('Stimulation, done, 8 Jan – 17 Jan');
+  expectButton('Transfer, done, 25 Jan');
+  expectButton('Pregnancy test, done, 3 Feb');
+}, 120_000);
+
+describe('stages', () => {
+  it('undoes Stage done from the toast', async () => {
+    await openCycle({ cycleOptions: { startDate: '2027-01-13' } });
+    await completeStage();
+
+    await press(/^Undo$/);
+
+    expectButton(/^Baseline, current stage/);
+  });
+
+  it('moves the later stages with an edited date', async () => {
+    await openCycle();
+    await press(/^Egg retrieval, upcoming/);
+    await press('Edit dates');
+    await pickValue(/^Start date/, '2027-01-21');
+
+    await press('Save');
+
+    expectButton('Transfer, upcoming, About 26 Jan');
+  });
+
+  it('explains a date that is out of order', async () => {
+    await openCycle();
+    await press(/^Egg retrieval, upcoming/);
+    await press('Edit dates');
+
+    await pickValue(/^Start date/, '2027-01-15');
+
+    expect(
+      screen.getByText('This can’t be before Trigger shot on 17 Jan. Move that first.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  it('calls the clinic from the red flags', async () => {
+    await openCycle();
+    await press('When to call your clinic');
+
+    await press('Call clinic');
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith('tel:02079460123');
+  });
+
+  it('asks for no transfer after freeze-all', async () => {
+    await openCycle({ cycleOptions: { startDate: '2026-12-30', currentStage: 'transfer' } });
+
+    await recordOutcome(/^Freeze-all/);
+
+    expect(screen.getAllByText('Not this cycle')).toHaveLength(3);
+    expect(screen.queryByRole('button', { name: 'Stage done' })).toBeNull();
+  });
+});
+
+describe('tasks', () => {
+  it('lists a task after it is added', async () => {
+    await openCycle();
+    await press('Add task');
+    await typeText('Title', 'Collect medicines');
+    await pickValue(/^Time/, '16:45');
+
+    await press('Save');
+
+    expectButton(/Collect medicines.*Today · 16:45/);
+  });
+
+  it('asks for a title', async () => {
+    await openCycle();
+    await press('Add task');
+    await typeText('Title', '   ');
+
+    await press('Save');
+
+    expect(screen.getByText('Enter a title for this task.')).toBeOnTheScreen();
+  });
+
+  it('keeps a ticked task in view', async () => {
+    await openCycle();
+
+    await press('Ultrasound, Today, done', 'checkbox');
+
+    expect(screen.getByRole('checkbox', { name: 'Ultrasound, Today, done' })).toBeChecked();
+  });
+
+  it('deletes a task after a question', async () => {
+    await openCycle();
+    await press(/^Ultrasound.*Today/);
+    await press('Delete task');
+
+    await press(/^Delete$/);
+
+    expect(screen.queryByRole('checkbox', { name: 'Ultrasound, Today, done' })).toBeNull();
+  });
+});
+
+describe('trigger shot', () => {
+  it('saves two medicines, with a decimal comma', async () => {
+    await openCycle();
+    await press(/^Set your trigger time/);
+    await enterTriggerShot('21:30');
+    await press('Add a second medicine');
+    await press('Buserelin');
+    await typeText('Dose', '0,5');
+    await press('mL', 'radio');
+
+    await press('Save');
+
+    expect(screen.getByText('Ovitrelle 250 mcg + Buserelin 0.5 mL')).toBeOnTheScreen();
+  });
+
+  it('has no default time, dose or unit', async () => {
+    await openCycle();
+    await press(/^Set your trigger time/);
+
+    await press('Save');
+
+    expect(screen.getByText('Choose the exact time your clinic gave you.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter a number, such as 75 or 0.25.')).toBeOnTheScreen();
+    expect(screen.getByText('Choose the unit on your prescription.')).toBeOnTheScreen();
+  });
+
+  it('names the night of a time after midnight', async () => {
+    await openCycle();
+    await press(/^Set your trigger time/);
+
+    await pickValue(/^Exact time/, '00:30');
+
+    expect(screen.getByText(/the night from Saturday to Sunday/)).toBeOnTheScreen();
+  });
+
+  it('keeps its instant after travel, with the original time beside it', async () => {
+    const services = await openCycle({
+      now: '2027-06-10T08:00:00Z',
+      cycleOptions: { startDate: '2027-05-30' },
+      seedMore: (connection, clock, cycleId) =>
+        seedTriggerShot(connection, clock, { cycleId, dueAt: '2027-06-10T20:30:00Z' }),
+    });
+
+    await foregroundApp(services, { now: '2027-06-10T15:00:00Z', zone: 'Europe/Athens' });
+
+    expect(screen.getByText(/^Thu,? 10 Jun, 23:30$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Set as Thu,? 10 Jun, 21:30, London time$/)).toBeOnTheScreen();
+  });
+});
+
+describe('ending a cycle', () => {
+  async function openEndSheet() {
+    const services = await openCycle({
+      seedMore: async (connection, clock, cycleId) => {
+        await seedMedication(connection, clock, { cycleId, name: 'Cyclogest' });
+        await seedMedication(connection, clock, {
+          cycleId,
+          name: 'Letrozole',
+          startDate: '2027-01-08',
+          endDate: '2027-01-12',
+        });
+      },
+    });
+    await press('Cycle options');
+    await press(/^End cycle/);
+    return services;
+  }
+
+  it('first lists the medications whose reminders will stop', async () => {
+    await openEndSheet();
+
+    expect(screen.getByText('Cyclogest')).toBeOnTheScreen();
+    expect(screen.queryByText('Letrozole')).toBeNull();
+  });
+
+  it('stops the reminders', async () => {
+    const { notificationScheduler } = await openEndSheet();
+    expect(notificationScheduler.getPending()).not.toEqual([]);
+
+    await press(/^End cycle$/);
+
+    expect(notificationScheduler.getPending()).toEqual([]);
+  });
+
+  it('can be taken back', async () => {
+    await openEndSheet();
+    await press(/^End cycle$/);
+
+    await press('Cycle options');
+    await press(/^Reopen cycle/);
+
+    expectButton(/^Stimulation, current stage/);
+  });
+});
+
+describe('archived cycles', () => {
+  async function openArchivedCycle() {
+    const services = await openCycle({
+      seedMore: (connection, clock) =>
+        seedCycle(connection, clock, {
+          protocol: 'long',
+          startDate: '2026-09-01',
+          outcome: 'negative',
+          endedOn: '2026-10-12',
+        }),
+    });
+    await press(/^Switch cycle/);
+    await press(/^Long/, 'radio');
+    return services;
+  }
+
+  it('opens from the switcher', async () => {
+    await openArchivedCycle();
+
+    expect(screen.getByText('This cycle ended on 12 Oct 2026')).toBeOnTheScreen();
+  });
+
+  it('deletes only the selected cycle', async () => {
+    const { database } = await openArchivedCycle();
+    await press('Cycle options');
+    await press('Delete cycle');
+
+    await press(/^Delete$/);
+
+    expect(await database.runExclusive(listCycleDetails)).toMatchObject([
+      { protocol: 'antagonist' },
+    ]);
+    expectButton(/^Stimulation, current stage/);
+  });
+});
