@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_DOSE_AMOUNT } from '@/domain/medication/types';
 import { instantSchema, localDateSchema, timeOfDaySchema } from '@/domain/time/types';
 
 export const PROTOCOLS = [
@@ -28,7 +29,6 @@ export const TRIGGER_UNITS = ['mcg', 'IU', 'mg', 'ml', 'units'] as const;
 export const MAX_TASK_TITLE_LENGTH = 60;
 export const MAX_TRIGGER_DRUG_COUNT = 2;
 export const MAX_TRIGGER_DRUG_NAME_LENGTH = 40;
-export const MAX_TRIGGER_DRUG_AMOUNT = 100_000;
 
 export const cycleSchema = z.object({
   id: z.uuid(),
@@ -85,7 +85,7 @@ function isTimeZone(zone: string): boolean {
 
 const triggerDrugSchema = z.object({
   name: z.string().min(1).max(MAX_TRIGGER_DRUG_NAME_LENGTH),
-  amount: z.number().positive().max(MAX_TRIGGER_DRUG_AMOUNT),
+  amount: z.number().positive().max(MAX_DOSE_AMOUNT),
   unit: z.enum(TRIGGER_UNITS),
 });
 

@@ -243,7 +243,6 @@ export const cycle = {
     drugName: 'Name',
     drugNameError: 'Enter the name on the box.',
     amount: 'Dose',
-    amountError: 'Enter a dose above 0, up to {{max}}.',
     unit: 'Unit',
     unitError: 'Choose the unit on your prescription.',
     addDrug: 'Add a second medicine',

@@ -195,7 +195,7 @@ describe('trigger shot', () => {
     await press('Save');
 
     expect(screen.getByText('Choose the exact time your clinic gave you.')).toBeOnTheScreen();
-    expect(screen.getByText('Enter a number, such as 75 or 0.25.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter an amount.')).toBeOnTheScreen();
     expect(screen.getByText('Choose the unit on your prescription.')).toBeOnTheScreen();
   });
 

@@ -2,10 +2,10 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import { formatStageDateError } from '@/components/cycle/cycleLabels';
+import { createDoseAmountSchema } from '@/components/dose/amountSchemas';
 import { findStage } from '@/domain/cycle/progress';
 import { validateTriggerDate } from '@/domain/cycle/transitions';
 import {
-  MAX_TRIGGER_DRUG_AMOUNT,
   MAX_TRIGGER_DRUG_NAME_LENGTH,
   TRIGGER_UNITS,
   type CycleDetail,
@@ -17,10 +17,6 @@ import type { Formatter } from '@/i18n/formatter';
 export const EMPTY_DRUG = { name: '', amount: '', unit: null };
 
 export function createTriggerSchema(t: TFunction, formatter: Formatter, cycle: CycleDetail) {
-  const amountError = t('cycle.trigger.amountError', {
-    max: formatter.formatNumber(MAX_TRIGGER_DRUG_AMOUNT),
-  });
-  const numberError = t('common.number.invalid', { example: formatter.formatNumber(0.25) });
   const drugSchema = z.object({
     name: z
       .string()
@@ -30,10 +26,7 @@ export function createTriggerSchema(t: TFunction, formatter: Formatter, cycle: C
         MAX_TRIGGER_DRUG_NAME_LENGTH,
         t('cycle.task.tooLong', { max: MAX_TRIGGER_DRUG_NAME_LENGTH }),
       ),
-    amount: z
-      .string()
-      .transform((text) => formatter.parseNumber(text))
-      .pipe(z.number(numberError).positive(amountError).max(MAX_TRIGGER_DRUG_AMOUNT, amountError)),
+    amount: createDoseAmountSchema(t, formatter),
     unit: z
       .enum(TRIGGER_UNITS)
       .nullable()
