@@ -1,14 +1,17 @@
 import type { Connection } from '@/db/database';
 import { logDoseTaken } from '@/db/doseLogRepository';
-import { createMedication, getMedication } from '@/db/medicationRepository';
+import { createMedication, getMedication, updateMedication } from '@/db/medicationRepository';
 import { listDosesUntil } from '@/domain/medication/course';
 import {
   INJECTION_SITES,
   type MedicationDetails,
   type Prescription,
 } from '@/domain/medication/types';
+import { addDays } from '@/domain/time/calendar';
 import { addMinutes } from '@/domain/time/instant';
 import type { ClockReading, Instant, LocalDate } from '@/domain/time/types';
+
+import { buildPrescription } from '../testing/medication';
 
 const ROTATED_SITE_COUNT = 4;
 
@@ -52,16 +55,7 @@ export async function seedMedication(
   seed: MedicationSeed,
 ): Promise<string> {
   const { cycleId, name = 'Gonal-f', route = 'injection', notes = null } = seed;
-  const prescription: Prescription = {
-    doseAmount: 225,
-    unit: 'IU',
-    frequency: 'daily',
-    weekdays: [],
-    times: ['20:00'],
-    startDate: clock.today,
-    endDate: null,
-    ...seed,
-  };
+  const prescription = buildPrescription({ startDate: clock.today, ...seed });
   const { startDate } = prescription;
   const enteredOn = seed.enteredOn ?? (startDate < clock.today ? startDate : clock.today);
   const id = await createMedication(
@@ -73,4 +67,55 @@ export async function seedMedication(
     await seedTakenDoses(connection, clock, id, seed.takenUntil);
   }
   return id;
+}
+
+/**
+ * Seeds a typical antagonist course with every dose up to now taken: Gonal-f, lowered on day 6,
+ * Menopur, Cetrotide from day 6, and folic acid. Returns the ids.
+ */
+export async function seedStimulationMedications(
+  connection: Connection,
+  clock: ClockReading,
+  { cycleId, stimulationStart }: { cycleId: string; stimulationStart: LocalDate },
+) {
+  const daySix = addDays(stimulationStart, 5);
+  const course = { cycleId, startDate: stimulationStart, endDate: addDays(stimulationStart, 8) };
+  const gonalF = await seedMedication(connection, clock, { ...course, doseAmount: 300 });
+  if (daySix <= clock.today) {
+    const details = { name: 'Gonal-f', route: 'injection', notes: null } as const;
+    const prescription = buildPrescription(course);
+    await updateMedication(
+      connection,
+      { id: gonalF, details, revision: { prescription, effectiveDate: daySix } },
+      { ...clock, today: daySix },
+    );
+  }
+  const menopur = await seedMedication(connection, clock, {
+    ...course,
+    name: 'Menopur',
+    doseAmount: 75,
+  });
+  const cetrotide = await seedMedication(connection, clock, {
+    cycleId,
+    name: 'Cetrotide',
+    doseAmount: 0.25,
+    unit: 'mg',
+    times: ['07:00'],
+    startDate: daySix,
+    endDate: addDays(daySix, 4),
+  });
+  const folicAcid = await seedMedication(connection, clock, {
+    cycleId,
+    name: 'Folic acid',
+    route: 'oral',
+    doseAmount: 400,
+    unit: 'mcg',
+    times: ['08:00'],
+    startDate: addDays(stimulationStart, -2),
+  });
+  const ids = { gonalF, menopur, cetrotide, folicAcid };
+  for (const id of Object.values(ids)) {
+    await seedTakenDoses(connection, clock, id, clock.now);
+  }
+  return ids;
 }

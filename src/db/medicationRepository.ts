@@ -1,8 +1,5 @@
-import {
-  createPeriod,
-  getEarliestEffectiveDate,
-  reviseSchedule,
-} from '@/domain/medication/revision';
+import { getEarliestEffectiveDate } from '@/domain/medication/effectiveDate';
+import { createPeriod, reviseSchedule } from '@/domain/medication/revision';
 import { adjustSupply, type SupplyAdjustment } from '@/domain/medication/supply';
 import type {
   DateRange,

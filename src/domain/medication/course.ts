@@ -1,7 +1,8 @@
 import { addDays } from '@/domain/time/calendar';
 import type { ClockReading, LocalDate, TimeZone } from '@/domain/time/types';
+import { toLocalDateTime } from '@/domain/time/zone';
 
-import { isDosePending, listDoses } from './doses';
+import { getCutoff, isDosePending, listDoses } from './doses';
 import type { MedicationRecord, ScheduledDose, SchedulePeriod } from './types';
 
 /** Every frequency repeats within this many days. */
@@ -40,19 +41,25 @@ export function listNextDoses(
     .slice(0, count);
 }
 
-/** Returns the doses from the first one of `records` to `end`. */
+/** Returns dates that include the first and the last of the record's doses up to `end`. */
+function listBoundaryDates(record: MedicationRecord, end: LocalDate, zone: TimeZone): LocalDate[] {
+  const cutoff = getCutoff(record, zone);
+  const openEnd = cutoff === null ? end : toLocalDateTime(cutoff, zone).date;
+  return [
+    ...record.periods.flatMap(({ startDate, endDate }) => [startDate, endDate ?? openEnd]),
+    ...record.logs.map((log) => log.scheduledDate),
+  ];
+}
+
+/** Returns every dose up to `end`. The days after an ended course cost nothing. */
 export function listDosesUntil(
   records: readonly MedicationRecord[],
   end: LocalDate,
   zone: TimeZone,
 ): ScheduledDose[] {
-  const [start = end] = records
-    .flatMap(({ periods, logs }) => [
-      ...periods.map((period) => period.startDate),
-      ...logs.map((log) => log.scheduledDate),
-    ])
-    .sort();
-  return listDoses(records, { start, end }, zone);
+  const dates = records.flatMap((record) => listBoundaryDates(record, end, zone)).sort();
+  const lastDate = dates.at(-1) ?? end;
+  return listDoses(records, { start: dates[0] ?? end, end: lastDate < end ? lastDate : end }, zone);
 }
 
 /** Returns the period in force, else the next one to start, else the last one. */

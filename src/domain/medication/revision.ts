@@ -1,9 +1,9 @@
-import { addDays, listDates } from '@/domain/time/calendar';
+import { addDays } from '@/domain/time/calendar';
 import type { ClockReading, LocalDate, TimeOfDay, TimeZone } from '@/domain/time/types';
 import { toLocalDateTime } from '@/domain/time/zone';
 
-import { getCourseStatus, MAX_DOSE_INTERVAL_DAYS } from './course';
-import { findPeriod, getCutoff, isDosePending, listDosesOn, matchesFrequency } from './doses';
+import { getCourseStatus } from './course';
+import { findPeriod, getCutoff, listDosesOn } from './doses';
 import type { MedicationRecord, Prescription, SchedulePeriod } from './types';
 
 /**
@@ -153,75 +153,4 @@ export function reviseSchedule(
   const anchorDate = keepsAlternation ? previousPeriod.anchorDate : effectiveDate;
   const periods = appendPeriod(record, { ...period, anchorDate }, zone);
   return { ...record, periods, active: true, stoppedAt: null };
-}
-
-/** A log can be dated after `today` when the phone has since travelled west. */
-export function getEarliestEffectiveDate(record: MedicationRecord, today: LocalDate): LocalDate {
-  return record.logs.reduce(
-    (latest, { scheduledDate }) => (scheduledDate > latest ? scheduledDate : latest),
-    today,
-  );
-}
-
-/** Returns what a change that starts today does to today's number of doses. */
-export function getEffectOnToday(
-  record: MedicationRecord,
-  prescription: Prescription,
-  clock: ClockReading,
-): 'addsDose' | 'dropsDose' | null {
-  const { today, zone, now } = clock;
-  const currentDoses = listDosesOn(record, today, zone);
-  const revisedDoses = listDosesOn(reviseSchedule(record, prescription, today, clock), today, zone);
-  if (revisedDoses.length > currentDoses.length) {
-    return 'addsDose';
-  }
-  const currentPendingCount = currentDoses.filter((dose) => isDosePending(dose, now)).length;
-  const revisedPendingCount = revisedDoses.filter((dose) => isDosePending(dose, now)).length;
-  return revisedPendingCount < currentPendingCount ? 'dropsDose' : null;
-}
-
-/** Returns the first date that fits the old alternation and has a dose still to be taken. */
-function getDefaultRestartDate(
-  record: MedicationRecord,
-  prescription: Prescription,
-  clock: ClockReading,
-): LocalDate {
-  const start = getEarliestEffectiveDate(record, clock.today);
-  const latestPeriod = record.periods.at(-1);
-  const restartDate = listDates(start, addDays(start, MAX_DOSE_INTERVAL_DAYS)).find(
-    (date) =>
-      (latestPeriod?.frequency !== 'every_other_day' || matchesFrequency(latestPeriod, date)) &&
-      listDosesOn(reviseSchedule(record, prescription, date, clock), date, clock.zone).some(
-        (dose) => isDosePending(dose, clock.now),
-      ),
-  );
-  return restartDate ?? start;
-}
-
-/** Today, unless that adds a dose, drops a pending one, or today's doses are all logged. */
-export function getDefaultEffectiveDate(
-  record: MedicationRecord,
-  prescription: Prescription,
-  clock: ClockReading,
-): LocalDate {
-  const { today, zone } = clock;
-  const latestPeriod = record.periods.at(-1);
-  const latestStartDate = latestPeriod?.startDate ?? today;
-  if (getRevisionKind(record, prescription, today) === 'restart') {
-    const restartDate = getDefaultRestartDate(record, prescription, clock);
-    const firstStartDate = record.periods[0]?.startDate ?? today;
-    return firstStartDate > restartDate ? firstStartDate : restartDate;
-  }
-  const earliestDate = getEarliestEffectiveDate(record, today);
-  // The form shows the latest period, so an edit of one that has not begun starts with it.
-  // A single dose keeps its date, since a later one would schedule a second dose.
-  const isSingleDose = latestPeriod?.frequency === 'once' && prescription.frequency === 'once';
-  if (latestStartDate > earliestDate || isSingleDose) {
-    return latestStartDate;
-  }
-  const doses = listDosesOn(record, earliestDate, zone);
-  const isDayLogged = doses.length > 0 && doses.every((dose) => dose.log);
-  const isPostponed =
-    earliestDate > today || isDayLogged || getEffectOnToday(record, prescription, clock) !== null;
-  return isPostponed ? addDays(earliestDate, 1) : today;
 }

@@ -1,7 +1,7 @@
 import { addDays, getDaysBetween, getWeekday } from '@/domain/time/calendar';
 import type { ClockReading, LocalDate } from '@/domain/time/types';
 
-import { getCourseEndDate } from './course';
+import { getCourseEndDate, listNextDoses } from './course';
 import { isDosePending, listDoses } from './doses';
 import type { DoseLog, DoseUnit, MedicationRecord, Supply } from './types';
 
@@ -43,6 +43,16 @@ export function getRemainingAmount(logs: readonly DoseLog[], supply: Supply): nu
   return Math.max(0, getBalance(logs, supply));
 }
 
+/** Returns the unit in which a count or a refill is entered: that of the next dose. */
+export function getSupplyUnit(record: MedicationRecord, clock: ClockReading): DoseUnit {
+  return listNextDoses(record, 1, clock)[0]?.unit ?? record.periods.at(-1)?.unit ?? 'other';
+}
+
+/** True when no count in `unit` exists that a refill could be added to. */
+export function needsRecount({ supply, logs }: MedicationRecord, unit: DoseUnit): boolean {
+  return supply?.unit !== unit || listLogsSinceCount(logs, supply).some((log) => log.unit !== unit);
+}
+
 /** Returns the supply after a refill, which adds to what remains, or after a new count. */
 export function adjustSupply(
   { logs, supply }: MedicationRecord,
@@ -60,7 +70,7 @@ export function forecastSupply(
   supply: Supply,
   { now, today, zone }: ClockReading,
 ): SupplyForecast {
-  if (listLogsSinceCount(record.logs, supply).some((log) => log.unit !== supply.unit)) {
+  if (needsRecount(record, supply.unit)) {
     return { status: 'otherUnit' };
   }
   const end = addDays(today, SUPPLY_FORECAST_DAYS);

@@ -1,3 +1,11 @@
+import { DoseHistoryScreen } from '@/screens/meds/DoseHistoryScreen';
+import { EditMedicationScreen } from '@/screens/meds/EditMedicationScreen';
+import { SupplyScreen } from '@/screens/meds/SupplyScreen';
+
+import { Stack } from '../stack';
+
+const FORM_OPTIONS = { animation: 'slide_from_bottom' } as const;
+
 export type MedicationParamList = {
   EditMedication: { cycleId: string; medicationId?: string };
   DoseHistory: { cycleId: string; medicationId?: string };
@@ -5,5 +13,11 @@ export type MedicationParamList = {
 };
 
 export function renderMedicationRoutes() {
-  return null;
+  return (
+    <Stack.Group>
+      <Stack.Screen name="EditMedication" component={EditMedicationScreen} options={FORM_OPTIONS} />
+      <Stack.Screen name="DoseHistory" component={DoseHistoryScreen} />
+      <Stack.Screen name="Supply" component={SupplyScreen} />
+    </Stack.Group>
+  );
 }
