@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import type { StoredRecord, TableSchema } from '@/domain/backup/types';
 import { cycleSchema, stageSchema, taskSchema, triggerShotSchema } from '@/domain/cycle/types';
+import { eggCountSchema, embryoSchema } from '@/domain/embryo/types';
 import {
   doseLogSchema,
   medicationScheduleSchema,
@@ -13,6 +14,7 @@ import { profileSchema } from '@/domain/profile/types';
 import { follicleScanSchema, hormoneResultSchema } from '@/domain/result/types';
 
 import { cycleTable, stageTable, taskTable, triggerShotTable } from './cycleTables';
+import { eggCountTable, embryoTable } from './embryoRepository';
 import { doseLogTable, medicationScheduleTable, medicationTable } from './medicationRepository';
 import { milestoneCardTable } from './milestoneRepository';
 import { moodEntryTable } from './moodRepository';
@@ -45,4 +47,6 @@ export const BACKUP_TABLES: readonly BackupTable[] = [
   createBackupTable(follicleScanTable, follicleScanSchema),
   createBackupTable(moodEntryTable, moodEntrySchema),
   createBackupTable(milestoneCardTable, milestoneCardSchema),
+  createBackupTable(eggCountTable, eggCountSchema),
+  createBackupTable(embryoTable, embryoSchema),
 ];

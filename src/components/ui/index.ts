@@ -8,6 +8,7 @@ export { Icon, IconTile, type IconName } from './Icon';
 export { Card, Column, Divider, ListCard, Row, SectionHeader } from './Layout';
 export { CheckMark, ListRow, SwitchRow } from './ListRow';
 export { Badge, Banner, Footnote } from './Notices';
+export { QueryScreen } from './QueryScreen';
 export { SCREEN_CONTENT_STYLE, StackScreen, TabScreen } from './Screen';
 export { AppCoveredContext, Sheet } from './Sheet';
 export { EmptyState, ErrorState, LoadingState, QueryState } from './States';

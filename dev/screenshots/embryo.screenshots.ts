@@ -1,0 +1,43 @@
+import type { Page } from '@playwright/test';
+
+import { openTab, press, setSqlFault, typeText } from '../browser/actions';
+import type { SqlFault } from '../fakes/sqlJsDriver';
+import type { Screenshot } from './screenshot';
+
+async function openEmbryos(page: Page, fault: SqlFault | null = null): Promise<void> {
+  await openTab(page, 'Cycle');
+  await page.getByText('Eggs and embryos').waitFor();
+  await setSqlFault(page, fault);
+  await press(page, /Eggs and embryos/);
+}
+
+async function saveCounts(page: Page, retrieved: string, mature: string): Promise<void> {
+  await openEmbryos(page);
+  await press(page, 'Add counts');
+  await typeText(page, 'Eggs retrieved', retrieved);
+  await typeText(page, 'Mature', mature);
+  await press(page, 'Save');
+}
+
+async function openEmbryo(page: Page): Promise<void> {
+  await openEmbryos(page);
+  await press(page, /Embryo 2/);
+}
+
+export const screenshots: Screenshot[] = [
+  { name: 'empty', scenario: 'stimulation', prepare: openEmbryos },
+  { name: 'filled', scenario: 'embryos', prepare: openEmbryos },
+  { name: 'loading', scenario: 'embryos', prepare: (page) => openEmbryos(page, 'readPending') },
+  { name: 'error', scenario: 'embryos', prepare: (page) => openEmbryos(page, 'readError') },
+  { name: 'zero', scenario: 'stimulation', prepare: (page) => saveCounts(page, '2', '0') },
+  {
+    name: 'counts-invalid',
+    scenario: 'stimulation',
+    prepare: (page) => saveCounts(page, '8', '9'),
+  },
+  { name: 'edit', scenario: 'embryos', prepare: openEmbryo },
+  { name: 'frozen-transfer', scenario: 'afterTransfer', prepare: openEmbryos },
+  { name: 'choose', scenario: 'afterTransfer', prepare: openEmbryo },
+  { name: 'today-wait', scenario: 'afterTransfer' },
+  { name: 'today-pregnant', scenario: 'pregnant' },
+];
