@@ -5,6 +5,17 @@ import type { Page } from '@playwright/test';
 import { openTab, press, typeText } from '../dev/browser/actions';
 import { expect, type Stack } from './fixtures';
 
+/** Opens the app on the real server with a profile and no cycle. */
+export async function openAppWithProfile(page: Page, stack: Stack): Promise<void> {
+  await page.goto(stack.appUrl);
+  await press(page, 'Get started');
+  await typeText(page, 'Nickname', 'Mia');
+  await typeText(page, 'Birth year', '1991');
+  await press(page, 'Continue');
+  await expect(page.getByRole('textbox', { name: 'Nickname' })).toBeHidden();
+  await page.reload();
+}
+
 /** Completes the open sign-in screen with a new address, and returns the address. */
 export async function completeSignIn(page: Page, stack: Stack): Promise<string> {
   // The server limits codes per address.

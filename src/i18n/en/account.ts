@@ -15,7 +15,7 @@ export const account = {
     summary: {
       free: 'Scan reports, keep every cycle',
       pending: 'Waiting for your payment',
-      active: 'Active, with everything unlocked',
+      active: 'Active, all features unlocked',
       lapsed: 'Ended. Your records are all here.',
     },
   },

@@ -59,7 +59,7 @@ export const legal = {
       },
       {
         heading: 'Deleting your data',
-        body: 'Delete all data, in Me, removes everything from this phone. Delete account, in Me under Account, removes your email address and subscription details from our server.',
+        body: 'Delete all data, in Me, removes everything from this phone. Delete account, in Me under Account, removes your account and email address from our server. The store’s reference for a purchase stays there, linked to no account, so that a refunded purchase can’t be used again.',
       },
       {
         heading: 'Questions',

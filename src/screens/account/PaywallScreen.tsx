@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Banner, Button, StackScreen, Text } from '@/components/ui';
 import { useAccount } from '@/hooks/queries/useAccount';
@@ -13,6 +14,9 @@ import { FreeFeatureCard, VipBenefitCard } from './components/BenefitCards';
 import { LegalLinks } from './components/LegalLinks';
 import { PaywallHeader } from './components/PaywallHeader';
 import { PurchaseControls } from './components/PurchaseControls';
+
+/** Above this, pinned controls would leave a small phone no room for the rest. */
+const MAX_PINNED_FONT_SCALE = 1.4;
 
 function SubscriberControls() {
   const { t } = useTranslation();
@@ -40,6 +44,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { billing } = useServices();
   const entitlement = useEntitlement();
   const account = useAccount();
+  const { fontScale } = useWindowDimensions();
   const isFocused = useIsFocused();
   const [wasVipOnOpen] = useState(entitlement.isVip);
   const isFeatureUnlocked = feature !== undefined && entitlement.isVip && !wasVipOnOpen;
@@ -51,11 +56,11 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     }
   }, [isFeatureUnlocked, isFocused, navigation, t]);
 
+  const controls = entitlement.isVip ? <SubscriberControls /> : <PurchaseControls />;
+  const areControlsPinned = fontScale <= MAX_PINNED_FONT_SCALE;
+
   return (
-    <StackScreen
-      leadingButton="close"
-      footer={entitlement.isVip ? <SubscriberControls /> : <PurchaseControls />}
-    >
+    <StackScreen leadingButton="close" footer={areControlsPinned && controls}>
       <PaywallHeader entitlement={entitlement} feature={feature} />
       {entitlement.isVip && !account && (
         <Banner
@@ -67,6 +72,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
         />
       )}
       <VipBenefitCard firstFeature={feature} />
+      {!areControlsPinned && controls}
       {!entitlement.isVip && <FreeFeatureCard />}
       <Text variant="caption" tone="neutral" isCentered>
         {t(`account.paywall.renewalTerms.${billing.store}`)}
