@@ -23,7 +23,7 @@ const NO_ENTITLEMENT: ServerEntitlement = { isVip: false, expiresAt: null };
 
 export type AccountFault = keyof typeof FAULTS;
 
-export interface FakeAccountApi extends AccountApi {
+interface FakeAccountApi extends AccountApi {
   /** Makes every account request fail, until it is set to null. */
   setAccountFault(fault: AccountFault | null): void;
   /** Sets the account's entitlement and pushes it to the app. */

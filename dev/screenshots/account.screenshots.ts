@@ -96,7 +96,17 @@ function listScreenshots(scenario: string, states: typeof SIGNED_OUT_STATES): Sc
   return Object.entries(states).map(([name, prepare]) => ({ name, scenario, prepare }));
 }
 
-export const screenshots = [
+export const screenshots: Screenshot[] = [
+  {
+    name: 'paywall-for-cycles',
+    scenario: 'stimulation',
+    async prepare(page) {
+      await openTab(page, 'Cycle');
+      await press(page, 'Cycle options');
+      await press(page, 'Start a new cycle');
+      await press(page, 'See VIP');
+    },
+  },
   ...listScreenshots('noCycle', SIGNED_OUT_STATES),
   ...listScreenshots('vip', SUBSCRIBER_STATES),
 ];

@@ -4,6 +4,8 @@ import type { FakeServices } from '@dev/fakes';
 import type { BillingResult } from '@dev/fakes/billing';
 import { seedPurchase } from '@dev/seeds/account';
 import { seedProfile } from '@dev/seeds/profile';
+import { seedTreatment } from '@dev/seeds/treatment';
+import { readEntitlement } from '@dev/testing/account';
 import { advanceTime, foregroundApp, openTab, press, renderApp } from '@dev/testing/renderApp';
 
 const SUBSCRIBE = 'Subscribe for £4.99 a month';
@@ -69,6 +71,36 @@ it('shows a lapse that it finds on returning to the foreground', async () => {
   await foregroundApp(services, { now: '2027-02-20T09:00:00Z' });
 
   expect(screen.getByText(/Your VIP ended on 13 Feb 2027/)).toBeOnTheScreen();
+});
+
+it('names the feature that opened it, and returns there after the purchase', async () => {
+  await renderApp({ seed: seedTreatment });
+  await openTab('Cycle');
+  await press('Cycle options');
+  await press('Start a new cycle');
+  await press('See VIP');
+  expect(screen.getByText('Keep every cycle together with VIP')).toBeOnTheScreen();
+
+  await press(SUBSCRIBE);
+
+  expect(screen.getByRole('radio', { name: /^Long/ })).toBeOnTheScreen();
+});
+
+it('keeps every reminder after a lapse', async () => {
+  const services = await renderApp({
+    async seed(connection, clock, fakes) {
+      await seedTreatment(connection, clock);
+      await seedPurchase(fakes);
+    },
+  });
+  const reminders = services.notificationScheduler.getPending();
+  expect(reminders).not.toHaveLength(0);
+
+  act(() => services.billing.setEntitlement({ status: 'expired', expiresAt: null }));
+  await foregroundApp(services);
+
+  expect(readEntitlement().status).toBe('lapsed');
+  expect(services.notificationScheduler.getPending()).toEqual(reminders);
 });
 
 it.each([

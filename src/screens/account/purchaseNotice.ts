@@ -9,7 +9,7 @@ export type PurchaseNotice =
   | 'nothingToRestore'
   | 'storeUnavailable';
 
-export interface PurchaseAttempt {
+interface PurchaseAttempt {
   action: 'purchase' | 'restore';
   outcome: PurchaseResult['status'] | 'error';
 }
