@@ -5,6 +5,7 @@ import type { ClockReading, LocalDate } from '@/domain/time/types';
 import { toInstant } from '@/domain/time/zone';
 
 import { seedCycle, seedTriggerShot } from './cycle';
+import { seedJournal } from './journal';
 import { seedMedication, type MedicationSeed } from './medication';
 import { seedProfile } from './profile';
 import { seedMonitoringResults } from './result';
@@ -89,6 +90,8 @@ async function seedFullCycle(
     until: clock.today,
     responseFactor: 0.8 + (cycleIndex % 5) / 10,
   });
+  const journalEnd = isArchived ? getDate(LAST_DAY) : addDays(clock.today, -1);
+  await seedJournal(connection, { cycleId, start: startDate, end: journalEnd });
 }
 
 /**

@@ -13,8 +13,7 @@ import {
 } from './types';
 
 const APP_ID_PATTERN = new RegExp(`"app"\\s*:\\s*"${BACKUP_APP_ID}"`);
-/** What a UTF-16 or Windows code page file contains after it is decoded as UTF-8. */
-const DECODING_FAILURE_PATTERN = /[\0\ufffd]/;
+const HEADER_LENGTH = 200;
 
 const headerSchema = z.object({ app: z.literal(BACKUP_APP_ID), schemaVersion: z.int().positive() });
 const contentSchema = z.object({
@@ -28,15 +27,22 @@ function parseJson(text: string): unknown {
   if (json === '') {
     throw new BackupError('empty');
   }
-  if (DECODING_FAILURE_PATTERN.test(json)) {
-    const header = json.slice(0, 200).replaceAll('\0', '');
+  let document: unknown;
+  try {
+    document = JSON.parse(json);
+  } catch {
+    if (APP_ID_PATTERN.test(json)) {
+      throw new BackupError('truncated');
+    }
+    // UTF-16 that is decoded as UTF-8 has a NUL beside each ASCII character.
+    const header = json.slice(0, HEADER_LENGTH).replaceAll('\0', '');
     throw new BackupError(APP_ID_PATTERN.test(header) ? 'wrongEncoding' : 'foreign');
   }
-  try {
-    return JSON.parse(json);
-  } catch {
-    throw new BackupError(APP_ID_PATTERN.test(json) ? 'truncated' : 'foreign');
+  // A file in a Windows code page parses, with U+FFFD in place of each accented letter.
+  if (json.includes('\ufffd') && APP_ID_PATTERN.test(json)) {
+    throw new BackupError('wrongEncoding');
   }
+  return document;
 }
 
 function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, path: PropertyKey[]): Value {

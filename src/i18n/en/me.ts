@@ -91,6 +91,7 @@ export const me = {
       doseLog: 'Doses logged',
       hormoneResult: 'Hormone results',
       follicleScan: 'Follicle scans',
+      moodEntry: 'Journal entries',
     },
     remindersTitle: 'Reminders will follow this file',
     remindersMessage: 'Check them against any change your clinic has made since it was exported.',
@@ -136,7 +137,7 @@ export const me = {
       invalidRecord: {
         title: 'Part of this export is damaged',
         message:
-          'A value is missing or invalid at {{path}}. Use the original file, or export again.',
+          'A value is missing or invalid. Use the original file, or export again.\n\n{{path}}',
       },
       inconsistent: {
         title: 'This export’s records don’t fit together',
@@ -154,7 +155,7 @@ export const me = {
       results: 'Results, scans and embryo records',
       journal: 'Your journal and milestones',
       profile: 'Your profile, settings and sign-in',
-      reminders: 'Every reminder, including any for a trigger shot',
+      reminders: 'All reminders, even the trigger shot’s',
     },
     exportFirst: 'Export a copy first',
     keptNote:

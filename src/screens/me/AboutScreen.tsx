@@ -5,12 +5,15 @@ import {
   Card,
   Column,
   IconTile,
+  ListCard,
+  ListRow,
   Row,
   StackScreen,
   TendrilMark,
   Text,
   type IconName,
 } from '@/components/ui';
+import type { ScreenProps } from '@/navigation/types';
 import { useServices } from '@/services/appServices';
 import { GRADIENTS, RADII, SPACING } from '@/theme';
 
@@ -30,7 +33,7 @@ function StatementCard({ icon, title, text }: { icon: IconName; title: string; t
   );
 }
 
-export function AboutScreen() {
+export function AboutScreen({ navigation }: ScreenProps<'About'>) {
   const { t } = useTranslation();
   const { appInfo, GradientView } = useServices();
   return (
@@ -54,6 +57,16 @@ export function AboutScreen() {
         title={t('me.about.privacyTitle')}
         text={t('me.about.privacy')}
       />
+      <ListCard>
+        <ListRow
+          title={t('me.privacy.policy')}
+          onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
+        />
+        <ListRow
+          title={t('me.about.terms')}
+          onPress={() => navigation.navigate('Legal', { document: 'terms' })}
+        />
+      </ListCard>
     </StackScreen>
   );
 }

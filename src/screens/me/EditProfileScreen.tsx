@@ -9,13 +9,14 @@ import { useProfile, useUpdateProfile } from '@/hooks/queries/useProfile';
 import { useToday } from '@/hooks/useClock';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useSingleSubmit } from '@/hooks/useSingleSubmit';
 
 import { createProfileFormSchema } from './profileFormSchema';
 
 function ProfileForm({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const updateProfile = useUpdateProfile();
+  const { submit, isSubmitted } = useSingleSubmit(useUpdateProfile());
   const formatMeasurement = (value: number | null) =>
     value === null ? '' : formatter.formatNumberInput(value);
   const form = useForm({
@@ -30,16 +31,12 @@ function ProfileForm({ profile }: { profile: Profile }) {
     },
   });
   const { discardSheet, leaveScreen } = useDiscardGuard(form.formState.isDirty);
-  const saveProfile = form.handleSubmit((changes) =>
-    updateProfile.mutate(changes, { onSuccess: () => leaveScreen() }),
-  );
+  const saveProfile = form.handleSubmit((changes) => submit(changes, () => leaveScreen()));
 
   return (
     <StackScreen
       title={t('me.profile.title')}
-      footer={
-        <Button label={t('common.save')} isBusy={updateProfile.isPending} onPress={saveProfile} />
-      }
+      footer={<Button label={t('common.save')} isBusy={isSubmitted} onPress={saveProfile} />}
     >
       <FormProvider {...form}>
         <ProfileFields />

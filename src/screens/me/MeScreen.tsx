@@ -42,6 +42,8 @@ export function MeScreen() {
           subtitle={t('me.mood.subtitle')}
           onPress={() => navigation.navigate('Mood')}
         />
+      </ListCard>
+      <ListCard>
         <RemindersRow profile={profile} />
         <ListRow
           icon="lock-outline"

@@ -27,6 +27,14 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
       <ListCard>
         <CrashReportsRow />
       </ListCard>
+      <ListCard>
+        <ListRow
+          icon="file-document-outline"
+          tone="neutral"
+          title={t('me.privacy.policy')}
+          onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
+        />
+      </ListCard>
       <Footnote icon="shield-check-outline" text={t('me.privacy.footnote')} />
     </StackScreen>
   );

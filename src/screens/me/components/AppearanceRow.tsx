@@ -15,7 +15,7 @@ export function AppearanceRow() {
   return (
     <>
       <ListRow
-        icon="theme-light-dark"
+        icon="circle-half-full"
         title={t('me.appearance.title')}
         subtitle={t(`me.appearance.modes.${selectedMode}`)}
         onPress={() => setIsSheetVisible(true)}

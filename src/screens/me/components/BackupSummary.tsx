@@ -7,7 +7,14 @@ import { toLocalDateTime } from '@/domain/time/zone';
 import { useClock } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
 
-const COUNTED_TABLES = ['cycle', 'medication', 'doseLog', 'hormoneResult', 'follicleScan'] as const;
+const COUNTED_TABLES = [
+  'cycle',
+  'medication',
+  'doseLog',
+  'hormoneResult',
+  'follicleScan',
+  'moodEntry',
+] as const;
 
 export function BackupSummary({ backup }: { backup: Backup }) {
   const { t } = useTranslation();
