@@ -1,4 +1,7 @@
 import type { Account, ServerEntitlement, StoreName } from '@/domain/entitlement/types';
+import type { ReportRow } from '@/domain/scan/types';
+
+import type { Photo } from './imagePicker';
 
 /** The rejection of every API call. */
 export class ApiError extends Error {
@@ -41,4 +44,15 @@ export interface AccountApi {
   subscribeToEntitlement(token: string, listener: EntitlementListener): () => void;
 }
 
-export type Api = AccountApi;
+export interface ReportRequest {
+  photo: Photo;
+  /** A tag such as `en-GB`, which settles the day and month order of printed dates. */
+  locale: string;
+  signal: AbortSignal;
+}
+
+export interface OcrApi {
+  readReport(token: string, request: ReportRequest): Promise<ReportRow[]>;
+}
+
+export type Api = AccountApi & OcrApi;

@@ -4,6 +4,7 @@ import { toLocalDateTime } from '@/domain/time/zone';
 
 import type { FakeServices } from '../../fakes';
 import { BILLING_RESULTS } from '../../fakes/billing';
+import { ReaderSelect } from './ReaderSelect';
 import { Select } from './Select';
 
 const CLOCK_STEPS = { '+10 min': 10, '+1 h': 60, '+3 h': 180, '+1 day': 1440 };
@@ -72,6 +73,7 @@ export function DeviceControls({ services }: { services: FakeServices }) {
         onChange={(name) => changeInBackground(() => setNotificationStatus(name))}
       />
       <Select label="Purchase result" options={BILLING_RESULTS} onChange={billing.setResult} />
+      <ReaderSelect services={services} />
       <h2>Notification tray</h2>
       <ul>
         {notificationScheduler.getDisplayed().map(({ id, title, body }) => (

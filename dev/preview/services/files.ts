@@ -7,7 +7,7 @@ function downloadFile(fileName: string, url: string): void {
   Object.assign(document.createElement('a'), { download: fileName, href: url }).click();
 }
 
-function chooseFile(): Promise<File | undefined> {
+export function chooseFile(): Promise<File | undefined> {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), { type: 'file' });
     input.onchange = () => resolve(input.files?.[0]);

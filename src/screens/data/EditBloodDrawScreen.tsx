@@ -1,7 +1,7 @@
 import { useHormoneResult } from '@/hooks/queries/useResults';
 import type { ScreenProps } from '@/navigation/types';
 
-import { FormQueryState } from './components/FormQueryState';
+import { FormQueryState } from '@/components/result/FormQueryState';
 import { HormoneResultForm } from './components/HormoneResultForm';
 import { NewBloodDrawForm } from './components/NewBloodDrawForm';
 

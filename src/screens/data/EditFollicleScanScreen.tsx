@@ -20,7 +20,7 @@ import { showToast } from '@/store/toastStore';
 
 import { DeleteRecordButton } from './components/DeleteRecordButton';
 import { FieldPair } from './components/FieldPair';
-import { FormQueryState } from './components/FormQueryState';
+import { FormQueryState } from '@/components/result/FormQueryState';
 import { OvaryFields } from './components/OvaryFields';
 import { useFollicleScanForm } from './follicleScanForm';
 

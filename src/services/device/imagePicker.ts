@@ -1,5 +1,26 @@
-import type { ImagePicker } from '../imagePicker';
+import { Linking } from 'react-native';
+import FileSystem from 'react-native-fs';
+import { launchCamera, launchImageLibrary, type CameraOptions } from 'react-native-image-picker';
+
+import { MAX_PHOTO_SIDE_PIXELS, PHOTO_QUALITY, type ImagePicker } from '../imagePicker';
+import { toPhotoPickResult } from './photoPickResult';
+
+const PICKER_OPTIONS: CameraOptions = {
+  mediaType: 'photo',
+  maxWidth: MAX_PHOTO_SIDE_PIXELS,
+  maxHeight: MAX_PHOTO_SIDE_PIXELS,
+  quality: PHOTO_QUALITY,
+  // Converts HEIC, which the server does not read.
+  assetRepresentationMode: 'compatible',
+};
 
 export function createDeviceImagePicker(): ImagePicker {
-  return {};
+  return {
+    async pickPhoto(source) {
+      const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
+      return toPhotoPickResult(await launchPicker(PICKER_OPTIONS));
+    },
+    deletePhoto: ({ uri }) => FileSystem.unlink(decodeURIComponent(uri)),
+    openSettings: () => Linking.openSettings(),
+  };
 }

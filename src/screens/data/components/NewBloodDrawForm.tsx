@@ -14,7 +14,7 @@ import { revealResults } from '@/store/dataViewStore';
 import { showToast } from '@/store/toastStore';
 
 import { useBloodDrawForm } from '../bloodDrawForm';
-import { FormQueryState } from './FormQueryState';
+import { FormQueryState } from '@/components/result/FormQueryState';
 import { SampleTimeFields } from './SampleTimeFields';
 
 interface NewBloodDrawFormProps {

@@ -1,0 +1,117 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+
+import type { ReportRow } from '@/domain/scan/types';
+import { useAccountServices } from '@/services/account';
+import { ApiError } from '@/services/api';
+import { useServices } from '@/services/appServices';
+import type { Photo, PhotoPickResult, PhotoSource } from '@/services/imagePicker';
+
+import { useFormatter } from '../useFormatter';
+
+export type ReadingProblem =
+  'offline' | 'unavailable' | 'signedOut' | 'notVip' | 'rateLimited' | 'badPhoto' | 'nothingFound';
+
+export type PickProblem = Exclude<PhotoPickResult['status'], 'picked' | 'cancelled'>;
+
+export type ReadingState =
+  | { status: 'idle'; pickProblem?: PickProblem }
+  | { status: 'reading'; photo: Photo }
+  | { status: 'failed'; photo: Photo; problem: ReadingProblem }
+  | { status: 'read'; photo: Photo; rows: ReportRow[] };
+
+const PROBLEM_BY_STATUS: Partial<Record<number, ReadingProblem>> = {
+  401: 'signedOut',
+  403: 'notVip',
+  413: 'badPhoto',
+  415: 'badPhoto',
+  422: 'badPhoto',
+  429: 'rateLimited',
+};
+
+function getProblem(error: unknown): ReadingProblem | undefined {
+  return error instanceof ApiError ? PROBLEM_BY_STATUS[error.status ?? 0] : undefined;
+}
+
+/** Returns a function that uploads a photo and resolves with its rows or the problem. */
+function usePhotoReader() {
+  const { api, networkStatus } = useServices();
+  const { session, subscription } = useAccountServices();
+  const { languageTag, countryCode } = useFormatter().locale;
+  // The region, not the language, decides whether a report prints the day or the month first.
+  const locale = `${languageTag.split('-')[0]}-${countryCode}`;
+
+  return async function readPhoto(
+    photo: Photo,
+    signal: AbortSignal,
+  ): Promise<ReportRow[] | ReadingProblem> {
+    const requestRows = () =>
+      session.runAuthenticated((token) => api.readReport(token, { photo, locale, signal }));
+    try {
+      const rows = await requestRows().catch(async (error: unknown) => {
+        if (getProblem(error) !== 'notVip') {
+          throw error;
+        }
+        // The server may not have heard of the purchase yet.
+        await subscription.refresh();
+        return requestRows();
+      });
+      return rows.length > 0 ? rows : 'nothingFound';
+    } catch (error) {
+      return getProblem(error) ?? ((await networkStatus.isOnline()) ? 'unavailable' : 'offline');
+    }
+  };
+}
+
+/** Picks a photo and has it read. The photo is deleted once it is replaced, dropped or left. */
+export function useReportReading() {
+  const { imagePicker, crashReporter } = useServices();
+  const readPhoto = usePhotoReader();
+  const [state, setState] = useState<ReadingState>({ status: 'idle' });
+  const abortController = useRef<AbortController>(null);
+  const picker = useMutation({ mutationFn: imagePicker.pickPhoto, gcTime: 0 });
+  const currentPhoto = state.status === 'idle' ? null : state.photo;
+
+  useEffect(() => () => abortController.current?.abort(), []);
+  useEffect(() => {
+    if (currentPhoto) {
+      return () => void imagePicker.deletePhoto(currentPhoto).catch(crashReporter.reportError);
+    }
+  }, [currentPhoto, imagePicker, crashReporter]);
+
+  async function startReading(photo: Photo): Promise<void> {
+    abortController.current?.abort();
+    const controller = (abortController.current = new AbortController());
+    setState({ status: 'reading', photo });
+    const outcome = await readPhoto(photo, controller.signal);
+    if (!controller.signal.aborted) {
+      setState(
+        Array.isArray(outcome)
+          ? { status: 'read', photo, rows: outcome }
+          : { status: 'failed', photo, problem: outcome },
+      );
+    }
+  }
+
+  function receivePickResult(result: PhotoPickResult): void {
+    if (result.status === 'picked') {
+      void startReading(result.photo);
+    } else if (result.status !== 'cancelled') {
+      setState({ status: 'idle', pickProblem: result.status });
+    }
+  }
+
+  return {
+    state,
+    pickAndRead: (source: PhotoSource) =>
+      picker.mutate(source, {
+        onSuccess: receivePickResult,
+        onError: () => receivePickResult({ status: 'failed' }),
+      }),
+    retryReading: () => void (currentPhoto && startReading(currentPhoto)),
+    cancelReading(): void {
+      abortController.current?.abort();
+      setState({ status: 'idle' });
+    },
+  };
+}
