@@ -3,9 +3,9 @@ import type { AppServices } from '@/services/appServices';
 
 import type { FakeServices } from '../../fakes';
 import type { FakeBilling } from '../../fakes/billing';
+import { getApiUrl } from '../apiUrl';
 import { SCENARIOS } from '../scenarios';
 
-const DEFAULT_API_URL = 'http://127.0.0.1:8000';
 const TOKEN_KEY = 'token';
 const STORE_ENTITLEMENT_KEY = 'storeEntitlement';
 
@@ -28,7 +28,7 @@ export function createBrowserAccountServices(fakes: FakeServices): Partial<AppSe
   }
   persistPurchases(fakes.billing);
   return {
-    api: createHttpApi(parameters.get('api') ?? DEFAULT_API_URL),
+    api: createHttpApi(getApiUrl()),
     tokenStorage: {
       read: async () => localStorage.getItem(TOKEN_KEY),
       write: async (token) => localStorage.setItem(TOKEN_KEY, token),

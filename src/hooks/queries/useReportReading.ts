@@ -12,7 +12,8 @@ import { useFormatter } from '../useFormatter';
 export type ReadingProblem =
   'offline' | 'unavailable' | 'signedOut' | 'notVip' | 'rateLimited' | 'badPhoto' | 'nothingFound';
 
-export type PickProblem = Exclude<PhotoPickResult['status'], 'picked' | 'cancelled'>;
+export type PickProblem =
+  Exclude<PhotoPickResult['status'], 'picked' | 'cancelled'> | 'cameraClosed';
 
 export type ReadingState =
   | { status: 'idle'; pickProblem?: PickProblem }
@@ -93,11 +94,14 @@ export function useReportReading() {
     }
   }
 
-  function receivePickResult(result: PhotoPickResult): void {
+  function receivePickResult(result: PhotoPickResult, source: PhotoSource): void {
     if (result.status === 'picked') {
       void startReading(result.photo);
     } else if (result.status !== 'cancelled') {
       setState({ status: 'idle', pickProblem: result.status });
+    } else if (source === 'camera') {
+      // iOS reports no denied permission: it opens a dark camera, which the user then closes.
+      setState({ status: 'idle', pickProblem: 'cameraClosed' });
     }
   }
 
@@ -106,7 +110,7 @@ export function useReportReading() {
     pickAndRead: (source: PhotoSource) =>
       picker.mutate(source, {
         onSuccess: receivePickResult,
-        onError: () => receivePickResult({ status: 'failed' }),
+        onError: () => receivePickResult({ status: 'failed' }, source),
       }),
     retryReading: () => void (currentPhoto && startReading(currentPhoto)),
     cancelReading(): void {

@@ -3,7 +3,8 @@ export const scan = {
   enterByHand: 'Enter values by hand',
   vip: {
     title: 'Scanning is part of VIP',
-    message: 'Photograph a lab report and have its values read for you. Typing them in is free.',
+    message:
+      'Photograph a lab report and have its values read for you. Typing them in is always free.',
     action: 'See VIP',
   },
   signIn: {
@@ -44,6 +45,10 @@ export const scan = {
     denied: {
       title: 'Tendril can’t use the camera',
       message: 'Allow it in Settings, choose a photo from your library, or enter values by hand.',
+    },
+    cameraClosed: {
+      title: 'No photo was taken',
+      message: 'If the camera stayed dark, allow it for Tendril in Settings.',
     },
     noCamera: {
       title: 'No camera is available',

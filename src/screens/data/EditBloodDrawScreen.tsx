@@ -1,15 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { QueryScreen } from '@/components/ui';
 import { useHormoneResult } from '@/hooks/queries/useResults';
 import type { ScreenProps } from '@/navigation/types';
 
-import { FormQueryState } from '@/components/result/FormQueryState';
 import { HormoneResultForm } from './components/HormoneResultForm';
 import { NewBloodDrawForm } from './components/NewBloodDrawForm';
 
 function SavedResult({ resultId }: { resultId: string }) {
+  const { t } = useTranslation();
   return (
-    <FormQueryState query={useHormoneResult(resultId)}>
+    <QueryScreen title={t('result.draw.editTitle')} query={useHormoneResult(resultId)}>
       {(result) => <HormoneResultForm result={result} />}
-    </FormQueryState>
+    </QueryScreen>
   );
 }
 

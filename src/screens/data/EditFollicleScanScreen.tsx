@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useRecheckedSave } from '@/components/result/useRecheckedSave';
 import { useResultText } from '@/components/result/useResultText';
-import { Button, DateTimeField, FormTextField, StackScreen, Text } from '@/components/ui';
+import {
+  Button,
+  DateTimeField,
+  FormTextField,
+  QueryScreen,
+  StackScreen,
+  Text,
+} from '@/components/ui';
 import { ENDOMETRIUM_RECHECK_LIMIT_MM, SIDES } from '@/domain/result/follicles';
 import { MAX_SCAN_NOTE_LENGTH, type FollicleScan } from '@/domain/result/types';
 import {
@@ -20,7 +27,6 @@ import { showToast } from '@/store/toastStore';
 
 import { DeleteRecordButton } from './components/DeleteRecordButton';
 import { FieldPair } from './components/FieldPair';
-import { FormQueryState } from '@/components/result/FormQueryState';
 import { OvaryFields } from './components/OvaryFields';
 import { useFollicleScanForm } from './follicleScanForm';
 
@@ -115,10 +121,11 @@ function FollicleScanForm({ cycleId, scan }: { cycleId: string; scan?: FollicleS
 }
 
 function SavedScan({ scanId }: { scanId: string }) {
+  const { t } = useTranslation();
   return (
-    <FormQueryState query={useFollicleScan(scanId)}>
+    <QueryScreen title={t('result.follicleForm.editTitle')} query={useFollicleScan(scanId)}>
       {(scan) => <FollicleScanForm cycleId={scan.cycleId} scan={scan} />}
-    </FormQueryState>
+    </QueryScreen>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { CrashReportsRow } from '@/components/privacy/CrashReportsRow';
+import { ScanConsentRow } from '@/components/scan/ScanConsentRow';
 import { Footnote, ListCard, ListRow, SectionHeader, StackScreen } from '@/components/ui';
 import { useProfile } from '@/hooks/queries/useProfile';
 import type { ScreenProps } from '@/navigation/types';
@@ -26,6 +27,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
       <SectionHeader title={t('me.privacy.sentHeading')} />
       <ListCard>
         <CrashReportsRow />
+        <ScanConsentRow />
       </ListCard>
       <ListCard>
         <ListRow

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MeasurementFields } from '@/components/result/MeasurementFields';
 import { useHormoneRecheckItems, useRecheckedSave } from '@/components/result/useRecheckedSave';
-import { Button, Card, Field, StackScreen, Text } from '@/components/ui';
+import { Button, Card, Field, QueryScreen, StackScreen, Text } from '@/components/ui';
 import { createBlankDraft } from '@/domain/result/measurementDraft';
 import { getBaseUnit, KNOWN_MARKERS, type Marker } from '@/domain/result/units';
 import { useCreateHormoneResults, useLatestUnits } from '@/hooks/queries/useResults';
@@ -14,7 +14,6 @@ import { revealResults } from '@/store/dataViewStore';
 import { showToast } from '@/store/toastStore';
 
 import { useBloodDrawForm } from '../bloodDrawForm';
-import { FormQueryState } from '@/components/result/FormQueryState';
 import { SampleTimeFields } from './SampleTimeFields';
 
 interface NewBloodDrawFormProps {
@@ -98,9 +97,10 @@ function LoadedForm({ cycleId, latestUnits, renderNotice }: LoadedFormProps) {
 
 /** Takes a whole blood draw in one save, with each marker in the unit of its latest result. */
 export function NewBloodDrawForm(props: NewBloodDrawFormProps) {
+  const { t } = useTranslation();
   return (
-    <FormQueryState query={useLatestUnits()}>
+    <QueryScreen title={t('result.draw.addTitle')} query={useLatestUnits()}>
       {(latestUnits) => <LoadedForm {...props} latestUnits={latestUnits} />}
-    </FormQueryState>
+    </QueryScreen>
   );
 }

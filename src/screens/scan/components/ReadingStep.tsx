@@ -12,13 +12,15 @@ import { Button, Column, StackScreen, Text } from '@/components/ui';
 import type { Photo } from '@/services/imagePicker';
 import { createStyles, RADII, SPACING } from '@/theme';
 
-const PHOTO_HEIGHT = 280;
+const PHOTO_HEIGHT = 240;
+const MAX_ASPECT_RATIO = 1.3;
 const LINE_HEIGHT = 4;
 const SWEEP_DURATION_MS = 1400;
 
 export function ReadingStep({ photo, onCancel }: { photo: Photo; onCancel(): void }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const frameWidth = PHOTO_HEIGHT * Math.min(photo.width / photo.height, MAX_ASPECT_RATIO);
   const lineOffset = useSharedValue(0);
   const lineStyle = useAnimatedStyle(
     () => ({ transform: [{ translateY: lineOffset.get() }] }),
@@ -40,7 +42,7 @@ export function ReadingStep({ photo, onCancel }: { photo: Photo; onCancel(): voi
           accessible
           role="progressbar"
           aria-label={t('scan.reading.title')}
-          style={styles.frame}
+          style={[styles.frame, { width: frameWidth }]}
         >
           <Image aria-hidden source={{ uri: photo.uri }} style={styles.photo} />
           <Animated.View style={[styles.line, lineStyle]} />
@@ -59,7 +61,6 @@ export function ReadingStep({ photo, onCancel }: { photo: Photo; onCancel(): voi
 const useStyles = createStyles(({ colors }) => ({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   frame: {
-    width: PHOTO_HEIGHT * 0.78,
     height: PHOTO_HEIGHT,
     marginBottom: SPACING.lg,
     overflow: 'hidden',

@@ -26,11 +26,13 @@ function ProblemBanner({ problem, onRetry }: { problem: SourceProblem; onRetry()
   const retryAction = { label: t('common.retry'), onPress: onRetry };
   const settingsAction = { label: t('scan.openSettings'), onPress: imagePicker.openSettings };
   const textKey = isInterrupted ? 'interrupted' : problem;
-  const action = isInterrupted ? retryAction : problem === 'denied' && settingsAction;
+  const needsSettings = problem === 'denied' || problem === 'cameraClosed';
+  const action = isInterrupted ? retryAction : needsSettings && settingsAction;
   return (
     <Column role="alert">
       <Banner
         icon="alert-circle-outline"
+        tone={problem === 'cameraClosed' ? 'info' : 'warning'}
         title={t(`scan.problem.${textKey}.title`)}
         message={t(`scan.problem.${textKey}.message`)}
         actions={action ? [action] : undefined}
@@ -57,9 +59,7 @@ export function SourceStep({ problem, onPick, onRetry, onEnterByHand }: SourceSt
             label={t('scan.source.library')}
             onPress={() => onPick('library')}
           />
-          {problem && (
-            <Button variant="text" label={t('scan.enterByHand')} onPress={onEnterByHand} />
-          )}
+          <Button variant="text" label={t('scan.enterByHand')} onPress={onEnterByHand} />
         </Column>
       }
     >
