@@ -16,9 +16,12 @@ function EggCountsForm({ cycleId, counts }: { cycleId: string; counts: EggCounts
   const saveEggCounts = useSaveEggCounts();
   const form = useForm({
     resolver: zodResolver(createEggCountsFormSchema(t, useFormatter())),
-    defaultValues: Object.fromEntries(
-      COUNT_STEPS.map((step) => [step, String(counts[step] ?? '')]),
-    ),
+    defaultValues: {
+      retrieved: String(counts.retrieved ?? ''),
+      mature: String(counts.mature ?? ''),
+      fertilised: String(counts.fertilised ?? ''),
+      blastocysts: String(counts.blastocysts ?? ''),
+    },
   });
   const { discardSheet, leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const submitForm = form.handleSubmit((values) =>

@@ -42,12 +42,14 @@ function EmbryoForm({ cycleId, initialEmbryo, defaultStatus }: EmbryoFormProps) 
     resolver: zodResolver(
       embryoSchema.pick({ status: true, pgtResult: true }).extend({
         // The due date rests on the day, so it has no default.
-        day: z.literal(EMBRYO_DAYS, t('embryo.form.dayRequired')),
+        day: embryoSchema.shape.day
+          .nullable()
+          .pipe(z.literal(EMBRYO_DAYS, t('embryo.form.dayRequired'))),
         grade: z.string().transform((text) => text.trim() || null),
       }),
     ),
     defaultValues: {
-      day: embryo?.day,
+      day: embryo?.day ?? null,
       status: embryo?.status ?? defaultStatus,
       grade: embryo?.grade ?? '',
       pgtResult: embryo?.pgtResult ?? 'not_tested',
