@@ -1,10 +1,12 @@
 import type { Connection } from '@/db/database';
 import { listCycleTasks, saveTask, setTaskDone } from '@/db/taskRepository';
+import { addDays } from '@/domain/time/calendar';
 import { addMinutes } from '@/domain/time/instant';
 import type { ClockReading } from '@/domain/time/types';
 import { toInstant } from '@/domain/time/zone';
 
 import { seedCycle } from './cycle';
+import { seedJournal } from './journal';
 import { seedMedication } from './medication';
 import { seedProfile } from './profile';
 import { seedMonitoringResults } from './result';
@@ -49,5 +51,6 @@ export async function seedTreatment(connection: Connection, clock: ClockReading)
     stimulationStart: STIMULATION_START,
     until: clock.today,
   });
+  await seedJournal(connection, { cycleId, start: '2027-01-06', end: addDays(clock.today, -1) });
   return cycleId;
 }

@@ -10,12 +10,12 @@ import { planReminders } from '@/domain/reminder/planReminders';
 import type { ReminderSource } from '@/domain/reminder/types';
 import { createFormatter } from '@/i18n/formatter';
 
-import { createNotificationRequest } from './notificationText';
+import { createNotificationRequests } from './notificationText';
 
 function createRequests(fields: Partial<ReminderSource>, zone = 'UTC') {
   const options = { zone, formatter: createFormatter(LOCALES['en-GB']), formatName: null };
   const plan = planReminders(buildReminderSource(fields), buildClock('2027-01-14T12:00:00Z', zone));
-  return plan.reminders.map((reminder) => createNotificationRequest(reminder, options));
+  return createNotificationRequests(plan.reminders, options);
 }
 
 it('counts the doses of one time, and marks the follow-up', () => {

@@ -1,6 +1,5 @@
 import { encodePayload } from '@/domain/reminder/payload';
 import type { Reminder, ReminderEntry, ReminderSubject } from '@/domain/reminder/types';
-import { getDaysBetween } from '@/domain/time/calendar';
 import type { LocalDate, TimeOfDay, TimeZone } from '@/domain/time/types';
 import { toLocalDateTime } from '@/domain/time/zone';
 import { i18n } from '@/i18n';
@@ -13,6 +12,15 @@ interface TextOptions {
   /** Null keeps the text discreet. */
   formatName: ((subject: ReminderSubject) => string) | null;
 }
+
+type NotificationKey =
+  | `${'timed' | 'untimed'}.${'yesterday' | 'today' | 'tomorrow'}`
+  | `titles.${Reminder['kind']}`
+  | `notes.${'trigger' | 'renewal'}`
+  | 'itemCount'
+  | 'followUp';
+
+type TextValues = { subject?: string; time?: string; count?: number };
 
 interface Line {
   date: LocalDate;
@@ -45,18 +53,6 @@ function groupEntries(entries: ReminderEntry[], zone: TimeZone): Line[] {
   return [...lineByKey.values()];
 }
 
-function formatLine(line: Line, fireDate: LocalDate, { formatter, formatName }: TextOptions) {
-  const dayCount = getDaysBetween(fireDate, line.date);
-  const day = dayCount === 0 ? 'today' : dayCount > 0 ? 'tomorrow' : 'yesterday';
-  const text = i18n.t(`reminder.notification.${line.time ? 'timed' : 'untimed'}.${day}`, {
-    time: line.time && formatter.formatTime(line.time),
-    subject: formatName
-      ? line.subjects.map(formatName).join(', ')
-      : i18n.t('reminder.notification.itemCount', { count: line.subjects.length }),
-  });
-  return line.isFollowUp ? i18n.t('reminder.notification.followUp', { text }) : text;
-}
-
 function getUrgency({ kind, entries }: Reminder): NotificationUrgency {
   if (kind === 'trigger') {
     return 'alarm';
@@ -65,22 +61,43 @@ function getUrgency({ kind, entries }: Reminder): NotificationUrgency {
   return hasDose ? 'timeSensitive' : 'standard';
 }
 
-export function createNotificationRequest(
-  reminder: Reminder,
-  options: TextOptions,
-): NotificationRequest {
-  const { id, kind, fireAt, entries } = reminder;
-  const fireDate = toLocalDateTime(fireAt, options.zone).date;
-  const lines = groupEntries(entries, options.zone).map((line) =>
-    formatLine(line, fireDate, options),
-  );
-  const notes = kind === 'routine' ? [] : [i18n.t(`reminder.notification.notes.${kind}`)];
-  return {
-    id,
-    fireAt,
-    title: i18n.t(`reminder.notification.titles.${kind}`),
-    body: [...lines, ...notes].join('\n'),
-    urgency: getUrgency(reminder),
-    payload: encodePayload(reminder),
-  };
+export function createNotificationRequests(
+  reminders: readonly Reminder[],
+  { zone, formatter, formatName }: TextOptions,
+): NotificationRequest[] {
+  // Translation is the main cost of a refresh, and most texts repeat across notifications.
+  const textByKey = new Map<string, string>();
+  function translate(key: NotificationKey, values: TextValues = {}): string {
+    const cacheKey = key + JSON.stringify(values);
+    const text = textByKey.get(cacheKey) ?? i18n.t(`reminder.notification.${key}`, values);
+    textByKey.set(cacheKey, text);
+    return text;
+  }
+
+  function formatLine({ date, time, isFollowUp, subjects }: Line, fireDate: LocalDate): string {
+    const day = date === fireDate ? 'today' : date > fireDate ? 'tomorrow' : 'yesterday';
+    const subject = formatName
+      ? subjects.map(formatName).join(', ')
+      : translate('itemCount', { count: subjects.length });
+    if (time === null) {
+      return translate(`untimed.${day}`, { subject });
+    }
+    const values = { subject, time: formatter.formatTime(time) };
+    return translate(isFollowUp ? 'followUp' : `timed.${day}`, values);
+  }
+
+  return reminders.map((reminder) => {
+    const { id, kind, fireAt, entries } = reminder;
+    const fireDate = toLocalDateTime(fireAt, zone).date;
+    const lines = groupEntries(entries, zone).map((line) => formatLine(line, fireDate));
+    const notes = kind === 'routine' ? [] : [translate(`notes.${kind}`)];
+    return {
+      id,
+      fireAt,
+      title: translate(`titles.${kind}`),
+      body: [...lines, ...notes].join('\n'),
+      urgency: getUrgency(reminder),
+      payload: encodePayload(reminder),
+    };
+  });
 }

@@ -13,7 +13,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/services/appServices';
 import { refreshReminders, useReminderStore } from '@/store/reminderStore';
 
-import { createNotificationRequest } from './notificationText';
+import { createNotificationRequests } from './notificationText';
 import { createReconciler } from './reconciler';
 
 /** Keeps the system's notifications in line with the data, the date, the zone and the locale. */
@@ -50,7 +50,7 @@ export function useReminderScheduling(): void {
         formatName: currentSource.showsNames ? formatName : null,
       };
       await reconcile({
-        requests: reminders.map((reminder) => createNotificationRequest(reminder, options)),
+        requests: createNotificationRequests(reminders, options),
         openSubjectKeys: new Set(openSubjects.map(getSubjectKey)),
         now: reading.now,
         refreshCount,

@@ -8,7 +8,8 @@ import { getMinutesBetween } from '@/domain/time/instant';
 import type { ClockReading, Instant, LocalDate, TimeZone } from '@/domain/time/types';
 import { toInstant, toLocalDateTime } from '@/domain/time/zone';
 
-const EVENING_START = '18:00';
+import { getDayPart } from './dayPart';
+
 const TRIGGER_COUNTDOWN_MINUTES = 24 * 60;
 const TRIGGER_LATE_MINUTES = 10;
 
@@ -48,7 +49,7 @@ export function listTriggerShots(cycles: readonly CycleDetail[]): TriggerShot[] 
 function isCarriedOver(dose: ScheduledDose, { now, today }: ClockReading): boolean {
   const status = getDoseStatus(dose, now);
   const isOpen = status === 'due' || status === 'missed';
-  return dose.time >= EVENING_START && (isOpen || dose.log?.takenAtLocal?.date === today);
+  return getDayPart(dose.time) === 'evening' && (isOpen || dose.log?.takenAtLocal?.date === today);
 }
 
 function getDueAt(item: AgendaItem, zone: TimeZone): Instant {

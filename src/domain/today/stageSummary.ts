@@ -15,7 +15,7 @@ export type StageSummary =
       day: number;
       /** From 0 to 1. */
       progress: number;
-      /** Null when none is left, or when its estimated date has passed. */
+      /** Null when none is left, or when the plan is behind, which makes its date wrong. */
       milestone: { type: MilestoneType; remainingDays: number } | null;
     };
 
@@ -24,10 +24,12 @@ function isMilestoneType(type: StageType): type is MilestoneType {
 }
 
 function findNextMilestone({ stages }: CycleDetail, today: LocalDate) {
-  for (const { type, status, plannedStart } of stages) {
-    if (status === 'upcoming' && isMilestoneType(type)) {
-      const remainingDays = getDaysBetween(today, plannedStart);
-      return remainingDays >= 0 ? { type, remainingDays } : null;
+  for (const { type, plannedStart } of stages.filter(({ status }) => status === 'upcoming')) {
+    if (plannedStart < today) {
+      return null;
+    }
+    if (isMilestoneType(type)) {
+      return { type, remainingDays: getDaysBetween(today, plannedStart) };
     }
   }
   return null;
@@ -48,10 +50,11 @@ export function summarizeStage(cycle: CycleDetail, today: LocalDate): StageSumma
   return { type: 'inProgress', stage, day, progress: Math.min(day / dayCount, 1), milestone };
 }
 
-/** Returns the next stage once its planned date has come. */
+/** Returns the next stage once its date has come. An untimed trigger asks for its time instead. */
 export function findDueStage(cycle: CycleDetail, today: LocalDate): Stage | undefined {
   const nextStage = findNextStage(cycle);
-  return nextStage && nextStage.plannedStart <= today ? nextStage : undefined;
+  const isUntimedTrigger = nextStage?.type === 'trigger' && cycle.triggerShot === null;
+  return nextStage && nextStage.plannedStart <= today && !isUntimedTrigger ? nextStage : undefined;
 }
 
 /** True from the day before the planned trigger, until the shot has a time. */

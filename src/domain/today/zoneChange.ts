@@ -25,8 +25,3 @@ export function findNextDoseShift(
   const previousDueAt = toInstant(dose.date, dose.time, previousZone);
   return { dose, shiftMinutes: getMinutesBetween(previousDueAt, dose.dueAt) };
 }
-
-/** Returns "New York" for `America/New_York`. */
-export function getZoneCity(zone: TimeZone): string {
-  return zone.slice(zone.lastIndexOf('/') + 1).replace(/_/g, ' ');
-}

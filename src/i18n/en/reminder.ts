@@ -22,7 +22,7 @@ export const reminder = {
     },
     itemCount_one: '{{count}} item',
     itemCount_other: '{{count}} items',
-    followUp: 'Not confirmed yet: {{text}}',
+    followUp: 'Not confirmed yet: {{subject}} due at {{time}}',
     triggerName: 'Trigger shot ({{drugs}})',
   },
   problems: {
@@ -66,7 +66,7 @@ export const reminder = {
       start: 'From',
       end: 'Until',
       hint: 'Other reminders move to the start or end of quiet hours, whichever is nearer.',
-      sameTimes: 'Choose different times for the start and the end.',
+      sameTimes: 'Choose different times to start and end.',
     },
     privacy: 'Privacy',
     names: {

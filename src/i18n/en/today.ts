@@ -11,8 +11,12 @@ export const today = {
   week: { today: 'today', marked: 'has tasks' },
   stage: {
     day: 'Day',
-    countdownUnit_one: 'day to go',
-    countdownUnit_other: 'days to go',
+    dayLabel: 'Day {{count}}',
+    countdownLabel_one: 'In {{count}} day',
+    countdownLabel_other: 'In {{count}} days',
+    countdownPrefix: 'In',
+    countdownUnit_one: 'day',
+    countdownUnit_other: 'days',
     badge: '{{protocol}} · cycle day {{day}}',
     starts: 'Planned for {{date}}',
     milestones: {
@@ -26,8 +30,8 @@ export const today = {
     expected_other: '{{milestone}} expected in about {{count}}\u00a0days',
     noMilestone: 'See what to do and what to watch',
     question: 'Has the next stage begun?',
-    questionDetail: '{{stage}} was planned for {{date}}.',
-    questionDetailToday: '{{stage}} was planned for today.',
+    questionDetail: 'Next is {{stage}}, estimated for {{date}}.',
+    questionDetailToday: 'Next is {{stage}}, estimated for today.',
     notYet: 'Not yet',
     hasBegun: 'Yes, it has',
   },
@@ -67,6 +71,7 @@ export const today = {
     headings: {
       today: 'Trigger shot today',
       tonight: 'Trigger shot tonight',
+      afterMidnight: 'Trigger shot tonight, after midnight',
       tomorrow: 'Trigger shot tomorrow',
       due: 'Trigger shot due now',
       late: 'Trigger shot not confirmed',

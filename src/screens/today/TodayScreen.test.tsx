@@ -27,7 +27,7 @@ describe('stage', () => {
   it('counts down to a future start', async () => {
     await renderApp(futureStart);
 
-    expect(screen.getByRole('button', { name: /days to go/ })).toHaveTextContent(/^7days to go/);
+    expect(screen.getByLabelText('In 7 days')).toBeOnTheScreen();
   });
 
   it('shows no day count and no cheerful greeting after a negative test', async () => {
@@ -45,7 +45,7 @@ describe('stage', () => {
 
     await foregroundApp(services, { now: '2027-01-28T09:00:00Z' });
 
-    expect(screen.getByText('Stimulation was planned for Wed 27 Jan.')).toBeOnTheScreen();
+    expect(screen.getByText('Next is Stimulation, estimated for Wed 27 Jan.')).toBeOnTheScreen();
   });
 });
 

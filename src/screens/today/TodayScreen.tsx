@@ -7,6 +7,7 @@ import { IconButton, QueryState, TabScreen } from '@/components/ui';
 import { isUnsuccessfulOutcome } from '@/domain/cycle/progress';
 import type { LocalDate } from '@/domain/time/types';
 import { toLocalDateTime } from '@/domain/time/zone';
+import { getDayPart } from '@/domain/today/dayPart';
 import { useDaySource } from '@/hooks/queries/useAgenda';
 import { useProfile } from '@/hooks/queries/useProfile';
 import { useClock } from '@/hooks/useClock';
@@ -19,16 +20,6 @@ import { NoActiveCycleState } from './components/NoActiveCycleState';
 import { Shortcuts } from './components/Shortcuts';
 import { useItemOpener } from './useItemOpener';
 import { useZoneChange } from './useZoneChange';
-
-function getGreetingKey(time: string) {
-  if (time < '05:00') {
-    return 'plain';
-  }
-  if (time < '12:00') {
-    return 'morning';
-  }
-  return time < '18:00' ? 'afternoon' : 'evening';
-}
 
 /** The selection lasts until the date changes, so that a new day always opens on itself. */
 function useSelectedDate(today: LocalDate): [LocalDate, (date: LocalDate) => void] {
@@ -51,16 +42,17 @@ export function TodayScreen() {
   const cycles = daySource.data?.cycles ?? [];
   const targetCycle = cycles.find(({ id }) => id === selectedCycleId) ?? cycles[0];
   const zoneChange = useZoneChange(daySource.data?.cycles.length === 0);
-  const greetingKey = cycles.some(({ outcome }) => isUnsuccessfulOutcome(outcome))
-    ? 'plain'
-    : getGreetingKey(toLocalDateTime(now, zone).time);
+  const dayPart = getDayPart(toLocalDateTime(now, zone).time);
+  const isGreetingPlain =
+    dayPart === 'night' || cycles.some(({ outcome }) => isUnsuccessfulOutcome(outcome));
+  const greetingKey = isGreetingPlain ? 'plain' : dayPart;
 
   return (
     <TabScreen
       title={name ? t(`today.greeting.${greetingKey}`, { name }) : t('common.today')}
       subtitle={
         <DatePickerButton
-          date={selectedDate}
+          selectedDate={selectedDate}
           isEnabled={Boolean(targetCycle)}
           onChange={selectDate}
         />

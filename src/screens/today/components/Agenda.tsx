@@ -33,6 +33,7 @@ export function Agenda({ source, onOpenItem, onBackToToday }: AgendaProps) {
   const { date, cycles, medications } = source;
   const items = listAgendaItems(source, clock);
   const isToday = date === clock.today;
+  const isCurrentYear = date.slice(0, 4) === clock.today.slice(0, 4);
   const doneCount = items.filter(isItemDone).length;
   const progress = t('today.agenda.progress', { doneCount, count: items.length });
   const cycleWithoutMedication = cycles.find(
@@ -65,7 +66,7 @@ export function Agenda({ source, onOpenItem, onBackToToday }: AgendaProps) {
       <Row>
         <Column isFlexible>
           <SectionHeader
-            title={formatRelativeDate(date, clock.today)}
+            title={formatRelativeDate(date, clock.today, isCurrentYear ? 'medium' : 'withYear')}
             detail={isToday && items.length > 0 ? progress : undefined}
           />
         </Column>

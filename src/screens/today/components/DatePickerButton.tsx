@@ -9,20 +9,19 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/services/appServices';
 
 interface DatePickerButtonProps {
-  date: LocalDate;
+  selectedDate: LocalDate;
   /** Without a cycle there are no other days to see, and the date is plain text. */
   isEnabled: boolean;
   onChange(date: LocalDate): void;
 }
 
-/** Reaches any day without the week strip's swipe, also with a screen reader. */
-export function DatePickerButton({ date, isEnabled, onChange }: DatePickerButtonProps) {
+/** Shows today's date, and reaches any other without the swipe, also with a screen reader. */
+export function DatePickerButton({ selectedDate, isEnabled, onChange }: DatePickerButtonProps) {
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
   const { formatDate } = useFormatter();
-  const isCurrentYear = useToday().slice(0, 4) === date.slice(0, 4);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const dateText = formatDate(date, isCurrentYear ? 'long' : 'withYear');
+  const dateText = formatDate(useToday(), 'long');
   const label = (
     <Text variant="caption" tone="neutral" style={styles.label}>
       {dateText}
@@ -45,7 +44,7 @@ export function DatePickerButton({ date, isEnabled, onChange }: DatePickerButton
         <DateTimePicker
           mode="date"
           title={t('today.chooseDay')}
-          value={date}
+          value={selectedDate}
           onCancel={() => setIsPickerOpen(false)}
           onConfirm={(pickedDate) => {
             setIsPickerOpen(false);

@@ -10,7 +10,7 @@ import { summarizeStage, type StageSummary } from '@/domain/today/stageSummary';
 import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
 import { selectCycle } from '@/store/selectedCycleStore';
-import { SPACING, useTheme } from '@/theme';
+import { useTheme } from '@/theme';
 
 import { StageRing } from './StageRing';
 
@@ -30,10 +30,13 @@ function SummaryRing({ summary }: { summary: StageSummary }) {
   const isCountdown = summary.type === 'countdown';
   const count = isCountdown ? summary.remainingDays : summary.day;
   return (
-    <StageRing progress={isCountdown ? 0 : summary.progress}>
-      {!isCountdown && <RingCaption text={t('today.stage.day')} />}
+    <StageRing
+      progress={isCountdown ? 0 : summary.progress}
+      label={t(isCountdown ? 'today.stage.countdownLabel' : 'today.stage.dayLabel', { count })}
+    >
+      <RingCaption text={t(isCountdown ? 'today.stage.countdownPrefix' : 'today.stage.day')} />
       <Text
-        variant={count < 100 ? 'hero' : 'display'}
+        variant={isCountdown || count >= 100 ? 'display' : 'hero'}
         tone="brand"
         maxFontSizeMultiplier={RING_FONT_SCALE}
         style={styles.count}
@@ -122,4 +125,4 @@ export function StageCard({ cycle }: { cycle: CycleDetail }) {
   );
 }
 
-const styles = StyleSheet.create({ count: { marginVertical: -SPACING.xs } });
+const styles = StyleSheet.create({ count: { marginVertical: -2 } });

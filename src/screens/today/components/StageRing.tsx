@@ -13,11 +13,18 @@ const RADIUS = CENTER - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const CIRCLE_PROPS = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
 
-/** `progress` runs from 0 to 1, clockwise from the top. */
-export function StageRing({ progress, children }: { progress: number; children: ReactNode }) {
+interface StageRingProps {
+  /** From 0 to 1, clockwise from the top. */
+  progress: number;
+  /** Spoken instead of `children`. */
+  label: string;
+  children: ReactNode;
+}
+
+export function StageRing({ progress, label, children }: StageRingProps) {
   const { colors } = useTheme();
   return (
-    <View style={styles.ring}>
+    <View role="img" aria-label={label} style={styles.ring}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width={SIZE} height={SIZE}>
           <Defs>

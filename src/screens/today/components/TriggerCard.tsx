@@ -6,8 +6,10 @@ import { Button, ButtonRow, Column, Icon, Row, Text, Touchable } from '@/compone
 import { estimateRetrievalTime } from '@/domain/cycle/triggerShot';
 import type { TriggerShot } from '@/domain/cycle/types';
 import { getMinutesBetween } from '@/domain/time/instant';
+import type { LocalDate, LocalDateTime } from '@/domain/time/types';
 import { toLocalDateTime } from '@/domain/time/zone';
 import type { TriggerPhase } from '@/domain/today/agenda';
+import { getDayPart } from '@/domain/today/dayPart';
 import { useCallClinic } from '@/hooks/useCallClinic';
 import { useClock } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -22,6 +24,15 @@ interface TriggerCardProps {
   shot: TriggerShot;
   phase: TriggerPhase;
   onOpen(): void;
+}
+
+/** "Tomorrow" for 01:30 could be read as the following night. */
+function getDayKey({ date, time }: LocalDateTime, today: LocalDate) {
+  const dayPart = getDayPart(time);
+  if (date === today) {
+    return dayPart === 'evening' ? 'tonight' : 'today';
+  }
+  return dayPart === 'night' ? 'afterMidnight' : 'tomorrow';
 }
 
 function LateCard({ shot, onOpen }: Omit<TriggerCardProps, 'phase'>) {
@@ -63,8 +74,6 @@ function CountdownCard({ shot, phase, onOpen }: TriggerCardProps) {
   const retrieval = toLocalDateTime(estimateRetrievalTime(shot), zone);
   const drugs = formatTriggerDrugs(shot, formatter);
   const duration = formatter.formatDuration(Math.ceil(getMinutesBetween(now, shot.dueAt)));
-  const sameDayKey = due.time >= '18:00' ? 'tonight' : 'today';
-  const dayKey = due.date === today ? sameDayKey : 'tomorrow';
 
   return (
     <Touchable onPress={onOpen}>
@@ -72,7 +81,7 @@ function CountdownCard({ shot, phase, onOpen }: TriggerCardProps) {
         <Row gap="sm">
           <Icon name="timer-outline" color={foreground} />
           <Text variant="bodyStrong" color={foreground} style={styles.shrink}>
-            {t(`today.trigger.headings.${phase === 'due' ? phase : dayKey}`)}
+            {t(`today.trigger.headings.${phase === 'due' ? phase : getDayKey(due, today)}`)}
           </Text>
         </Row>
         <Text variant="hero" color={foreground}>

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui';
-import { findNextDoseShift, getZoneCity } from '@/domain/today/zoneChange';
+import { getZoneCity } from '@/domain/cycle/triggerShot';
+import { findNextDoseShift } from '@/domain/today/zoneChange';
 import { useReminderSource } from '@/hooks/queries/useReminders';
 import { useClock } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
