@@ -31,7 +31,11 @@ interface BodyProps {
 
 function Body({ children, isScrollable = true }: BodyProps) {
   return isScrollable ? (
-    <ScrollView contentContainerStyle={SCREEN_CONTENT_STYLE} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      tabIndex={0}
+      contentContainerStyle={SCREEN_CONTENT_STYLE}
+      keyboardShouldPersistTaps="handled"
+    >
       {children}
     </ScrollView>
   ) : (

@@ -69,7 +69,11 @@ export function Sheet(props: SheetProps) {
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.lg }]}
         >
-          <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            tabIndex={0}
+            contentContainerStyle={styles.body}
+            keyboardShouldPersistTaps="handled"
+          >
             {!isTitleHidden && (
               <Text role="heading" variant="heading">
                 {title}
