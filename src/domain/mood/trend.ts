@@ -1,9 +1,12 @@
 import { getActualStart } from '@/domain/cycle/progress';
 import type { CycleDetail, StageType } from '@/domain/cycle/types';
-import { addDays } from '@/domain/time/calendar';
+import { addDays, getDaysBetween } from '@/domain/time/calendar';
 import type { LocalDate } from '@/domain/time/types';
 
 import { MOODS, type Mood, type MoodEntry } from './types';
+
+const MIN_BAND_WIDTH = 16;
+const BAND_PADDING = 4;
 
 /** The entries of one stage, from `start` to `end`, both included. */
 export interface StageMoods {
@@ -40,4 +43,29 @@ export function groupMoodsByStage(
       return { type, start, end, entries: stageEntries, averageMood: getAverageMood(stageEntries) };
     })
     .filter(({ start, end }) => start <= end);
+}
+
+interface TrendLayout {
+  bands: { x: number; width: number }[];
+  points: { x: number; mood: Mood }[];
+}
+
+/** Shares `width` among the stages by their length. A one-day stage still gets room for a label. */
+export function layoutTrend(stages: readonly StageMoods[], width: number): TrendLayout {
+  const countDays = ({ start, end }: StageMoods) => getDaysBetween(start, end) + 1;
+  const totalDayCount = stages.reduce((sum, stage) => sum + countDays(stage), 0);
+  const sharedWidth = Math.max(0, width - stages.length * MIN_BAND_WIDTH);
+  const layout: TrendLayout = { bands: [], points: [] };
+  let x = 0;
+  for (const stage of stages) {
+    const bandWidth = MIN_BAND_WIDTH + (sharedWidth * countDays(stage)) / totalDayCount;
+    const dayWidth = (bandWidth - 2 * BAND_PADDING) / countDays(stage);
+    layout.bands.push({ x, width: bandWidth });
+    for (const { date, mood } of stage.entries) {
+      const offset = BAND_PADDING + (getDaysBetween(stage.start, date) + 0.5) * dayWidth;
+      layout.points.push({ x: x + offset, mood });
+    }
+    x += bandWidth;
+  }
+  return layout;
 }

@@ -1,5 +1,10 @@
+import { captureRef, releaseCapture } from 'react-native-view-shot';
+
 import type { ViewCapture } from '../viewCapture';
 
 export function createDeviceViewCapture(): ViewCapture {
-  return {};
+  return {
+    captureView: (view) => captureRef(view, { format: 'png', result: 'tmpfile' }),
+    releaseCapture,
+  };
 }
