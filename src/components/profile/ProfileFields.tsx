@@ -26,7 +26,6 @@ export function ProfileFields() {
         name="birthYear"
         label={t('onboarding.fields.birthYear')}
         inputMode="numeric"
-        autoComplete="birthdate-year"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('clinic')}
