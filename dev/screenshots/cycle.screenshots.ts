@@ -83,7 +83,7 @@ export const screenshots: Screenshot[] = [
   defineCycleScreenshot('tab-trigger-late', [...enterTrigger, 'Save'], '2027-01-17T22:00:00Z'),
   defineCycleScreenshot(
     'tab-negative',
-    ['Record outcome', chooseOption(/^Negative/), 'Save', scrollToText('We’re so sorry')],
+    ['Record outcome', chooseOption(/^Negative/), 'Save'],
     TEST_DAY,
   ),
   defineCycleScreenshot(

@@ -1,8 +1,9 @@
-import { createCycle, endCycle, getCycle, recordOutcome } from '@/db/cycleRepository';
+import { createCycle, endCycle, getCycle, recordOutcome, updateCycle } from '@/db/cycleRepository';
 import type { Connection } from '@/db/database';
 import { listCycleTasks, setTaskDone } from '@/db/taskRepository';
 import { confirmTriggerShot, saveTriggerShot } from '@/db/triggerShotRepository';
 import { createStagePlan, getStageIndexOnDate } from '@/domain/cycle/stagePlan';
+import { applyCycleChanges } from '@/domain/cycle/transitions';
 import type { CycleDetail, Outcome, Protocol, StageType, TriggerShot } from '@/domain/cycle/types';
 import type { ClockReading, LocalDate } from '@/domain/time/types';
 import { toInstant } from '@/domain/time/zone';
@@ -40,7 +41,7 @@ export async function seedCycle(
     : getStageIndexOnDate(plan, lastReading.today);
   const { id: cycleId } = await createCycle(
     connection,
-    { ...planInput, currentStageIndex },
+    { ...planInput, currentStageIndex: 0 },
     startDate < clock.today ? createReading(startDate, clock.zone) : clock,
   );
   for (const task of await listCycleTasks(connection, cycleId)) {
@@ -49,6 +50,9 @@ export async function seedCycle(
       await setTaskDone(connection, { taskId: task.id, done: true }, reading);
     }
   }
+  await updateCycle(connection, cycleId, lastReading, (cycle, today) =>
+    applyCycleChanges(cycle, { currentStageIndex }, today),
+  );
   if (outcome) {
     await recordOutcome(connection, { cycleId, outcome }, lastReading);
   }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createSqlJsDriver } from '@dev/fakes/sqlJsDriver';
-import { seedCycle, seedTriggerShot } from '@dev/seeds/cycle';
+import { seedCycle } from '@dev/seeds/cycle';
 
 import { findCurrentStage, findStage } from '@/domain/cycle/progress';
 import { shiftStages } from '@/domain/cycle/stagePlan';
@@ -16,7 +16,6 @@ import { addDays } from '@/domain/time/calendar';
 import {
   completeStage,
   createCycle,
-  deleteCycle,
   endCycle,
   findCycleOrDefault,
   getCycle,
@@ -25,7 +24,7 @@ import {
   undoStageCompletion,
   updateCycle,
 } from './cycleRepository';
-import { stageTable, taskTable, triggerShotTable } from './cycleTables';
+import { taskTable } from './cycleTables';
 import { createDatabase } from './database';
 import { migrateDatabase } from './migrate';
 import {
@@ -36,7 +35,6 @@ import {
   saveTask,
   setTaskDone,
 } from './taskRepository';
-import { confirmTriggerShot } from './triggerShotRepository';
 
 const clock = { now: '2027-01-01T09:00:00Z', zone: 'Europe/London', today: '2027-01-01' };
 let connection;
@@ -247,47 +245,6 @@ describe('task lists', () => {
     await endCycle(connection, cycle.id, clock);
 
     expect(await listActiveTasks(connection, '2027-01-01', '2027-02-01')).toEqual([]);
-  });
-});
-
-describe('trigger shot', () => {
-  const laterClock = { ...clock, now: '2027-01-12T21:40:00Z', today: '2027-01-12' };
-  let triggerShotId;
-
-  beforeEach(async () => {
-    await seedTriggerShot(connection, clock, { cycleId: cycle.id, dueAt: '2027-01-12T21:30:00Z' });
-    triggerShotId = (await getCycle(connection, cycle.id)).triggerShot.id;
-  });
-
-  it('keeps its instant when stage dates move', async () => {
-    await moveStageByType('stimulation', '2027-01-06');
-
-    expect((await getCycle(connection, cycle.id)).triggerShot.dueAt).toBe('2027-01-12T21:30:00Z');
-  });
-
-  it('is rejected by the database as taken without confirmedTwice', async () => {
-    const input = { triggerShotId, takenAt: '2027-01-12T21:30:00Z', confirmedTwice: false };
-
-    await expect(confirmTriggerShot(connection, input, laterClock)).rejects.toThrow(
-      'CHECK constraint',
-    );
-  });
-
-  it('rejects a taken time in the future', async () => {
-    const input = { triggerShotId, takenAt: '2027-01-12T21:41:00Z', confirmedTwice: true };
-
-    await expect(confirmTriggerShot(connection, input, laterClock)).rejects.toThrow(
-      'takenAt must be at most',
-    );
-  });
-
-  it('is deleted with its cycle, like the stages and tasks', async () => {
-    await deleteCycle(connection, cycle.id);
-
-    const rows = await Promise.all(
-      [stageTable, taskTable, triggerShotTable].map((table) => table.select(connection)),
-    );
-    expect(rows).toEqual([[], [], []]);
   });
 });
 

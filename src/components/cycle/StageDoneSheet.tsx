@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Banner,
   Button,
   ButtonRow,
   Chip,
@@ -57,16 +58,19 @@ function StageDoneForm({ initialCycle, onCancel, onCompleted }: StageDoneFormPro
   const sentences = [
     stage.plannedStart > today &&
       t('cycle.stageDone.early', { date: formatter.formatDate(stage.plannedStart) }),
-    nextStageName ? t('cycle.stageDone.next', { stage: nextStageName }) : t('cycle.stageDone.last'),
+    nextStageName ? t('cycle.stageDone.next') : t('cycle.stageDone.last'),
   ];
 
   return (
     <Column gap="lg">
       <SheetHeading
-        icon="flag-checkered"
+        icon="check-circle-outline"
         title={t('cycle.stageDone.title', { stage: stageName })}
         message={sentences.filter(Boolean).join(' ')}
       />
+      {stage.type === 'trigger' && cycle.triggerShot?.takenAt === null && (
+        <Banner icon="alarm" title={t('cycle.stageDone.unloggedTrigger')} />
+      )}
       {nextStage && (
         <Column gap="xs">
           <DateTimeField

@@ -50,6 +50,18 @@ export const STAGE_TEMPLATES: Record<Protocol, StageTemplate> = {
   ],
 };
 
+const SINGLE_DAY_STAGES: readonly StageType[] = [
+  'trigger',
+  'retrieval',
+  'transfer',
+  'pregnancy_test',
+];
+
+/** True for a stage that is one event, however long it stays current. */
+export function isSingleDayStage(type: StageType): boolean {
+  return SINGLE_DAY_STAGES.includes(type);
+}
+
 export function hasRetrieval(protocol: Protocol): boolean {
   return STAGE_TEMPLATES[protocol].some(([type]) => type === 'retrieval');
 }

@@ -1,7 +1,7 @@
 export const onboarding = {
   welcome: {
     title: 'Welcome to Tendril',
-    message: 'A calm companion for IVF, one day at a time.',
+    message: 'A calm companion for IVF,\none day at a time.',
     stages: { title: 'Know what comes next', message: 'Each stage, with what to do and watch.' },
     doses: {
       title: 'Keep track of every dose',
@@ -16,7 +16,7 @@ export const onboarding = {
   },
   profile: {
     title: 'A little about you',
-    message: 'This stays on your phone. You can change it later.',
+    message: 'This stays on your phone.',
   },
   fields: {
     nickname: 'Nickname',

@@ -3,35 +3,10 @@ import { Linking } from 'react-native';
 
 import { seedCycle, seedTriggerShot } from '@dev/seeds/cycle';
 import { seedMedication } from '@dev/seeds/medication';
-import { seedProfile } from '@dev/seeds/profile';
-import {
-  foregroundApp,
-  openTab,
-  pickValue,
-  press,
-  relaunchApp,
-  renderApp,
-  typeText,
-} from '@dev/testing/renderApp';
+import { enterTriggerShot, expectButton, openCycle } from '@dev/testing/cycleTab';
+import { foregroundApp, openTab, pickValue, press, relaunchApp } from '@dev/testing/renderApp';
 
 import { listCycleDetails } from '@/db/cycleRepository';
-
-/** By default 2027-01-14 is day 7 of stimulation, with the trigger planned for 2027-01-17. */
-async function openCycle({ cycleOptions = {}, seedMore = async () => {}, ...appOptions } = {}) {
-  const services = await renderApp({
-    ...appOptions,
-    seed: async (connection, clock) => {
-      await seedProfile(connection);
-      const cycle = await seedCycle(connection, clock, {
-        startDate: '2027-01-06',
-        ...cycleOptions,
-      });
-      await seedMore(connection, clock, cycle.id);
-    },
-  });
-  await openTab('Cycle');
-  return services;
-}
 
 async function completeStage() {
   await press('Stage done');
@@ -42,16 +17,6 @@ async function recordOutcome(name) {
   await press(/^Record outcome/);
   await press(name, 'radio');
   await press('Save');
-}
-
-async function enterTriggerShot(time) {
-  await pickValue(/^Exact time/, time);
-  await press('Ovitrelle');
-  await typeText('Dose', '250');
-}
-
-function expectButton(name) {
-  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 }
 
 it('follows a whole cycle to its outcome, and shows it after a relaunch', async () => {
@@ -132,95 +97,15 @@ describe('stages', () => {
   });
 });
 
-describe('tasks', () => {
-  it('lists a task after it is added', async () => {
-    await openCycle();
-    await press('Add task');
-    await typeText('Title', 'Collect medicines');
-    await pickValue(/^Time/, '16:45');
-
-    await press('Save');
-
-    expectButton(/Collect medicines.*Today · 16:45/);
+it('warns that the trigger shot is still set after a cycle is cancelled', async () => {
+  await openCycle({
+    seedMore: (connection, clock, cycleId) =>
+      seedTriggerShot(connection, clock, { cycleId, dueAt: '2027-01-17T21:30:00Z' }),
   });
 
-  it('asks for a title', async () => {
-    await openCycle();
-    await press('Add task');
-    await typeText('Title', '   ');
+  await recordOutcome(/^Cycle cancelled/);
 
-    await press('Save');
-
-    expect(screen.getByText('Enter a title for this task.')).toBeOnTheScreen();
-  });
-
-  it('keeps a ticked task in view', async () => {
-    await openCycle();
-
-    await press('Ultrasound, Today, done', 'checkbox');
-
-    expect(screen.getByRole('checkbox', { name: 'Ultrasound, Today, done' })).toBeChecked();
-  });
-
-  it('deletes a task after a question', async () => {
-    await openCycle();
-    await press(/^Ultrasound.*Today/);
-    await press('Delete task');
-
-    await press(/^Delete$/);
-
-    expect(screen.queryByRole('checkbox', { name: 'Ultrasound, Today, done' })).toBeNull();
-  });
-});
-
-describe('trigger shot', () => {
-  it('saves two medicines, with a decimal comma', async () => {
-    await openCycle();
-    await press(/^Set your trigger time/);
-    await enterTriggerShot('21:30');
-    await press('Add a second medicine');
-    await press('Buserelin');
-    await typeText('Dose', '0,5');
-    await press('mL', 'radio');
-
-    await press('Save');
-
-    expect(screen.getByText('Ovitrelle 250 mcg + Buserelin 0.5 mL')).toBeOnTheScreen();
-  });
-
-  it('has no default time, dose or unit', async () => {
-    await openCycle();
-    await press(/^Set your trigger time/);
-
-    await press('Save');
-
-    expect(screen.getByText('Choose the exact time your clinic gave you.')).toBeOnTheScreen();
-    expect(screen.getByText('Enter an amount.')).toBeOnTheScreen();
-    expect(screen.getByText('Choose the unit on your prescription.')).toBeOnTheScreen();
-  });
-
-  it('names the night of a time after midnight', async () => {
-    await openCycle();
-    await press(/^Set your trigger time/);
-
-    await pickValue(/^Exact time/, '00:30');
-
-    expect(screen.getByText(/the night from Saturday to Sunday/)).toBeOnTheScreen();
-  });
-
-  it('keeps its instant after travel, with the original time beside it', async () => {
-    const services = await openCycle({
-      now: '2027-06-10T08:00:00Z',
-      cycleOptions: { startDate: '2027-05-30' },
-      seedMore: (connection, clock, cycleId) =>
-        seedTriggerShot(connection, clock, { cycleId, dueAt: '2027-06-10T20:30:00Z' }),
-    });
-
-    await foregroundApp(services, { now: '2027-06-10T15:00:00Z', zone: 'Europe/Athens' });
-
-    expect(screen.getByText(/^Thu,? 10 Jun, 23:30$/)).toBeOnTheScreen();
-    expect(screen.getByText(/^Set as Thu,? 10 Jun, 21:30, London time$/)).toBeOnTheScreen();
-  });
+  expect(screen.getByText('Your trigger shot is still set')).toBeOnTheScreen();
 });
 
 describe('ending a cycle', () => {

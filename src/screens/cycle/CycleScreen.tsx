@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { CycleSwitcher } from '@/components/cycle/CycleSwitcher';
 import { NoCycleState } from '@/components/cycle/NoCycleState';
-import { Banner, Footnote, QueryState, TabScreen } from '@/components/ui';
+import { Banner, Footnote, QueryState, SCREEN_CONTENT_STYLE, TabScreen } from '@/components/ui';
 import { findCurrentStage } from '@/domain/cycle/progress';
 import type { CycleDetail } from '@/domain/cycle/types';
 import { useSelectedCycle } from '@/hooks/queries/useCycles';
@@ -60,6 +61,7 @@ function CycleContent({ cycle, onRecordOutcome, onEnd }: CycleContentProps) {
 export function CycleScreen() {
   const { t } = useTranslation();
   const selectedCycle = useSelectedCycle();
+  const cycle = selectedCycle.data;
   const [openSheet, setOpenSheet] = useState<'outcome' | 'end' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const actions = {
@@ -70,25 +72,24 @@ export function CycleScreen() {
     <TabScreen
       title={t('common.tabs.cycle')}
       subtitle={<CycleSwitcher />}
-      headerAction={selectedCycle.data && <CycleMenu cycle={selectedCycle.data} {...actions} />}
+      headerAction={cycle && <CycleMenu cycle={cycle} {...actions} />}
+      isScrollable={false}
     >
-      <QueryState query={selectedCycle}>
-        {(cycle) =>
-          cycle ? (
-            <Fragment key={cycle.id}>
-              <CycleContent cycle={cycle} {...actions} />
-              <OutcomeSheet
-                cycle={cycle}
-                isVisible={openSheet === 'outcome'}
-                onClose={closeSheet}
-              />
-              <EndCycleSheet cycle={cycle} isVisible={openSheet === 'end'} onClose={closeSheet} />
-            </Fragment>
-          ) : (
-            <NoCycleState />
-          )
-        }
-      </QueryState>
+      {/* The key returns to the top, where a new outcome or the archive notice appears. */}
+      <ScrollView
+        key={[cycle?.id, cycle?.outcome, cycle?.status].join()}
+        contentContainerStyle={SCREEN_CONTENT_STYLE}
+      >
+        <QueryState query={selectedCycle}>
+          {() => (cycle ? <CycleContent cycle={cycle} {...actions} /> : <NoCycleState />)}
+        </QueryState>
+      </ScrollView>
+      {cycle && (
+        <>
+          <OutcomeSheet cycle={cycle} isVisible={openSheet === 'outcome'} onClose={closeSheet} />
+          <EndCycleSheet cycle={cycle} isVisible={openSheet === 'end'} onClose={closeSheet} />
+        </>
+      )}
     </TabScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button, Column, ListRow, SCREEN_CONTENT_STYLE, TendrilMark, Text } from '@/components/ui';
@@ -7,6 +7,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { useServices } from '@/services/appServices';
 import { createStyles, GRADIENTS, RADII, SPACING } from '@/theme';
 
+const MAX_MARK_SIZE = 128;
 const BENEFITS = [
   { key: 'stages', icon: 'timeline-check-outline' },
   { key: 'doses', icon: 'bell-ring-outline' },
@@ -16,13 +17,14 @@ const BENEFITS = [
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const { t } = useTranslation();
   const { GradientView } = useServices();
+  const { height } = useWindowDimensions();
   const styles = useStyles();
   const { stops, foreground } = GRADIENTS.brand;
   return (
     <SafeAreaView style={styles.page}>
       <ScrollView contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.content]}>
         <GradientView colors={stops} style={styles.hero}>
-          <TendrilMark size={96} color={foreground} />
+          <TendrilMark size={Math.min(MAX_MARK_SIZE, height / 7)} color={foreground} />
           <Text role="heading" variant="display" color={foreground} isCentered>
             {t('onboarding.welcome.title')}
           </Text>

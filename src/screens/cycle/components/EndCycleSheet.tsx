@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ConfirmationSheet, QueryState, Text } from '@/components/ui';
+import { ROUTE_ICONS } from '@/components/dose/routeIcons';
+import { Banner, ConfirmationSheet, ListCard, ListRow, QueryState, Text } from '@/components/ui';
 import type { CycleDetail } from '@/domain/cycle/types';
 import { getCourseStatus } from '@/domain/medication/course';
 import { useEndCycle, useReopenCycle } from '@/hooks/queries/useCycles';
@@ -9,21 +10,17 @@ import { useToday } from '@/hooks/useClock';
 import { selectCycle } from '@/store/selectedCycleStore';
 import { showToast } from '@/store/toastStore';
 
-import { BulletList } from './BulletList';
-
 function StoppingReminders({ cycle }: { cycle: CycleDetail }) {
   const { t } = useTranslation();
   const today = useToday();
   return (
     <QueryState query={useCycleMedications(cycle.id)}>
       {(medications) => {
-        const names = [
-          ...medications
-            .filter((item) => getCourseStatus(item, today) === 'active')
-            .map(({ name }) => name),
-          ...(cycle.triggerShot?.takenAt === null ? [t('cycle.trigger.title')] : []),
-        ];
-        if (names.length === 0) {
+        const activeMedications = medications.filter(
+          (medication) => getCourseStatus(medication, today) === 'active',
+        );
+        const isTriggerPending = cycle.triggerShot?.takenAt === null;
+        if (activeMedications.length === 0 && !isTriggerPending) {
           return (
             <Text tone="neutral" isCentered>
               {t('cycle.end.noneStopping')}
@@ -32,7 +29,15 @@ function StoppingReminders({ cycle }: { cycle: CycleDetail }) {
         }
         return (
           <>
-            <BulletList title={t('cycle.end.stopping')} items={names} />
+            <Text variant="bodyStrong">{t('cycle.end.stopping')}</Text>
+            <ListCard>
+              {isTriggerPending && (
+                <ListRow icon="alarm" tone="accent" title={t('cycle.trigger.title')} />
+              )}
+              {activeMedications.map(({ id, name, route }) => (
+                <ListRow key={id} icon={ROUTE_ICONS[route]} title={name} />
+              ))}
+            </ListCard>
             <Banner
               icon="alert-outline"
               title={t('cycle.end.askClinic')}

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Banner,
   Button,
   ButtonRow,
   Card,
@@ -33,6 +35,7 @@ interface OutcomeCardProps {
 /** Takes the place of the current stage once an active cycle has none. */
 export function OutcomeCard({ cycle, onRecordOutcome, onEnd }: OutcomeCardProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { outcome } = cycle;
   const lastStage = findLastDoneStage(cycle);
   return (
@@ -49,12 +52,30 @@ export function OutcomeCard({ cycle, onRecordOutcome, onEnd }: OutcomeCardProps)
         </Column>
       </Row>
       <Text>{t(`cycle.outcome.messages.${outcome}`)}</Text>
+      {isUnsuccessfulOutcome(outcome) && (
+        <Text variant="caption" tone="neutral">
+          {t('cycle.outcome.remindersContinue')}
+        </Text>
+      )}
+      {outcome === 'cancelled' && cycle.triggerShot?.takenAt === null && (
+        <Banner
+          icon="alarm"
+          tone="danger"
+          title={t('cycle.outcome.triggerSetTitle')}
+          message={t('cycle.outcome.triggerSetMessage')}
+          onPress={() => navigation.navigate('EditTrigger', { cycleId: cycle.id })}
+        />
+      )}
       {lastStage && <RedFlagBanner protocol={cycle.protocol} type={lastStage.type} />}
       {outcome === 'pending' ? (
         <Button label={t('cycle.outcome.record')} onPress={onRecordOutcome} />
       ) : (
         <ButtonRow>
-          <Button variant="neutral" label={t('cycle.outcome.change')} onPress={onRecordOutcome} />
+          <Button
+            variant="neutral"
+            label={t('cycle.outcome.changeShort')}
+            onPress={onRecordOutcome}
+          />
           <Button variant="neutral" label={t('cycle.end.action')} onPress={onEnd} />
         </ButtonRow>
       )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Button, ButtonRow, Card, Text } from '@/components/ui';
 import { getGuidanceKey } from '@/domain/cycle/guidance';
 import { getStageDay } from '@/domain/cycle/progress';
-import { hasRetrieval } from '@/domain/cycle/protocols';
+import { hasRetrieval, isSingleDayStage } from '@/domain/cycle/protocols';
 import { findReopenableStage } from '@/domain/cycle/transitions';
 import type { CycleDetail, Stage } from '@/domain/cycle/types';
 import { useToday } from '@/hooks/useClock';
@@ -30,17 +30,21 @@ export function StageCard({ cycle, stage, ...actions }: StageCardProps) {
   });
   const isCurrent = stage.status === 'current';
   const isTransferOptional = stage.type === 'transfer' && hasRetrieval(cycle.protocol);
+  const badgeLabel = isCurrent ? formatStageDay() : null;
+
+  function formatStageDay(): string | null {
+    if (day < 1) {
+      return t('cycle.timeline.countdown', { count: 1 - day });
+    }
+    if (isSingleDayStage(stage.type)) {
+      return day === 1 ? t('common.today') : null;
+    }
+    return t('cycle.timeline.day', { day });
+  }
+
   return (
     <Card style={[styles.card, isCurrent && styles.currentCard]}>
-      {isCurrent && (
-        <Badge
-          label={
-            day < 1
-              ? t('cycle.timeline.countdown', { count: 1 - day })
-              : t('cycle.timeline.day', { day })
-          }
-        />
-      )}
+      {badgeLabel !== null && <Badge label={badgeLabel} />}
       <Text>{guidance.summary}</Text>
       <BulletList title={t('guidance.headings.do')} items={guidance.do} />
       <BulletList title={t('guidance.headings.watch')} items={guidance.watch} />

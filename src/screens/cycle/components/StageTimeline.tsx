@@ -6,6 +6,7 @@ import { getStageName } from '@/components/cycle/cycleLabels';
 import { StageDoneSheet } from '@/components/cycle/StageDoneSheet';
 import { Icon, Touchable } from '@/components/ui';
 import { findCurrentStage } from '@/domain/cycle/progress';
+import { isSingleDayStage } from '@/domain/cycle/protocols';
 import type { CycleDetail, Stage } from '@/domain/cycle/types';
 import { useUndoStageCompletion } from '@/hooks/queries/useCycles';
 import { useToday } from '@/hooks/useClock';
@@ -15,8 +16,6 @@ import { SPACING } from '@/theme';
 import { StageCard } from './StageCard';
 import { StageDateSheet } from './StageDateSheet';
 import { TimelineItem, TimelineLabel } from './TimelineItem';
-
-const MULTI_DAY_STAGES: Stage['type'][] = ['downregulation', 'stimulation', 'luteal'];
 
 interface StageTimelineProps {
   cycle: CycleDetail;
@@ -36,7 +35,7 @@ export function StageTimeline({ cycle, onRecordOutcome }: StageTimelineProps) {
   const [openSheet, setOpenSheet] = useState<'date' | 'done' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
-  function formatStageDates({ type, status, plannedStart, plannedEnd }: Stage): string {
+  function formatStageDates({ type, order, status, plannedStart, plannedEnd }: Stage): string {
     const date = formatDate(plannedStart);
     if (status === 'skipped') {
       return t('cycle.timeline.skipped');
@@ -44,10 +43,11 @@ export function StageTimeline({ cycle, onRecordOutcome }: StageTimelineProps) {
     if (status === 'upcoming') {
       return t('cycle.timeline.estimate', { date });
     }
-    if (!MULTI_DAY_STAGES.includes(type) || plannedEnd === null || plannedEnd === plannedStart) {
+    if (isSingleDayStage(type) || plannedEnd === null || plannedEnd === plannedStart) {
       return date;
     }
-    const isEndKnown = status === 'current' ? plannedEnd >= today : plannedEnd <= today;
+    const isEndKnown =
+      status === 'current' ? plannedEnd >= today : cycle.stages[order + 1]?.status !== 'skipped';
     return isEndKnown
       ? t('cycle.timeline.range', { start: date, end: formatDate(plannedEnd) })
       : t('cycle.timeline.since', { date });

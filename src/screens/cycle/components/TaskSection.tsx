@@ -123,11 +123,7 @@ function TaskList({ cycle, tasks }: { cycle: Cycle; tasks: Task[] }) {
         {shortList.length < tasks.length && (
           <Button
             variant="neutral"
-            label={
-              isExpanded
-                ? t('cycle.tasks.showFewer')
-                : t('cycle.tasks.showAll', { count: tasks.length })
-            }
+            label={isExpanded ? t('cycle.tasks.showFewer') : t('cycle.tasks.showAll')}
             onPress={() => setIsExpanded(!isExpanded)}
           />
         )}
