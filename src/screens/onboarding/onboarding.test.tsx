@@ -50,7 +50,7 @@ describe('onboarding', () => {
 
     expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
     expect(screen.getByText('Down-regulation')).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^Day 1\b/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Day\s*1\s*Long/ })).toBeOnTheScreen();
   });
 
   it('shows each error beside its field and keeps the input', async () => {
@@ -132,7 +132,7 @@ describe('New Cycle', () => {
     });
     await chooseProtocol(/^Long/);
     await saveCycle();
-    expect(screen.getByLabelText(/^Day 1\b/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Day\s*1\s*Long/ })).toBeOnTheScreen();
 
     await foregroundApp(services, { zone: 'Asia/Tokyo' });
     await relaunchApp(services);
