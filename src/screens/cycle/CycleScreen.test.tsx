@@ -4,13 +4,27 @@ import { Linking } from 'react-native';
 import { seedCycle, seedTriggerShot } from '@dev/seeds/cycle';
 import { seedMedication } from '@dev/seeds/medication';
 import { enterTriggerShot, expectButton, openCycle } from '@dev/testing/cycleTab';
-import { foregroundApp, openTab, pickValue, press, relaunchApp } from '@dev/testing/renderApp';
+import {
+  advanceTime,
+  foregroundApp,
+  openTab,
+  pickValue,
+  press,
+  relaunchApp,
+} from '@dev/testing/renderApp';
 
 import { listCycleDetails } from '@/db/cycleRepository';
 
 async function completeStage() {
   await press('Stage done');
   await press('Mark as done');
+}
+
+async function chooseMenuAction(name) {
+  await press('Cycle options');
+  await press(name);
+  // The action's own sheet starts to open only after the menu has left.
+  await advanceTime();
 }
 
 async function recordOutcome(name) {
@@ -121,8 +135,7 @@ describe('ending a cycle', () => {
         });
       },
     });
-    await press('Cycle options');
-    await press(/^End cycle/);
+    await chooseMenuAction(/^End cycle/);
     return services;
   }
 
@@ -146,8 +159,7 @@ describe('ending a cycle', () => {
     await openEndSheet();
     await press(/^End cycle$/);
 
-    await press('Cycle options');
-    await press(/^Reopen cycle/);
+    await chooseMenuAction(/^Reopen cycle/);
 
     expectButton(/^Stimulation, current stage/);
   });
@@ -177,8 +189,7 @@ describe('archived cycles', () => {
 
   it('deletes only the selected cycle', async () => {
     const { database } = await openArchivedCycle();
-    await press('Cycle options');
-    await press('Delete cycle');
+    await chooseMenuAction('Delete cycle');
 
     await press(/^Delete$/);
 

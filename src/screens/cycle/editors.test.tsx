@@ -13,7 +13,8 @@ describe('tasks', () => {
 
     await press('Save');
 
-    expectButton(/Collect medicines.*Today · 16:45/);
+    expectButton('Collect medicines');
+    expect(screen.getByText('Today · 16:45')).toBeOnTheScreen();
   });
 
   it('asks for a title', async () => {
@@ -36,12 +37,13 @@ describe('tasks', () => {
 
   it('deletes a task after a question', async () => {
     await openCycle();
-    await press(/^Ultrasound.*Today/);
+    await press('Ultrasound');
     await press('Delete task');
 
     await press(/^Delete$/);
 
-    expect(screen.queryByRole('checkbox', { name: 'Ultrasound, Today, done' })).toBeNull();
+    expect(screen.queryByRole('checkbox', { name: /^Ultrasound, Sat/ })).toBeNull();
+    expect(screen.getByRole('checkbox', { name: /^Blood test, Sat/ })).toBeOnTheScreen();
   });
 });
 

@@ -49,8 +49,9 @@ describe('onboarding', () => {
     await saveCycle();
 
     expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
-    expect(screen.getByText('Down-regulation')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /^Day\s*1\s*Long/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Down-regulation' })).toHaveTextContent(
+      /^Day\s*1\s*Long/,
+    );
   });
 
   it('shows each error beside its field and keeps the input', async () => {
@@ -132,7 +133,9 @@ describe('New Cycle', () => {
     });
     await chooseProtocol(/^Long/);
     await saveCycle();
-    expect(screen.getByRole('button', { name: /^Day\s*1\s*Long/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Down-regulation' })).toHaveTextContent(
+      /^Day\s*1\s*Long/,
+    );
 
     await foregroundApp(services, { zone: 'Asia/Tokyo' });
     await relaunchApp(services);
