@@ -70,7 +70,7 @@ export function forecastSupply(
   supply: Supply,
   { now, today, zone }: ClockReading,
 ): SupplyForecast {
-  if (needsRecount(record, supply.unit)) {
+  if (needsRecount({ ...record, supply }, supply.unit)) {
     return { status: 'otherUnit' };
   }
   const end = addDays(today, SUPPLY_FORECAST_DAYS);
