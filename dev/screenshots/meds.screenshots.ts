@@ -3,7 +3,9 @@ import type { Page } from '@playwright/test';
 import { openTab, pickValue, press, setSqlFault, typeText } from '../browser/actions';
 import type { Screenshot } from './screenshot';
 
-type Step = (page: Page) => Promise<unknown>;
+const LATE_TRIGGER_NOW = '2027-01-17T22:00:00Z';
+
+type Step = (page: Page) => Promise<void>;
 
 function createPressStep(...names: (string | RegExp)[]): Step {
   return async (page) => {
@@ -106,6 +108,18 @@ export const screenshots: Screenshot[] = [
   defineScreenshot('site-back', 'medications', openTonightsDose, openSiteSheet, (page) =>
     press(page, 'Back', 'radio'),
   ),
+  {
+    name: 'trigger-step-1',
+    scenario: 'triggerNight',
+    now: LATE_TRIGGER_NOW,
+    prepare: createPressStep('Log the shot'),
+  },
+  {
+    name: 'trigger-stop',
+    scenario: 'triggerNight',
+    now: LATE_TRIGGER_NOW,
+    prepare: createPressStep('Log the shot', 'I took it', /^Confirm$/),
+  },
   defineScreenshot('supply', 'medications', openGonalF, createPressStep(/^Supply/)),
   defineScreenshot('supply-untracked', 'medications', createPressStep(/^Menopur · /, /^Supply/)),
 ];

@@ -32,8 +32,8 @@ export async function seedTakenDoses(
   const record = await getMedication(connection, medicationId);
   for (const [index, dose] of listDosesUntil([record], clock.today, clock.zone).entries()) {
     if (!dose.log && dose.dueAt <= takenUntil) {
-      const delayedAt = addMinutes(dose.dueAt, (index * 4) % 9);
-      const site = INJECTION_SITES[index % ROTATED_SITE_COUNT] ?? null;
+      const delayedAt = addMinutes(dose.dueAt, (index * 4 + record.name.length) % 9);
+      const site = INJECTION_SITES[(index + record.name.length) % ROTATED_SITE_COUNT] ?? null;
       await logDoseTaken(
         connection,
         {

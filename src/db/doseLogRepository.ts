@@ -1,13 +1,14 @@
 import { listDosesOn } from '@/domain/medication/doses';
 import { countMissedDoses } from '@/domain/medication/missedDoses';
 import type {
+  DateRange,
   DoseLog,
-  MedicationRecord,
   DoseReference,
   InjectionSite,
+  MedicationRecord,
   ScheduledDose,
 } from '@/domain/medication/types';
-import type { ClockReading, Instant, LocalDate, TimeZone } from '@/domain/time/types';
+import type { ClockReading, Instant, TimeZone } from '@/domain/time/types';
 import { toLocalDateTime } from '@/domain/time/zone';
 
 import { createId } from './createId';
@@ -124,18 +125,20 @@ export function listRecentInjections(connection: Connection): Promise<DoseLog[]>
   );
 }
 
-/** Returns each cycle's number of missed doses before `beforeDate` (yesterday or earlier). */
+/** Returns each cycle's number of missed doses in `range`, which must end before yesterday. */
 export async function countMissedDosesByCycle(
   connection: Connection,
   records: readonly MedicationRecord[],
-  beforeDate: LocalDate,
+  range: DateRange,
   zone: TimeZone,
 ): Promise<Record<string, number>> {
   // One row per medication, since every row crosses the native bridge.
   const rows = await connection.execute(
     `SELECT medicationId, group_concat(scheduledDate || scheduledTime) AS wallClocks FROM doseLog
-     WHERE medicationId IN (${createPlaceholders(records.length)}) GROUP BY medicationId`,
-    records.map((record) => record.id),
+     WHERE medicationId IN (${createPlaceholders(records.length)})
+       AND scheduledDate BETWEEN ? AND ?
+     GROUP BY medicationId`,
+    [...records.map((record) => record.id), range.start, range.end],
   );
   const countByCycleId: Record<string, number> = {};
   for (const record of records) {
@@ -143,7 +146,7 @@ export async function countMissedDosesByCycle(
     const loggedWallClocks = new Set(String(wallClocks).split(','));
     countByCycleId[record.cycleId] =
       (countByCycleId[record.cycleId] ?? 0) +
-      countMissedDoses(record, loggedWallClocks, beforeDate, zone);
+      countMissedDoses(record, loggedWallClocks, range, zone);
   }
   return countByCycleId;
 }

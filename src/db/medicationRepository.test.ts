@@ -6,7 +6,12 @@ import { buildClock, buildDoseLog, buildPrescription } from '@dev/testing/medica
 
 import { endCycle } from './cycleRepository';
 import { createDatabase } from './database';
-import { countMissedDosesByCycle, findDose, logDoseSkipped, logDoseTaken } from './doseLogRepository';
+import {
+  countMissedDosesByCycle,
+  findDose,
+  logDoseSkipped,
+  logDoseTaken,
+} from './doseLogRepository';
 import {
   deleteMedication,
   doseLogTable,
@@ -75,7 +80,11 @@ describe('logDoseTaken', () => {
 
   it('keeps the local taken time when only the site is corrected in another zone', async () => {
     await logTaken('2027-01-14');
-    await logTaken('2027-01-14', { injectionSite: 'left_thigh' }, buildClock(CLOCK.now, 'Asia/Tokyo'));
+    await logTaken(
+      '2027-01-14',
+      { injectionSite: 'left_thigh' },
+      buildClock(CLOCK.now, 'Asia/Tokyo'),
+    );
 
     expect(await doseLogTable.select(connection)).toMatchObject([
       { takenAtLocal: { date: '2027-01-14', time: '15:00' }, injectionSite: 'left_thigh' },
@@ -83,7 +92,12 @@ describe('logDoseTaken', () => {
   });
 
   it.each([
-    ['a future time', '2027-01-14', { takenAt: '2027-01-14T15:00:01Z' }, 'takenAt must not be after'],
+    [
+      'a future time',
+      '2027-01-14',
+      { takenAt: '2027-01-14T15:00:01Z' },
+      'takenAt must not be after',
+    ],
     ['a future day’s dose', '2027-01-15', {}, 'dose date must not be after'],
     ['a dose that is not scheduled', '2027-01-09', {}, 'has no dose'],
   ])('rejects %s', async (_, date, fields, message) => {
@@ -125,7 +139,9 @@ it('keeps a medication stopped when it is renamed', async () => {
   const details = { ...DETAILS, name: 'Bemfola' };
   await updateMedication(connection, { id: medicationId, details, revision: null }, CLOCK);
 
-  expect(await listCycleMedications(connection, cycleId)).toMatchObject([{ name: 'Bemfola', active: false }]);
+  expect(await listCycleMedications(connection, cycleId)).toMatchObject([
+    { name: 'Bemfola', active: false },
+  ]);
 });
 
 it('deletes the schedule and the logs with their medication', async () => {
@@ -143,9 +159,16 @@ it('finds no dose at a time that an edit has moved', async () => {
   expect(await findDose(connection, getReference('2027-01-14'), 'UTC')).toBeNull();
 });
 
-it('counts the missed doses before a date, without the logged ones', async () => {
+it('counts the missed doses of a date range, without the logged ones', async () => {
   await logTaken('2027-01-11');
   const records = await listActiveCycleMedications(connection, RANGE);
 
-  expect(await countMissedDosesByCycle(connection, records, '2027-01-13', 'UTC')).toEqual({ [cycleId]: 2 });
+  expect(
+    await countMissedDosesByCycle(
+      connection,
+      records,
+      { start: '2027-01-11', end: '2027-01-13' },
+      'UTC',
+    ),
+  ).toEqual({ [cycleId]: 2 });
 });

@@ -10,6 +10,8 @@ import { listActiveTasks, listOverdueTasks } from './taskRepository';
 
 /** Reaches both ends of the week that holds a date, whichever weekday starts it. */
 const WEEK_RADIUS_DAYS = 6;
+/** Earlier missed doses are left to the dose history. */
+const MISSED_DOSE_SUMMARY_DAYS = 14;
 
 export async function readDaySource(
   connection: Connection,
@@ -37,7 +39,11 @@ export async function countOlderMissedDoses(
     start: yesterday,
     end: yesterday,
   });
-  const countByCycleId = await countMissedDosesByCycle(connection, records, yesterday, clock.zone);
+  const range = {
+    start: addDays(clock.today, -MISSED_DOSE_SUMMARY_DAYS),
+    end: addDays(yesterday, -1),
+  };
+  const countByCycleId = await countMissedDosesByCycle(connection, records, range, clock.zone);
   return Object.entries(countByCycleId)
     .map(([cycleId, earlierCount]) => {
       const cycleRecords = records.filter((record) => record.cycleId === cycleId);

@@ -2,7 +2,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { doseLogTable } from '@/db/medicationRepository';
 import { seedTriggerShot } from '@dev/seeds/cycle';
-import { advanceTime, foregroundApp, openTab, pickValue, press, relaunchApp, typeText } from '@dev/testing/renderApp';
+import {
+  advanceTime,
+  foregroundApp,
+  openTab,
+  pickValue,
+  press,
+  relaunchApp,
+  typeText,
+} from '@dev/testing/renderApp';
 import { confirmTwice, listPendingOn, renderToday } from '@dev/testing/today';
 
 const EVENING = '2027-01-14T20:05:00Z';
@@ -30,7 +38,10 @@ describe('the two steps', () => {
   });
 
   it('acceptance 4: marks an 08:00 dose missed at 11:05, and logs it late', async () => {
-    const services = await renderToday({ now: '2027-01-14T07:00:00Z', medications: [{ times: ['08:00'] }] });
+    const services = await renderToday({
+      now: '2027-01-14T07:00:00Z',
+      medications: [{ times: ['08:00'] }],
+    });
 
     await foregroundApp(services, { now: '2027-01-14T11:05:00Z' });
     await press(/08:00 · Missed/);
@@ -104,7 +115,10 @@ describe('the two steps', () => {
   });
 
   it('credits a late dose to its own time, not to the nearer one', async () => {
-    await renderToday({ now: '2027-01-14T11:19:00Z', medications: [{ times: ['08:30', '12:30'] }] });
+    await renderToday({
+      now: '2027-01-14T11:19:00Z',
+      medications: [{ times: ['08:30', '12:30'] }],
+    });
 
     await press(/08:30 · Due/);
     await confirmTwice();
@@ -162,7 +176,9 @@ describe('skipping and correcting', () => {
     await typeText('Amount taken', '187,5');
     await press('Confirm');
 
-    expect(screen.getByRole('button', { name: /187.5 IU.*Taken at 19:45/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Gonal-f 187.5 IU' })).toHaveTextContent(
+      /Taken at 19:45/,
+    );
   });
 
   it('reopens a dose whose entry is undone', async () => {
@@ -176,7 +192,9 @@ describe('skipping and correcting', () => {
   });
 
   it('logs an old dose from the history at its planned time', async () => {
-    const services = await renderToday({ medications: [{ startDate: '2027-01-11', endDate: '2027-01-11' }] });
+    const services = await renderToday({
+      medications: [{ startDate: '2027-01-11', endDate: '2027-01-11' }],
+    });
     await openTab('Meds');
     await press('Dose history');
 
@@ -200,7 +218,7 @@ describe('injection sites', () => {
     await press('I took it');
 
     expect(screen.getByText('Last time: left thigh')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Injection site, Choose' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Injection site' })).toBeOnTheScreen();
   });
 
   it('is not offered for a tablet', async () => {
@@ -219,7 +237,7 @@ describe('the trigger shot', () => {
       now: EVENING,
       medications,
       seedMore: (connection, clock, cycleId) =>
-        seedTriggerShot(connection, clock, { cycleId, dueAt: '2027-01-14T20:00:00Z' }),
+        seedTriggerShot(connection, clock, { cycleId, dueAt: '2027-01-14T19:45:00Z' }),
     });
   }
 

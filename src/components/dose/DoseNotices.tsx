@@ -1,11 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui';
+import { Banner, Footnote } from '@/components/ui';
+import { getDoseStatus } from '@/domain/medication/doses';
+import type { ScheduledDose } from '@/domain/medication/types';
 import { getMinutesBetween } from '@/domain/time/instant';
 import type { Instant } from '@/domain/time/types';
 import { useCallClinic } from '@/hooks/useCallClinic';
 import { useClock } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
+
+import { COUNTDOWN_MINUTES } from './useDoseText';
 
 /** Warns that a dose is logged more than `toleranceMinutes` before its time. */
 export function EarlyNotice(props: { dueAt: Instant; toleranceMinutes: number }) {
@@ -34,5 +38,31 @@ export function AskClinicNotice({ title, message }: { title: string; message: st
       message={message}
       actions={hasPhone ? [{ label: t('dose.sheet.missed.call'), onPress: callClinic }] : undefined}
     />
+  );
+}
+
+export function DoseNotices({ dose }: { dose: ScheduledDose }) {
+  const { t } = useTranslation();
+  const { now, today } = useClock();
+  const status = getDoseStatus(dose, now);
+  const { notes } = dose.medication;
+  const site = dose.log?.injectionSite;
+  return (
+    <>
+      {status === 'missed' && (
+        <AskClinicNotice
+          title={t('dose.sheet.missed.title')}
+          message={t('dose.sheet.missed.message')}
+        />
+      )}
+      {status === 'upcoming' && dose.date <= today && (
+        <EarlyNotice dueAt={dose.dueAt} toleranceMinutes={COUNTDOWN_MINUTES} />
+      )}
+      {notes !== null && <Banner icon="note-text-outline" tone="neutral" title={notes} />}
+      {site && <Footnote icon="target" text={t(`dose.site.names.${site}`)} />}
+      {status === 'upcoming' && dose.date > today && (
+        <Footnote icon="calendar-blank-outline" text={t('dose.sheet.futureDose')} />
+      )}
+    </>
   );
 }

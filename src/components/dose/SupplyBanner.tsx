@@ -13,7 +13,7 @@ import { useSupplyText } from './useSupplyText';
 export function SupplyBanner() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const describeForecast = useSupplyText();
+  const { describeForecast } = useSupplyText();
   const clock = useClock();
   const records = useSuppliedMedications().data;
   const shortages = useMemo(

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Footnote, TextField } from '@/components/ui';
-import { getDoseStatus } from '@/domain/medication/doses';
+import { Button, ButtonRow, TextField } from '@/components/ui';
 import type { InjectionSite, ScheduledDose } from '@/domain/medication/types';
 import { useDeleteDoseLog, useLogDoseSkipped, useLogDoseTaken } from '@/hooks/queries/useDoses';
 import { useClock } from '@/hooks/useClock';
@@ -12,44 +11,19 @@ import { showToast } from '@/store/toastStore';
 import { SPACING } from '@/theme';
 
 import { createDoseAmountSchema } from './amountSchemas';
-import { AskClinicNotice, EarlyNotice } from './DoseNotices';
-import { InjectionSiteRow } from './InjectionSiteRow';
+import { DoseNotices } from './DoseNotices';
+import { InjectionSitePicker, InjectionSiteRow } from './InjectionSitePicker';
 import { ROUTE_ICONS } from './routeIcons';
-import { COUNTDOWN_MINUTES, useDoseText } from './useDoseText';
+import { useDoseText } from './useDoseText';
 import type { SecondaryAction, TwoStepSubject } from './useTwoStepContent';
 
 /** What the user has changed at step 2 since the sheet opened. */
 interface Draft {
   openCount: number;
   injectionSite?: InjectionSite | null;
+  isPickingSite?: boolean;
   amountText?: string;
   wasOpen?: boolean;
-}
-
-function DoseNotices({ dose }: { dose: ScheduledDose }) {
-  const { t } = useTranslation();
-  const { now, today } = useClock();
-  const status = getDoseStatus(dose, now);
-  const { notes } = dose.medication;
-  const site = dose.log?.injectionSite;
-  return (
-    <>
-      {status === 'missed' && (
-        <AskClinicNotice
-          title={t('dose.sheet.missed.title')}
-          message={t('dose.sheet.missed.message')}
-        />
-      )}
-      {status === 'upcoming' && dose.date <= today && (
-        <EarlyNotice dueAt={dose.dueAt} toleranceMinutes={COUNTDOWN_MINUTES} />
-      )}
-      {notes !== null && <Banner icon="note-text-outline" tone="neutral" title={notes} />}
-      {site && <Footnote icon="target" text={t(`dose.site.names.${site}`)} />}
-      {status === 'upcoming' && dose.date > today && (
-        <Footnote icon="calendar-blank-outline" text={t('dose.sheet.futureDose')} />
-      )}
-    </>
-  );
 }
 
 /** Describes `dose` to the two steps, and writes its log. */
@@ -109,6 +83,23 @@ export function useDoseSubject(
     confirmLabel: t('common.undo'),
     run: () => deleteLog.mutate(dose, { onSuccess: onClose }),
   };
+  const selectSite = (site: InjectionSite | null) =>
+    setDraft({ ...draft, injectionSite: site, isPickingSite: false });
+  const sitePicker = {
+    body: <InjectionSitePicker dose={dose} site={injectionSite} onSelect={selectSite} />,
+    footer: (
+      <ButtonRow>
+        <Button
+          variant="neutral"
+          label={t('common.back')}
+          onPress={() => selectSite(injectionSite)}
+        />
+        {injectionSite && (
+          <Button variant="neutral" label={t('dose.site.clear')} onPress={() => selectSite(null)} />
+        )}
+      </ButtonRow>
+    ),
+  };
   const plannedText = t('dose.sheet.planned', { when: formatDayAndTime(dose, today) });
   // The log that step 2 has just written must not add the amount field while the sheet leaves.
   const isCorrection = log?.status === 'taken' && draft.wasOpen !== true;
@@ -128,7 +119,7 @@ export function useDoseSubject(
           key="site"
           dose={dose}
           site={injectionSite}
-          onChange={(site) => setDraft({ ...draft, injectionSite: site })}
+          onPress={() => setDraft({ ...draft, isPickingSite: true })}
         />
       ),
       isCorrection && (
@@ -144,6 +135,7 @@ export function useDoseSubject(
         </View>
       ),
     ],
+    picker: draft.isPickingSite ? sitePicker : undefined,
     hasInvalidInput: amountResult?.success === false,
     isSaving: logTaken.isPending || logSkipped.isPending || deleteLog.isPending,
     secondaryAction: log ? undoAction : canBeLogged ? skipAction : undefined,

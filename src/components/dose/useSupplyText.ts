@@ -1,15 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
-import { isShortfallNear, type SupplyForecast } from '@/domain/medication/supply';
+import {
+  getRemainingAmount,
+  isShortfallNear,
+  type SupplyForecast,
+} from '@/domain/medication/supply';
+import type { DoseLog, Supply } from '@/domain/medication/types';
 import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
 
-/** Returns a function that words a forecast, and says whether it needs attention. */
+import { useDoseText } from './useDoseText';
+
 export function useSupplyText() {
   const { t } = useTranslation();
-  const { formatRelativeDate } = useFormatter();
+  const { formatAmount } = useDoseText();
+  const { formatNumber, formatRelativeDate } = useFormatter();
   const today = useToday();
-  return function describeForecast(forecast: SupplyForecast) {
+
+  function describeForecast(forecast: SupplyForecast) {
     if (forecast.status !== 'short') {
       const text = t(`medication.supply.forecast.${forecast.status}`);
       return { text, needsAttention: forecast.status === 'otherUnit' };
@@ -19,5 +27,14 @@ export function useSupplyText() {
       date: formatRelativeDate(lastCoveredDate ?? shortfallDate, today),
     });
     return { text, needsAttention: isShortfallNear(shortfallDate, today) };
-  };
+  }
+
+  function formatRemaining(logs: readonly DoseLog[], supply: Supply): string {
+    const { unit } = supply;
+    const doseAmount = getRemainingAmount(logs, supply);
+    const amount = unit === 'other' ? formatNumber(doseAmount) : formatAmount({ doseAmount, unit });
+    return t('medication.supply.remaining', { amount });
+  }
+
+  return { describeForecast, formatRemaining };
 }

@@ -44,6 +44,8 @@ export interface TwoStepSubject {
   notices?: ReactNode;
   /** Shown at step 2, below the time. */
   extraRows?: ReactNode[];
+  /** Takes the position of step 2 while one of `extraRows` is being edited. */
+  picker?: SheetContent;
   hasInvalidInput?: boolean;
   isSaving: boolean;
   secondaryAction?: SecondaryAction;
@@ -94,6 +96,10 @@ export function useTwoStepContent(
         />
       ),
     };
+  }
+
+  if (subject.picker) {
+    return subject.picker;
   }
 
   if (step.name === 'confirm') {

@@ -1,26 +1,26 @@
-import { addDays, listDates } from '@/domain/time/calendar';
-import type { LocalDate, TimeZone } from '@/domain/time/types';
+import { listDates } from '@/domain/time/calendar';
+import type { TimeZone } from '@/domain/time/types';
 import { toInstant } from '@/domain/time/zone';
 
 import { getCutoff, matchesFrequency } from './doses';
-import type { MedicationRecord } from './types';
+import type { DateRange, MedicationRecord } from './types';
 
 /**
- * Counts the missed doses before `beforeDate`, which must be yesterday or earlier, without building
- * them. `loggedWallClocks` holds the date and time of each log, concatenated.
+ * Counts the missed doses of `range`, which must end before yesterday, without building them.
+ * `loggedWallClocks` holds the date and time of each log, concatenated.
  */
 export function countMissedDoses(
   record: MedicationRecord,
   loggedWallClocks: ReadonlySet<string>,
-  beforeDate: LocalDate,
+  range: DateRange,
   zone: TimeZone,
 ): number {
   const cutoff = getCutoff(record, zone);
-  const lastDate = addDays(beforeDate, -1);
+  const firstDate = range.start > record.enteredOn ? range.start : record.enteredOn;
   let missedCount = 0;
   for (const period of record.periods) {
-    const start = period.startDate > record.enteredOn ? period.startDate : record.enteredOn;
-    const end = period.endDate !== null && period.endDate < lastDate ? period.endDate : lastDate;
+    const start = period.startDate > firstDate ? period.startDate : firstDate;
+    const end = period.endDate !== null && period.endDate < range.end ? period.endDate : range.end;
     for (const date of listDates(start, end).filter((day) => matchesFrequency(period, day))) {
       missedCount += period.times.filter(
         (time) =>

@@ -3,7 +3,12 @@ import fc from 'fast-check';
 import { addDays } from '@/domain/time/calendar';
 import { toInstant } from '@/domain/time/zone';
 import { dateArbitrary, timeArbitrary, zoneArbitrary } from '@dev/testing/arbitraries';
-import { buildClock, buildDoseLog, buildMedication, buildPrescription } from '@dev/testing/medication';
+import {
+  buildClock,
+  buildDoseLog,
+  buildMedication,
+  buildPrescription,
+} from '@dev/testing/medication';
 
 import { getCourseStatus, listDosesUntil } from './course';
 import { getDoseKey, getDoseStatus, isDosePending, listDoses, listDosesOn } from './doses';
@@ -23,7 +28,9 @@ const regimenArbitrary = fc
       maxLength: 4,
     }),
   })
-  .map((regimen) => (regimen.frequency === 'once' ? { ...regimen, times: [regimen.times[0]] } : regimen));
+  .map((regimen) =>
+    regimen.frequency === 'once' ? { ...regimen, times: [regimen.times[0]] } : regimen,
+  );
 
 const stepArbitrary = fc.record({
   dayCount: fc.constantFrom(0, 0, 1, 2),
@@ -49,7 +56,10 @@ function simulateEdits({ startDate, regimen, steps }) {
     if (step.isStop && before.active) {
       record = { ...before, active: false, stoppedAt: { date, time: step.time } };
     } else {
-      const prescription = buildPrescription({ ...step.regimen, startDate: before.periods[0].startDate });
+      const prescription = buildPrescription({
+        ...step.regimen,
+        startDate: before.periods[0].startDate,
+      });
       record = draftRevision(before, prescription, null, clock).record;
       edits.push({ before, after: record, clock });
     }
@@ -78,7 +88,9 @@ function describeDose({ date, time, doseAmount, log }) {
 
 /** A single dose has no effective date: the user moves it directly. */
 function isRecurringChange({ before, clock }) {
-  return getCourseStatus(before, clock.today) === 'active' && before.periods.at(-1).frequency !== 'once';
+  return (
+    getCourseStatus(before, clock.today) === 'active' && before.periods.at(-1).frequency !== 'once'
+  );
 }
 
 it('never alters a dose before today', () => {
@@ -94,7 +106,9 @@ it('lists each log exactly once', () => {
   checkEachEdit(({ after, clock }) => {
     const doses = listDosesUntil([after], addDays(clock.today, 7), clock.zone);
 
-    expect(doses.flatMap((dose) => dose.log?.id ?? []).sort()).toEqual(after.logs.map((log) => log.id).sort());
+    expect(doses.flatMap((dose) => dose.log?.id ?? []).sort()).toEqual(
+      after.logs.map((log) => log.id).sort(),
+    );
   });
 });
 
@@ -146,7 +160,9 @@ it('counts as many missed doses as it lists', () => {
       (dose) => getDoseStatus(dose, '2030-01-01T00:00:00Z') === 'missed',
     );
 
-    expect(countMissedDoses(before, wallClocks, addDays(today, 3), zone)).toBe(missedDoses.length);
+    expect(
+      countMissedDoses(before, wallClocks, { start: '2026-01-01', end: addDays(today, 2) }, zone),
+    ).toBe(missedDoses.length);
   });
 });
 

@@ -99,7 +99,6 @@ export const dose = {
   site: {
     title: 'Injection site',
     last: 'Last time: {{site}}',
-    choose: 'Choose',
     clear: 'No site',
     front: 'Front',
     back: 'Back',

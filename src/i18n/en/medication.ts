@@ -1,7 +1,7 @@
 export const medication = {
   routes: {
     injection: 'Injection',
-    oral: 'By mouth',
+    oral: 'Oral',
     vaginal: 'Vaginal',
     patch: 'Patch',
     nasal: 'Nasal',
@@ -84,7 +84,7 @@ export const medication = {
     preview: 'Next doses',
     previewEmpty: 'No doses ahead with these dates.',
     previewIncomplete: 'Fill in the dose, unit and time to see them here.',
-    periods: 'Dose changes',
+    periods: 'Schedule history',
     periodFrom: 'From {{start}}',
     periodRange: '{{start}} – {{end}}',
     saved: '{{name}} saved',

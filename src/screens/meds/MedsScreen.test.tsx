@@ -40,7 +40,7 @@ describe('adding a medication', () => {
     const doseCounts = [];
     for (const day of [11, 12, 13, 14, 15]) {
       await press(new RegExp(`${day} January`), 'radio');
-      doseCounts.push(screen.queryAllByRole('button', { name: /Gonal-f 225 IU.*20:00/ }).length);
+      doseCounts.push(screen.queryAllByRole('button', { name: 'Gonal-f 225 IU' }).length);
     }
 
     expect(doseCounts).toEqual([1, 0, 1, 0, 1]);
@@ -89,7 +89,8 @@ describe('adding a medication', () => {
 
   it('says when a reminder in quiet hours will arrive', async () => {
     await renderToday({
-      seedMore: (connection) => updateProfile(connection, { quietStart: '22:00', quietEnd: '07:00' }),
+      seedMore: (connection) =>
+        updateProfile(connection, { quietStart: '22:00', quietEnd: '07:00' }),
     });
 
     await fillNewMedication('Folic acid', '400', '23:00');
@@ -119,8 +120,9 @@ describe('editing a medication', () => {
     await press('Save');
     await press('Dose history');
 
-    expect(screen.getAllByRole('button', { name: /225 IU.*20:00 · Taken/ })).toHaveLength(2);
-    expect(screen.getAllByRole('button', { name: /150 IU.*19:00/ })).toHaveLength(1);
+    expect(screen.getAllByRole('button', { name: 'Gonal-f 225 IU' })).toHaveLength(2);
+    expect(screen.getAllByText(/^20:00 · Taken/)).toHaveLength(2);
+    expect(screen.getByRole('button', { name: 'Gonal-f 150 IU' })).toHaveTextContent(/19:00/);
   });
 
   it('moves the reminder with its dose', async () => {
@@ -159,7 +161,9 @@ describe('editing a medication', () => {
     await press('Stop');
 
     expect(listReminderTimes(services)).toEqual([]);
-    expect(screen.getByRole('button', { name: /Stopped 14 Jan.*2 of 2 taken/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Stopped 14 Jan' })).toHaveTextContent(
+      /2 of 2 taken/,
+    );
   });
 
   it('reminds again after a restart', async () => {

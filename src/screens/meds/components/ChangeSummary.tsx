@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useDoseText } from '@/components/dose/useDoseText';
 import { Text } from '@/components/ui';
@@ -6,6 +7,7 @@ import { listNextDoses } from '@/domain/medication/course';
 import type { MedicationRecord } from '@/domain/medication/types';
 import { useClock } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
+import { SPACING } from '@/theme';
 
 import type { MedicationFormSchema } from '../medicationForm';
 import { useScheduleDraft } from '../useScheduleDraft';
@@ -28,7 +30,7 @@ export function ChangeSummary({ schema, record }: ChangeSummaryProps) {
   const [nextDose] = listNextDoses(draft.record, 1, clock);
   const date = formatRelativeDate(draft.effectiveDate, clock.today);
   return (
-    <Text role="status" variant="caption" isCentered>
+    <Text role="status" variant="caption" isCentered style={styles.summary}>
       <Text variant="captionStrong" tone="brand">
         {t(`medication.form.summary.${draft.kind}`, { date })}
       </Text>
@@ -40,3 +42,5 @@ export function ChangeSummary({ schema, record }: ChangeSummaryProps) {
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ summary: { marginBottom: SPACING.sm } });

@@ -20,7 +20,7 @@ interface CourseProgressProps {
 export function CourseProgress({ record, isActive }: CourseProgressProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const describeForecast = useSupplyText();
+  const { describeForecast } = useSupplyText();
   const clock = useClock();
   const { now, today, zone } = clock;
   const courseDoses = useMemo(() => listCourseDoses(record, today, zone), [record, today, zone]);

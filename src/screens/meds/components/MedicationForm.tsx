@@ -2,9 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useRef } from 'react';
 import { FormProvider, useForm, useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
+import { Keyboard, ScrollView, type LayoutChangeEvent } from 'react-native';
 
-import { Button, Column, FormTextField, SCREEN_CONTENT_STYLE, StackScreen } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  FormTextField,
+  SCREEN_CONTENT_STYLE,
+  StackScreen,
+} from '@/components/ui';
 import { getCourseStatus } from '@/domain/medication/course';
 import { draftRevision } from '@/domain/medication/draft';
 import type { MedicationRecord } from '@/domain/medication/types';
@@ -12,6 +19,7 @@ import { useCreateMedication, useUpdateMedication } from '@/hooks/queries/useMed
 import { useClock } from '@/hooks/useClock';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useSingleSubmit } from '@/hooks/useSingleSubmit';
 import { showToast } from '@/store/toastStore';
 import { SPACING } from '@/theme';
 
@@ -48,8 +56,8 @@ export function MedicationForm({ cycleId, record }: MedicationFormProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const clock = useClock();
-  const createMedication = useCreateMedication();
-  const updateMedication = useUpdateMedication();
+  const creation = useSingleSubmit(useCreateMedication());
+  const update = useSingleSubmit(useUpdateMedication());
   const schema = useMemo(() => createMedicationFormSchema(t, formatter), [t, formatter]);
   const form = useForm({
     resolver: zodResolver(schema),
@@ -59,7 +67,6 @@ export function MedicationForm({ cycleId, record }: MedicationFormProps) {
   const isRestarting = useWatch({ control: form.control, name: 'isRestarting' });
   const scrollView = useRef<ScrollView>(null);
   const sectionOffsets = useRef({ drug: 0, schedule: 0, preview: 0 });
-  const isSaveStarted = useRef(false);
   const isActive = record === null || getCourseStatus(record, clock.today) === 'active';
   const isScheduleEditable = isActive || isRestarting;
 
@@ -81,26 +88,17 @@ export function MedicationForm({ cycleId, record }: MedicationFormProps) {
       scrollToSection('preview');
       return;
     }
-    if (isSaveStarted.current) {
-      return;
-    }
-    isSaveStarted.current = true;
     Keyboard.dismiss();
     const details = { name, route, notes };
-    const callbacks = {
-      onSuccess() {
-        showToast({ message: t('medication.form.saved', { name }) });
-        leaveScreen();
-      },
-      onError() {
-        isSaveStarted.current = false;
-      },
+    const finish = () => {
+      showToast({ message: t('medication.form.saved', { name }) });
+      leaveScreen();
     };
     if (record) {
       const revision = draft ? { prescription, effectiveDate: draft.effectiveDate } : null;
-      updateMedication.mutate({ id: record.id, details, revision }, callbacks);
+      update.submit({ id: record.id, details, revision }, finish);
     } else {
-      createMedication.mutate({ cycleId, details, prescription }, callbacks);
+      creation.submit({ cycleId, details, prescription }, finish);
     }
   }
 
@@ -115,7 +113,7 @@ export function MedicationForm({ cycleId, record }: MedicationFormProps) {
             {record && isScheduleEditable && <ChangeSummary schema={schema} record={record} />}
             <Button
               label={t('common.save')}
-              isBusy={createMedication.isPending || updateMedication.isPending}
+              isBusy={creation.isSubmitted || update.isSubmitted}
               onPress={form.handleSubmit(save, (errors) =>
                 scrollToSection(getFirstInvalidSection(errors)),
               )}
@@ -125,20 +123,20 @@ export function MedicationForm({ cycleId, record }: MedicationFormProps) {
       >
         <ScrollView
           ref={scrollView}
-          contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.content]}
+          contentContainerStyle={SCREEN_CONTENT_STYLE}
           keyboardShouldPersistTaps="handled"
         >
           {record && !isScheduleEditable && <InactiveNotice record={record} />}
           {record && <MedicationLinks record={record} isActive={isActive} />}
-          <Column gap="lg" onLayout={trackSection('drug')}>
+          <Card gap="lg" onLayout={trackSection('drug')}>
             <NameField cycleId={cycleId} isNew={record === null} />
             {isScheduleEditable && <DoseFields />}
             <RouteField />
-          </Column>
+          </Card>
           {isScheduleEditable && (
-            <Column gap="lg" onLayout={trackSection('schedule')}>
+            <Card gap="lg" onLayout={trackSection('schedule')}>
               <ScheduleFields isStartEditable={!record || (isActive && record.logs.length === 0)} />
-            </Column>
+            </Card>
           )}
           <Column gap="lg" onLayout={trackSection('preview')}>
             {isScheduleEditable && <SchedulePreview schema={schema} record={record} />}
@@ -159,5 +157,3 @@ export function MedicationForm({ cycleId, record }: MedicationFormProps) {
     </FormProvider>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: SPACING.lg } });

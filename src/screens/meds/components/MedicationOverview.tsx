@@ -3,8 +3,8 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useDoseText } from '@/components/dose/useDoseText';
+import { useSupplyText } from '@/components/dose/useSupplyText';
 import { Banner, Column, ListCard, ListRow, SectionHeader } from '@/components/ui';
-import { getRemainingAmount } from '@/domain/medication/supply';
 import type { MedicationRecord, SchedulePeriod } from '@/domain/medication/types';
 import { useFormatter } from '@/hooks/useFormatter';
 
@@ -38,9 +38,7 @@ export function MedicationLinks(props: { record: MedicationRecord; isActive: boo
   const { id: medicationId, cycleId, logs, supply } = props.record;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatAmount } = useDoseText();
-  const remainingAmount =
-    supply && formatAmount({ doseAmount: getRemainingAmount(logs, supply), unit: supply.unit });
+  const { formatRemaining } = useSupplyText();
   return (
     <ListCard>
       {props.isActive && (
@@ -48,11 +46,7 @@ export function MedicationLinks(props: { record: MedicationRecord; isActive: boo
           icon="package-variant"
           tone="neutral"
           title={t('medication.supply.title')}
-          subtitle={
-            remainingAmount
-              ? t('medication.supply.remaining', { amount: remainingAmount })
-              : t('medication.supply.untracked')
-          }
+          subtitle={supply ? formatRemaining(logs, supply) : t('medication.supply.untracked')}
           onPress={() => navigation.navigate('Supply', { medicationId })}
         />
       )}

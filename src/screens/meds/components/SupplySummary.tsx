@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useDoseText } from '@/components/dose/useDoseText';
 import { useSupplyText } from '@/components/dose/useSupplyText';
 import { Badge, Card, Column, IconTile, Text } from '@/components/ui';
-import { forecastSupply, getRemainingAmount } from '@/domain/medication/supply';
+import { forecastSupply } from '@/domain/medication/supply';
 import type { MedicationRecord } from '@/domain/medication/types';
 import { useClock } from '@/hooks/useClock';
 
 export function SupplySummary({ record }: { record: MedicationRecord }) {
   const { name, logs, supply } = record;
   const { t } = useTranslation();
-  const { formatAmount } = useDoseText();
-  const describeForecast = useSupplyText();
+  const { describeForecast, formatRemaining } = useSupplyText();
   const clock = useClock();
   if (!supply) {
     return (
@@ -29,7 +27,6 @@ export function SupplySummary({ record }: { record: MedicationRecord }) {
   }
   const { text, needsAttention } = describeForecast(forecastSupply(record, supply, clock));
   const tone = needsAttention ? 'warning' : 'brand';
-  const amount = formatAmount({ doseAmount: getRemainingAmount(logs, supply), unit: supply.unit });
   return (
     <Card style={styles.centered}>
       <IconTile name="package-variant" size={56} tone={tone} />
@@ -38,7 +35,7 @@ export function SupplySummary({ record }: { record: MedicationRecord }) {
           {name}
         </Text>
         <Text variant="display" isCentered>
-          {t('medication.supply.remaining', { amount })}
+          {formatRemaining(logs, supply)}
         </Text>
       </Column>
       <View>
