@@ -6,7 +6,14 @@ import { seedPurchase } from '@dev/seeds/account';
 import { seedProfile } from '@dev/seeds/profile';
 import { seedTreatment } from '@dev/seeds/treatment';
 import { readEntitlement } from '@dev/testing/account';
-import { advanceTime, foregroundApp, openTab, press, renderApp } from '@dev/testing/renderApp';
+import {
+  advanceTime,
+  foregroundApp,
+  openTab,
+  press,
+  renderApp,
+  typeText,
+} from '@dev/testing/renderApp';
 
 const SUBSCRIBE = 'Subscribe for £4.99 a month';
 
@@ -84,6 +91,20 @@ it('names the feature that opened it, and returns there after the purchase', asy
   await press(SUBSCRIBE);
 
   expect(screen.getByRole('radio', { name: /^Long/ })).toBeOnTheScreen();
+});
+
+it('keeps the input of the form that opened it', async () => {
+  await renderApp({ seed: seedTreatment });
+  await openTab('Me');
+  await press(/^Mood/);
+  await press(/Cycle started/);
+  await typeText('Message', 'One day at a time');
+  await press(/Arch/, 'radio');
+  expect(screen.getByText('Use every card style with VIP')).toBeOnTheScreen();
+
+  await press('Close');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('One day at a time');
 });
 
 it('keeps every reminder after a lapse', async () => {
