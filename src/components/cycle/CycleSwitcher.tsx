@@ -9,6 +9,9 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { selectCycle } from '@/store/selectedCycleStore';
 import { SPACING } from '@/theme';
 
+/** The header does not scroll, so its text scales no more than the title above it. */
+const MAX_LABEL_SCALE = 1.4;
+
 /** The subtitle of a tab: names the selected cycle, and opens the list when there are several. */
 export function CycleSwitcher() {
   const { t } = useTranslation();
@@ -35,7 +38,7 @@ export function CycleSwitcher() {
   });
   if (cycles.length < 2) {
     return (
-      <Text variant="caption" tone="neutral">
+      <Text variant="caption" tone="neutral" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {label}
       </Text>
     );
@@ -47,7 +50,12 @@ export function CycleSwitcher() {
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
-        <Text variant="captionStrong" tone="brand" style={styles.label}>
+        <Text
+          variant="captionStrong"
+          tone="brand"
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          style={styles.label}
+        >
           {label}
         </Text>
         <Icon name="chevron-down" size={18} tone="brand" />

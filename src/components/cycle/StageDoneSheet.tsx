@@ -15,6 +15,7 @@ import {
   useActionAfterHide,
 } from '@/components/ui';
 import { findCurrentStage, findNextStage } from '@/domain/cycle/progress';
+import { isSingleDayStage } from '@/domain/cycle/protocols';
 import {
   clampCurrentStage,
   suggestNextStageStart,
@@ -58,6 +59,9 @@ function StageDoneForm({ initialCycle, onCancel, onCompleted }: StageDoneFormPro
   const sentences = [
     stage.plannedStart > today &&
       t('cycle.stageDone.early', { date: formatter.formatDate(stage.plannedStart) }),
+    stage.plannedStart < today &&
+      isSingleDayStage(stage.type) &&
+      t('cycle.stageDone.recorded', { date: formatter.formatDate(stage.plannedStart) }),
     nextStageName ? t('cycle.stageDone.next') : t('cycle.stageDone.last'),
   ];
 

@@ -127,6 +127,12 @@ describe('suggestNextStageStart', () => {
     );
   });
 
+  it('suggests the date of the shot for a trigger with a time', () => {
+    const triggerShot = { dueAt: '2027-01-11T21:30:00Z', zone: 'Europe/London' };
+
+    expect(suggestNextStageStart({ ...stimulatingCycle, triggerShot }, TODAY)).toBe('2027-01-11');
+  });
+
   it('suggests today for a trigger with no time', () => {
     expect(suggestNextStageStart(stimulatingCycle, TODAY)).toBe(TODAY);
   });

@@ -91,11 +91,14 @@ export function clampCurrentStage(cycle: CycleDetail, today: LocalDate): CycleDe
     : cycle;
 }
 
-/** The likeliest start of the next stage: its planned date, but today for an untimed trigger. */
+/** The likeliest start of the next stage: its planned date, or for the trigger the shot's date. */
 export function suggestNextStageStart(cycle: CycleDetail, today: LocalDate): LocalDate {
   const nextStage = findNextStage(clampCurrentStage(cycle, today));
-  const isUntimedTrigger = nextStage?.type === 'trigger' && cycle.triggerShot === null;
-  return !nextStage || isUntimedTrigger ? today : nextStage.plannedStart;
+  if (nextStage?.type === 'trigger') {
+    const shot = cycle.triggerShot;
+    return shot ? toLocalDateTime(shot.dueAt, shot.zone).date : today;
+  }
+  return nextStage?.plannedStart ?? today;
 }
 
 /** Marks the current stage as done. The next stage, if any, becomes current from `nextStart`. */

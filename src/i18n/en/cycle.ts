@@ -66,6 +66,8 @@ export const cycle = {
     title: '{{stage}} done?',
     next: 'Check the date of the next stage. Your day counts and later dates follow it.',
     last: 'That is the last stage. Keep taking your medicines until your clinic says otherwise.',
+    recorded:
+      'It is recorded as {{date}}. If it was another day, first edit its date on the Cycle tab.',
     early: 'It was planned for {{date}}, and will be recorded as today.',
     field: 'Next: {{stage}}',
     noTransfer: 'No transfer this cycle? Carry on, then choose Record outcome on the Cycle tab.',
@@ -159,7 +161,7 @@ export const cycle = {
   },
   remove: {
     action: 'Delete cycle',
-    title: 'Delete this cycle?',
+    title: 'Delete the cycle from {{date}}?',
     message:
       'Its stages, tasks, medications, dose history, results, embryo records and milestones are deleted with it. This can’t be undone.',
   },

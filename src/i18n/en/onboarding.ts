@@ -5,7 +5,7 @@ export const onboarding = {
     stages: { title: 'Know what comes next', message: 'Each stage, with what to do and watch.' },
     doses: {
       title: 'Keep track of every dose',
-      message: 'Reminders, and a record of what you took.',
+      message: 'Reminders, and a record of each one.',
     },
     privacy: {
       title: 'Your data stays on this device',

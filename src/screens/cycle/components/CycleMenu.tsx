@@ -7,6 +7,7 @@ import { canReopenCycle } from '@/domain/cycle/freeTier';
 import type { Cycle } from '@/domain/cycle/types';
 import { useCycles, useDeleteCycle, useReopenCycle } from '@/hooks/queries/useCycles';
 import { useEntitlement } from '@/hooks/queries/useEntitlement';
+import { useFormatter } from '@/hooks/useFormatter';
 
 interface CycleMenuProps {
   cycle: Cycle;
@@ -17,6 +18,7 @@ interface CycleMenuProps {
 export function CycleMenu({ cycle, onRecordOutcome, onEnd }: CycleMenuProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { formatDate } = useFormatter();
   const cycles = useCycles().data ?? [];
   const { isVip } = useEntitlement();
   const reopenCycle = useReopenCycle();
@@ -73,7 +75,7 @@ export function CycleMenu({ cycle, onRecordOutcome, onEnd }: CycleMenuProps) {
         isVisible={openSheet === 'delete'}
         isDestructive
         icon="delete-outline"
-        title={t('cycle.remove.title')}
+        title={t('cycle.remove.title', { date: formatDate(cycle.startDate, 'withYear') })}
         message={t('cycle.remove.message')}
         confirmLabel={t('common.delete')}
         onConfirm={() => deleteCycle.mutate(cycle.id)}

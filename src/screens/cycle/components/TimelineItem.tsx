@@ -82,5 +82,6 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
 }));
