@@ -5,6 +5,7 @@ import type { ClockReading, LocalDate } from '@/domain/time/types';
 import { toInstant } from '@/domain/time/zone';
 
 import { seedCycle, seedTriggerShot } from './cycle';
+import { seedEmbryos } from './embryo';
 import { seedJournal } from './journal';
 import { seedMedication, type MedicationSeed } from './medication';
 import { seedProfile } from './profile';
@@ -83,6 +84,7 @@ async function seedFullCycle(
   if (isArchived) {
     const dueAt = toInstant(getDate(TRIGGER_DAY), '21:30', clock.zone);
     await seedTriggerShot(connection, clock, { cycleId, dueAt, takenAt: dueAt });
+    await seedEmbryos(connection, cycleId);
   }
   await seedMonitoringResults(connection, {
     cycleId,

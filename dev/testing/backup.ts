@@ -7,6 +7,7 @@ import { serializeBackup } from '@/domain/backup/serializeBackup';
 import type { ClockReading } from '@/domain/time/types';
 
 import { createSqlJsDriver } from '../fakes/sqlJsDriver';
+import { seedEveryField } from '../seeds/everyField';
 import { seedHistory } from '../seeds/history';
 
 export const BACKUP_CLOCK: ClockReading = {
@@ -26,6 +27,12 @@ export async function openDatabase(file?: Uint8Array) {
 export async function createHistoryDatabase(cycleCount: number) {
   const { database, driver } = await openDatabase();
   await database.runTransaction((connection) => seedHistory(connection, BACKUP_CLOCK, cycleCount));
+  return { database, driver };
+}
+
+export async function createEveryFieldDatabase() {
+  const { database, driver } = await openDatabase();
+  await database.runTransaction((connection) => seedEveryField(connection, BACKUP_CLOCK));
   return { database, driver };
 }
 

@@ -1,4 +1,10 @@
-import { createHistoryDatabase, exportText, openDatabase, restoreText } from '@dev/testing/backup';
+import {
+  createEveryFieldDatabase,
+  createHistoryDatabase,
+  exportText,
+  openDatabase,
+  restoreText,
+} from '@dev/testing/backup';
 
 import {
   deleteAllRecords,
@@ -26,16 +32,20 @@ function mapToColumnNames(rowsByTable) {
   );
 }
 
-it('the history seed has a row in every table', async () => {
-  const { driver } = await createHistoryDatabase(3);
+it('seedEveryField gives every column of every table a value', async () => {
+  const { driver } = await createEveryFieldDatabase();
 
-  const emptyTables = Object.entries(await dumpRows(driver)).filter(([, rows]) => !rows.length);
+  const emptyColumns = Object.entries(await dumpRows(driver)).flatMap(([name, rows]) =>
+    Object.keys(rows[0] ?? { id: null })
+      .filter((column) => rows.every((row) => row[column] === null))
+      .map((column) => `${name}.${column}`),
+  );
 
-  expect(emptyTables).toEqual([]);
+  expect(emptyColumns).toEqual([]);
 });
 
 it('an export has every table and column of sqlite_master', async () => {
-  const { database, driver } = await createHistoryDatabase(3);
+  const { database, driver } = await createEveryFieldDatabase();
 
   const { tables } = JSON.parse(await exportText(database));
 
@@ -43,7 +53,7 @@ it('an export has every table and column of sqlite_master', async () => {
 });
 
 it('a restore into a new database reproduces every row', async () => {
-  const source = await createHistoryDatabase(3);
+  const source = await createEveryFieldDatabase();
   const target = await openDatabase();
 
   await restoreText(target.database, await exportText(source.database));
@@ -53,7 +63,7 @@ it('a restore into a new database reproduces every row', async () => {
 
 it('a restore keeps none of the previous rows', async () => {
   const source = await createHistoryDatabase(1);
-  const target = await createHistoryDatabase(3);
+  const target = await createEveryFieldDatabase();
 
   await restoreText(target.database, await exportText(source.database));
 
@@ -61,7 +71,7 @@ it('a restore keeps none of the previous rows', async () => {
 });
 
 it('a restore that fails midway leaves the previous data whole', async () => {
-  const tables = await (await createHistoryDatabase(3)).database.runExclusive(readAllRecords);
+  const tables = await (await createEveryFieldDatabase()).database.runExclusive(readAllRecords);
   const { database, driver } = await createHistoryDatabase(2);
   const previousRows = await dumpRows(driver);
   const failingConnection = {
@@ -108,7 +118,7 @@ it.each([
 });
 
 it('deleteAllRecords leaves no row in any table', async () => {
-  const { database, driver } = await createHistoryDatabase(3);
+  const { database, driver } = await createEveryFieldDatabase();
 
   await database.runTransaction(deleteAllRecords);
 
@@ -118,7 +128,7 @@ it('deleteAllRecords leaves no row in any table', async () => {
 it.each(['Gonal-f', 'Keep the pen in the fridge.', 'Riverside Clinic'])(
   'eraseFreePages removes %s from the bytes of the file, even without secure_delete',
   async (text) => {
-    const { database, driver } = await createHistoryDatabase(3);
+    const { database, driver } = await createEveryFieldDatabase();
     await driver.execute('PRAGMA secure_delete = OFF');
     expect(Buffer.from(await driver.exportFile()).includes(text)).toBe(true);
 

@@ -78,6 +78,7 @@ it('parseBackup rejects with truncated when the file ends inside a character', a
 it.each([
   ['tables.note[1].text', { tables: { note: [...NOTES, { id: 'b', text: 5 }] } }],
   ['tables.note', { tables: {} }],
+  ['schemaVersion', { schemaVersion: '1' }],
   ['exportedAt', { exportedAt: 'yesterday' }],
 ])('parseBackup names %s when that value is invalid', async (path, fields) => {
   await expect(parseText(replaceFields(fields))).rejects.toMatchObject({

@@ -15,7 +15,8 @@ import {
 const APP_ID_PATTERN = new RegExp(`"app"\\s*:\\s*"${BACKUP_APP_ID}"`);
 const HEADER_LENGTH = 200;
 
-const headerSchema = z.object({ app: z.literal(BACKUP_APP_ID), schemaVersion: z.int().positive() });
+const appSchema = z.object({ app: z.literal(BACKUP_APP_ID) });
+const versionSchema = z.object({ schemaVersion: z.int().positive() });
 const contentSchema = z.object({
   exportedAt: instantSchema,
   tables: z.record(z.string(), z.unknown()),
@@ -64,11 +65,10 @@ export async function parseBackup(
   yieldThread: () => Promise<void>,
 ): Promise<Backup> {
   const document = parseJson(text);
-  const header = headerSchema.safeParse(document);
-  if (!header.success) {
+  if (!appSchema.safeParse(document).success) {
     throw new BackupError('foreign');
   }
-  if (header.data.schemaVersion > BACKUP_SCHEMA_VERSION) {
+  if (parseValue(versionSchema, document, []).schemaVersion > BACKUP_SCHEMA_VERSION) {
     throw new BackupError('newerVersion');
   }
   const content = parseValue(contentSchema, document, []);

@@ -44,7 +44,6 @@ export const me = {
       title: 'Send crash reports',
       subtitle: 'Tells us, through Sentry, where the app failed. Never includes what you entered.',
     },
-    policy: 'Privacy policy',
     footnote: 'No adverts, no analytics and no tracking.',
   },
   lock: {
@@ -64,7 +63,6 @@ export const me = {
     privacyTitle: 'Your data stays with you',
     privacy:
       'Your cycles, medications, results and journal are stored only on this phone. They leave it when you export or share them, or when you send a report photo for reading. Phone backups don’t include them, so export now and then.',
-    terms: 'Terms of use',
   },
   export: {
     title: 'Export all data',
@@ -91,6 +89,7 @@ export const me = {
       doseLog: 'Doses logged',
       hormoneResult: 'Hormone results',
       follicleScan: 'Follicle scans',
+      embryo: 'Embryos',
       moodEntry: 'Journal entries',
     },
     remindersTitle: 'Reminders will follow this file',
@@ -124,7 +123,8 @@ export const me = {
       },
       truncated: {
         title: 'This export is cut short or damaged',
-        message: 'It may not have finished downloading. Download or export it again.',
+        message:
+          'It may not have finished downloading, or it may have been edited. Download or export it again.',
       },
       wrongEncoding: {
         title: 'This export was saved in another text encoding',

@@ -59,11 +59,11 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
       />
       <ListCard>
         <ListRow
-          title={t('me.privacy.policy')}
+          title={t('account.legal.privacy.title')}
           onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
         />
         <ListRow
-          title={t('me.about.terms')}
+          title={t('account.legal.terms.title')}
           onPress={() => navigation.navigate('Legal', { document: 'terms' })}
         />
       </ListCard>

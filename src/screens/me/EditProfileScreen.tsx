@@ -3,7 +3,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ProfileFields } from '@/components/profile/ProfileFields';
-import { Button, FormTextField, QueryState, StackScreen } from '@/components/ui';
+import { Button, FormTextField, QueryScreen, StackScreen } from '@/components/ui';
 import type { Profile } from '@/domain/profile/types';
 import { useProfile, useUpdateProfile } from '@/hooks/queries/useProfile';
 import { useToday } from '@/hooks/useClock';
@@ -64,13 +64,9 @@ function ProfileForm({ profile }: { profile: Profile }) {
 
 export function EditProfileScreen() {
   const { t } = useTranslation();
-  const profileQuery = useProfile();
-  // A failed refresh must not replace a form that holds input.
-  return profileQuery.data ? (
-    <ProfileForm profile={profileQuery.data} />
-  ) : (
-    <StackScreen title={t('me.profile.title')}>
-      <QueryState query={profileQuery}>{() => null}</QueryState>
-    </StackScreen>
+  return (
+    <QueryScreen query={useProfile()} title={t('me.profile.title')}>
+      {(profile) => profile && <ProfileForm profile={profile} />}
+    </QueryScreen>
   );
 }

@@ -33,7 +33,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
         <ListRow
           icon="file-document-outline"
           tone="neutral"
-          title={t('me.privacy.policy')}
+          title={t('account.legal.privacy.title')}
           onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
         />
       </ListCard>

@@ -1,8 +1,9 @@
+import { AppState } from 'react-native';
 import Keychain from 'react-native-keychain';
 
 import type { AppLock } from '../appLock';
 import { createKeychainAppLock } from './keychainAppLock';
 
 export function createDeviceAppLock(): AppLock {
-  return createKeychainAppLock(Keychain);
+  return createKeychainAppLock(Keychain, () => AppState.currentState === 'background');
 }

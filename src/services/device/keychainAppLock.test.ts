@@ -10,6 +10,7 @@ function createKeychainDouble({
   hasPasscode = true,
   promptErrorCode = null,
   isServiceInvalid = (_service) => false,
+  isInBackground = () => false,
 } = {}) {
   const items = new Map();
   const showPrompt = jest.fn(() => {
@@ -40,7 +41,7 @@ function createKeychainDouble({
     },
     resetGenericPassword: async ({ service }) => items.delete(service),
   };
-  return { appLock: createKeychainAppLock(keychain), items, showPrompt };
+  return { appLock: createKeychainAppLock(keychain, isInBackground), items, showPrompt };
 }
 
 describe.each(['android', 'ios'])('on %s', (platform) => {
@@ -97,4 +98,20 @@ it('returns unavailable when the keystore cannot hold any key', async () => {
   const { appLock } = createKeychainDouble({ isServiceInvalid: () => true });
 
   expect(await appLock.authenticate('Unlock')).toBe('unavailable');
+});
+
+it('returns rejected without a prompt in the background', async () => {
+  const { appLock, showPrompt } = createKeychainDouble({ isInBackground: () => true });
+
+  expect(await appLock.authenticate('Unlock')).toBe('rejected');
+  expect(showPrompt).not.toHaveBeenCalled();
+});
+
+it('returns rejected when leaving the app fails the prompt with an internal error', async () => {
+  const { appLock } = createKeychainDouble({
+    promptErrorCode: 'E_INTERNAL_ERROR',
+    isInBackground: jest.fn(() => true).mockReturnValueOnce(false),
+  });
+
+  expect(await appLock.authenticate('Unlock')).toBe('rejected');
 });

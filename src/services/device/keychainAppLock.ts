@@ -4,7 +4,7 @@ import { createId } from '@/db/createId';
 
 import type { AppLock, AuthenticationResult } from '../appLock';
 
-export type KeychainLibrary = Pick<
+type KeychainLibrary = Pick<
   typeof Keychain,
   | 'ACCESS_CONTROL'
   | 'ACCESSIBLE'
@@ -29,11 +29,18 @@ function isPromptError(error: unknown): boolean {
  * write, and iOS on the read. The item is new each time, so a change of biometrics or passcode has
  * nothing to invalidate.
  */
-export function createKeychainAppLock(keychain: KeychainLibrary): AppLock {
+export function createKeychainAppLock(
+  keychain: KeychainLibrary,
+  isInBackground: () => boolean,
+): AppLock {
   async function accessProtectedItem(
     service: string,
     title: string,
   ): Promise<AuthenticationResult> {
+    // Android never answers a prompt that starts in the background.
+    if (isInBackground()) {
+      return 'rejected';
+    }
     const options = {
       service,
       accessControl: keychain.ACCESS_CONTROL.BIOMETRY_ANY_OR_DEVICE_PASSCODE,
@@ -52,7 +59,8 @@ export function createKeychainAppLock(keychain: KeychainLibrary): AppLock {
       });
       return (await keychain.getGenericPassword(options)) ? 'authenticated' : 'unavailable';
     } catch (error) {
-      return isPromptError(error) ? 'rejected' : 'unavailable';
+      // Leaving the app can fail the prompt with an internal error, which must not open the lock.
+      return isPromptError(error) || isInBackground() ? 'rejected' : 'unavailable';
     } finally {
       await keychain.resetGenericPassword({ service }).catch(() => false);
     }

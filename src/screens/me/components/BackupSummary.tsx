@@ -13,6 +13,7 @@ const COUNTED_TABLES = [
   'doseLog',
   'hormoneResult',
   'follicleScan',
+  'embryo',
   'moodEntry',
 ] as const;
 

@@ -1,9 +1,11 @@
+import { readFileSync } from 'node:fs';
+
 import { screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 
-import { readAllRecords } from '@/db/backupRepository';
 import { updateProfile } from '@/db/profileRepository';
-import { seedVip } from '@dev/seeds/account';
+import { PROTOCOLS } from '@/domain/cycle/types';
+import { ROUTES } from '@/domain/medication/types';
 import { seedCycle } from '@dev/seeds/cycle';
 import { seedHistory } from '@dev/seeds/history';
 import { seedMedication } from '@dev/seeds/medication';
@@ -11,45 +13,14 @@ import { seedProfile } from '@dev/seeds/profile';
 import { dateArbitrary, timeArbitrary, zoneArbitrary } from '@dev/testing/arbitraries';
 import { createHistoryDatabase, exportText } from '@dev/testing/backup';
 import {
-  advanceTime,
-  foregroundApp,
-  openTab,
-  press,
-  renderApp,
-  typeText,
-} from '@dev/testing/renderApp';
-import { PROTOCOLS } from '@/domain/cycle/types';
-import { ROUTES } from '@/domain/medication/types';
-
-const ONBOARDING_RESTORE_LABEL = 'Restore from an export';
-
-function renderHistory() {
-  return renderApp({
-    async seed(connection, clock, services) {
-      await seedHistory(connection, clock, 2);
-      await seedVip(services);
-    },
-  });
-}
-
-function readRecords({ database }) {
-  return database.runExclusive(readAllRecords);
-}
-
-async function exportData({ fileSharing }) {
-  await openTab('Me');
-  await press(/Export all data/);
-  await press('Export');
-  return fileSharing.sharedTextFiles.at(-1);
-}
-
-async function deleteAllData(confirmation = 'DELETE') {
-  await openTab('Me');
-  await press('Delete all data');
-  await typeText('Type DELETE to confirm', confirmation);
-  await press('Delete everything');
-  await advanceTime();
-}
+  deleteAllData,
+  exportData,
+  ONBOARDING_RESTORE_LABEL,
+  readRecords,
+  renderHistory,
+} from '@dev/testing/dataControls';
+import { getDataFixturePaths } from '@dev/testing/dataFixtures';
+import { advanceTime, foregroundApp, openTab, press, renderApp } from '@dev/testing/renderApp';
 
 async function chooseFile({ fileSharing }, file) {
   fileSharing.setPickedFile(file);
@@ -96,96 +67,6 @@ describe('export', () => {
   });
 });
 
-describe('Delete all', () => {
-  it('acceptance 12: returns to onboarding with no records and no pending notifications', async () => {
-    const services = await renderHistory();
-    expect(services.notificationScheduler.getPending()).not.toEqual([]);
-
-    await deleteAllData();
-
-    expect(screen.getByRole('button', { name: ONBOARDING_RESTORE_LABEL })).toBeOnTheScreen();
-    expect(Object.values(await readRecords(services)).flat()).toEqual([]);
-    expect(services.notificationScheduler.getPending()).toEqual([]);
-  });
-
-  it('leaves no medication name or note in the bytes of the database file', async () => {
-    const { sqlDriver } = await renderHistory();
-
-    await deleteAllData();
-
-    const fileText = Buffer.from(await sqlDriver.exportFile()).toString('latin1');
-    expect(fileText).not.toMatch(/Gonal-f|Ovitrelle|fridge|Riverside/);
-  });
-
-  it('clears the tray, the token, the temporary files and the crash report consent', async () => {
-    const services = await renderHistory();
-    const readState = async () => ({
-      hasDisplayedNotification: services.notificationScheduler.getDisplayed().length > 0,
-      hasToken: (await services.tokenStorage.read()) !== null,
-      hasTemporaryFile: services.fileSharing.temporaryFileNames.size > 0,
-      sendsCrashReports: services.crashReporter.isEnabled(),
-    });
-    await foregroundApp(services, { now: '2027-01-14T20:01:00Z' });
-    await exportData(services);
-    await press(/^Privacy/);
-    await press(/Send crash reports/, 'switch');
-    await press('Back');
-    expect(Object.values(await readState())).toEqual([true, true, true, true]);
-
-    await deleteAllData();
-
-    expect(Object.values(await readState())).toEqual([false, false, false, false]);
-  });
-
-  it('clears the settings', async () => {
-    const services = await renderHistory();
-    await exportData(services);
-
-    await deleteAllData();
-
-    expect(JSON.stringify(await services.settingsStorage.readAll())).not.toMatch(/lastExport|@/);
-  });
-
-  it('accepts the word in lower case with a trailing space', async () => {
-    const services = await renderApp({ seed: seedProfile });
-
-    await deleteAllData('delete ');
-
-    expect((await readRecords(services)).profile).toEqual([]);
-  });
-
-  it('deletes nothing without the word', async () => {
-    const services = await renderApp({ seed: seedProfile });
-
-    await deleteAllData('yes');
-
-    expect(screen.getByText('Type the word DELETE to go ahead.')).toBeOnTheScreen();
-    expect((await readRecords(services)).profile).toHaveLength(1);
-  });
-
-  it('keeps the reminders when the records cannot be deleted', async () => {
-    const { notificationScheduler, sqlDriver } = await renderHistory();
-    const reminders = notificationScheduler.getPending();
-    sqlDriver.setFault('writeError');
-
-    await deleteAllData();
-
-    expect(screen.getByText(/Not everything could be deleted/)).toBeOnTheScreen();
-    expect(notificationScheduler.getPending()).toEqual(reminders);
-  });
-
-  it('finishes on a second attempt after the keychain failed', async () => {
-    const { tokenStorage } = await renderHistory();
-    jest.spyOn(tokenStorage, 'clear').mockRejectedValueOnce(new Error('E_STORAGE_ACCESS_ERROR'));
-    await deleteAllData();
-    expect(screen.getByText(/Not everything could be deleted/)).toBeOnTheScreen();
-
-    await press('Delete everything');
-
-    expect(await tokenStorage.read()).toBeNull();
-  });
-});
-
 describe('restore', () => {
   it('changes nothing until the replacement is confirmed', async () => {
     const services = await renderApp({ seed: seedProfile });
@@ -211,6 +92,17 @@ describe('restore', () => {
     await advanceTime();
 
     expect(services.notificationScheduler.getPending()).toEqual([]);
+  });
+
+  it('opens the stored version 1 export with its text intact', async () => {
+    const services = await renderApp();
+    await press(ONBOARDING_RESTORE_LABEL);
+    await chooseFile(services, readFileSync(getDataFixturePaths(1).exportPath, 'utf8'));
+    await press('Restore');
+
+    await foregroundApp(services, { now: '2027-01-15T09:00:00Z' });
+
+    expect(screen.getByRole('button', { name: /黄体酮 💉 0.5\smL/ })).toBeOnTheScreen();
   });
 
   it('never grants VIP', async () => {
