@@ -35,23 +35,17 @@ function useFirstPermissionRequest(): void {
 function usePressRouting(): void {
   const { notificationScheduler } = useServices();
   const navigation = useNavigation();
-  const isAppCovered = useContext(AppCoveredContext);
-  const pressedSubjectKeys = useReminderStore((state) => state.pressedSubjectKeys);
-
   useEffect(
     () =>
-      notificationScheduler.subscribeToPresses((payload) =>
-        useReminderStore.setState({
-          pressedSubjectKeys: decodePayload(payload)?.subjectKeys ?? null,
-        }),
-      ),
-    [notificationScheduler],
+      notificationScheduler.subscribeToPresses((payload) => {
+        const pressedSubjectKeys = decodePayload(payload)?.subjectKeys;
+        if (pressedSubjectKeys) {
+          navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
+          useReminderStore.setState({ pressedSubjectKeys });
+        }
+      }),
+    [navigation, notificationScheduler],
   );
-  useEffect(() => {
-    if (pressedSubjectKeys && !isAppCovered) {
-      navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
-    }
-  }, [navigation, pressedSubjectKeys, isAppCovered]);
 }
 
 export function ReminderEffects() {
