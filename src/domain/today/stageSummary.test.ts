@@ -1,7 +1,7 @@
 import { buildCycle } from '@dev/testing/cycle';
 import { buildTriggerShot } from '@dev/testing/reminder';
 
-import { findDueStage, isTriggerTimeNeeded, summarizeStage } from './stageSummary';
+import { findDueStage, isTriggerTimeDue, summarizeStage } from './stageSummary';
 
 // Stimulation starts on 3 January, the trigger is planned for the 12th and retrieval for the 14th.
 const cycle = buildCycle({ currentStage: 'stimulation' });
@@ -25,8 +25,8 @@ it('predicts no milestone while the plan is behind', () => {
 it.each([
   ['2027-01-10', false],
   ['2027-01-11', true],
-])('on %s returns %s from isTriggerTimeNeeded', (today, isNeeded) => {
-  expect(isTriggerTimeNeeded(cycle, today)).toBe(isNeeded);
+])('on %s returns %s from isTriggerTimeDue', (today, isNeeded) => {
+  expect(isTriggerTimeDue(cycle, today)).toBe(isNeeded);
 });
 
 it('asks about the trigger stage only once the shot has a time', () => {

@@ -1,4 +1,5 @@
-import { findCurrentStage, findNextStage, getStageDay } from '@/domain/cycle/progress';
+import { findCurrentStage, findNextStage, findStage, getStageDay } from '@/domain/cycle/progress';
+import { needsTriggerTime } from '@/domain/cycle/triggerShot';
 import type { CycleDetail, Stage, StageType } from '@/domain/cycle/types';
 import { getDaysBetween } from '@/domain/time/calendar';
 import type { LocalDate } from '@/domain/time/types';
@@ -58,14 +59,10 @@ export function findDueStage(cycle: CycleDetail, today: LocalDate): Stage | unde
 }
 
 /** True from the day before the planned trigger, until the shot has a time. */
-export function isTriggerTimeNeeded(cycle: CycleDetail, today: LocalDate): boolean {
-  return (
-    cycle.triggerShot === null &&
-    cycle.stages.some(
-      ({ type, status, plannedStart }) =>
-        type === 'trigger' &&
-        (status === 'current' ||
-          (status === 'upcoming' && getDaysBetween(today, plannedStart) <= 1)),
-    )
-  );
+export function isTriggerTimeDue(cycle: CycleDetail, today: LocalDate): boolean {
+  const stage = findStage(cycle, 'trigger');
+  const isNear =
+    stage !== undefined &&
+    (stage.status === 'current' || getDaysBetween(today, stage.plannedStart) <= 1);
+  return isNear && needsTriggerTime(cycle);
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '@/components/ui';
-import { findStage } from '@/domain/cycle/progress';
+import { needsTriggerTime } from '@/domain/cycle/triggerShot';
 import type { CycleDetail } from '@/domain/cycle/types';
 import type { LocalDate } from '@/domain/time/types';
 
@@ -35,9 +35,6 @@ export function AddSheet({ isVisible, cycle, date, onClose }: AddSheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const cycleId = cycle.id;
-  const triggerStatus = findStage(cycle, 'trigger')?.status;
-  const canAddTrigger =
-    cycle.triggerShot === null && (triggerStatus === 'upcoming' || triggerStatus === 'current');
   const triggerAction: SheetAction = {
     icon: 'timer-outline',
     title: t('today.add.trigger'),
@@ -54,7 +51,7 @@ export function AddSheet({ isVisible, cycle, date, onClose }: AddSheetProps) {
       title: t('today.add.task'),
       onPress: () => navigation.navigate('EditTask', { cycleId, date }),
     },
-    ...(canAddTrigger ? [triggerAction] : []),
+    ...(needsTriggerTime(cycle) ? [triggerAction] : []),
     ...useResultActions(cycleId),
   ];
   return (

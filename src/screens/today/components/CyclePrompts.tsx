@@ -8,7 +8,7 @@ import { StageDoneSheet } from '@/components/cycle/StageDoneSheet';
 import { Banner } from '@/components/ui';
 import type { CycleDetail } from '@/domain/cycle/types';
 import type { AgendaItem } from '@/domain/today/agenda';
-import { findDueStage, isTriggerTimeNeeded } from '@/domain/today/stageSummary';
+import { findDueStage, isTriggerTimeDue } from '@/domain/today/stageSummary';
 import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSetting, type Setting } from '@/store/settingsStore';
@@ -72,7 +72,7 @@ export function CyclePrompts({ cycle, onOpenItem }: CyclePromptsProps) {
   const shot = cycle.triggerShot;
   return (
     <>
-      {isTriggerTimeNeeded(cycle, today) && (
+      {isTriggerTimeDue(cycle, today) && (
         <Banner
           icon="timer-outline"
           tone="accent"

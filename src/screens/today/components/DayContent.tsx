@@ -1,5 +1,7 @@
 import { SupplyBanner } from '@/components/dose/SupplyBanner';
+import { AfterTransferCard } from '@/components/embryo/AfterTransferCard';
 import { ReminderProblemBanner } from '@/components/reminder/ReminderProblemBanner';
+import type { CycleDetail } from '@/domain/cycle/types';
 import type { LocalDate } from '@/domain/time/types';
 import {
   getTriggerPhase,
@@ -30,7 +32,11 @@ interface DayContentProps {
 export function DayContent(props: DayContentProps) {
   const { source, selectedDate, zoneChange, onSelectDate, onOpenItem } = props;
   const { now, zone, today } = useClock();
-  const cards = source.cycles.map((cycle) => {
+  const { cycles } = source;
+  const leadingCycle =
+    cycles.find(({ triggerShot }) => triggerShot && getTriggerPhase(triggerShot, now)) ?? cycles[0];
+
+  function renderCard(cycle: CycleDetail) {
     const shot = cycle.triggerShot;
     const phase = shot && getTriggerPhase(shot, now);
     return shot && phase ? (
@@ -43,8 +49,7 @@ export function DayContent(props: DayContentProps) {
     ) : (
       <StageCard key={cycle.id} cycle={cycle} />
     );
-  });
-  const leadingCard = cards.find((card) => card.type === TriggerCard) ?? cards[0];
+  }
 
   return (
     <>
@@ -53,17 +58,19 @@ export function DayContent(props: DayContentProps) {
         markedDates={listMarkedDates(source, zone)}
         onSelectDate={onSelectDate}
       />
-      {leadingCard}
+      {leadingCycle && renderCard(leadingCycle)}
       <ReminderProblemBanner />
       {zoneChange && <ZoneChangeBanner {...zoneChange} />}
       <Agenda source={source} onOpenItem={onOpenItem} onBackToToday={() => onSelectDate(today)} />
-      {source.cycles.map((cycle) => (
+      {source.date === today &&
+        cycles.map((cycle) => <AfterTransferCard key={cycle.id} cycle={cycle} />)}
+      {cycles.map((cycle) => (
         <CyclePrompts key={cycle.id} cycle={cycle} onOpenItem={onOpenItem} />
       ))}
       <SupplyBanner />
       <MissedDosesBanners />
       <OverdueTasks tasks={source.overdueTasks} onOpenItem={onOpenItem} />
-      {cards.filter((card) => card !== leadingCard)}
+      {cycles.filter((cycle) => cycle !== leadingCycle).map(renderCard)}
     </>
   );
 }
