@@ -150,6 +150,22 @@ describe('reconciliation', () => {
     ]);
   });
 
+  it('keeps the same reminders through ten refreshes before a clock change', async () => {
+    const services = await renderToday({
+      now: '2027-03-27T12:00:00Z',
+      zone: 'Europe/Berlin',
+      medications: [{ ...TABLET, times: ['02:30'] }],
+    });
+    const initialRequests = services.notificationScheduler.getPending();
+
+    for (let refreshCount = 0; refreshCount < 10; refreshCount += 1) {
+      await foregroundApp(services);
+    }
+
+    expect(services.notificationScheduler.getPending()).toEqual(initialRequests);
+    expect(listPendingOn(services, '2027-03-28')).toEqual(['01:30 1 item due at 02:30']);
+  });
+
   it('extends the plan at midnight while the app stays open', async () => {
     const services = await renderToday({
       now: '2027-01-14T23:59:00Z',

@@ -4,7 +4,8 @@ import type { CycleDetail, Stage, StageType } from '@/domain/cycle/types';
 import { getDaysBetween } from '@/domain/time/calendar';
 import type { LocalDate } from '@/domain/time/types';
 
-const MILESTONE_TYPES = ['stimulation', 'retrieval', 'transfer', 'pregnancy_test'] as const;
+/** The after-transfer card counts the days to the test. */
+const MILESTONE_TYPES = ['stimulation', 'retrieval', 'transfer'] as const;
 
 type MilestoneType = (typeof MILESTONE_TYPES)[number];
 

@@ -44,7 +44,7 @@ export const reminder = {
     },
     exactAlarm: {
       title: 'Reminders may arrive late',
-      message: 'Allow alarms and reminders in Settings.',
+      message: 'Allow alarms in Settings.',
     },
   },
   settingsFailed: 'Settings couldn’t be opened. Look for Tendril in your phone’s settings.',

@@ -17,13 +17,12 @@ export const today = {
     countdownPrefix: 'In',
     countdownUnit_one: 'day',
     countdownUnit_other: 'days',
-    badge: '{{protocol}} · cycle day {{day}}',
+    badge: '{{protocol}} · cycle\u00a0day\u00a0{{day}}',
     starts: 'Planned for {{date}}',
     milestones: {
       stimulation: 'Stimulation',
       retrieval: 'Retrieval',
       transfer: 'Transfer',
-      pregnancy_test: 'Test',
     },
     expected_zero: '{{milestone}} expected today',
     expected_one: '{{milestone}} expected tomorrow',
@@ -79,7 +78,7 @@ export const today = {
     countdown: 'In {{duration}} · {{drugs}}',
     overdue: 'Due {{duration}} ago · {{drugs}}',
     originalTime: 'Entered as {{time}} {{city}} time',
-    retrieval: 'Retrieval estimate, 36 h later: {{day}} {{time}}',
+    retrieval: 'Retrieval estimate, 36 h later: {{day}}\u00a0{{time}}',
     lateAdvice: 'If you haven’t taken it, call your clinic now, even out of hours.',
     log: 'Log the shot',
     status: {
@@ -114,8 +113,8 @@ export const today = {
     completed: '{{title}} marked as done.',
   },
   missed: {
-    title_one: '{{count}} earlier dose wasn’t logged',
-    title_other: '{{count}} earlier doses weren’t logged',
+    title_one: '{{count}} recent dose wasn’t logged',
+    title_other: '{{count}} recent doses weren’t logged',
     message: 'You can log late. If you missed one, ask your clinic and never double up.',
   },
   zone: {
