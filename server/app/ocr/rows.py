@@ -1,8 +1,10 @@
 """Turns parsed results into rows, giving each the confidence of its weakest part."""
 
+import re
 from collections import Counter
 from collections.abc import Sequence
 from datetime import date
+from functools import partial
 
 from cv2.typing import MatLike
 
@@ -10,17 +12,21 @@ from app.ocr.markers import Marker, is_plausible
 from app.ocr.parsing.conventions import Conventions
 from app.ocr.parsing.date_roles import MIN_COLLECTION_YEAR
 from app.ocr.parsing.dates import parse_date
-from app.ocr.parsing.numbers import PrintedNumber, parse_number
+from app.ocr.parsing.numbers import Comparator, PrintedNumber, parse_number
 from app.ocr.parsing.results import ParsedResult
 from app.ocr.parsing.tokens import Token
 from app.ocr.parsing.units import match_unit, parse_unit
 from app.ocr.recognition.verification import verify_token
-from app.ocr.schemas import OcrRow
+from app.ocr.schemas import FLAG_THRESHOLD, OcrRow
 
 MAX_CONFIDENCE = 0.99
 DOUBTFUL_CONFIDENCE = 0.6
 MISSING_CONFIDENCE = 0.5
 IMPLAUSIBLE_CONFIDENCE = 0.3
+
+
+DECIMAL_MARKERS = (Marker.LH, Marker.FSH, Marker.P4, Marker.AMH)
+"""Laboratories usually print these with decimals."""
 
 
 def build_rows(
@@ -30,21 +36,29 @@ def build_rows(
     dates = {token: _read_date(image, token, conventions) for token in date_tokens}
     rows = []
     for result in results:
-        number = verify_token(image, result.value, parse_number)
-        if number is None:
-            continue
         unit, unit_confidence = _read_unit(image, result)
-        value, value_confidence = _resolve_value(number.value, result.marker, unit, conventions)
+        number = verify_token(
+            image, result.value, partial(_parse_value, result.marker, unit, conventions)
+        )
+        if number is None or (
+            result.marker is Marker.OTHER and unit is None and number.agreement < FLAG_THRESHOLD
+        ):
+            continue
+        comparator, value = number.value
         collected_on, date_confidence = (
             dates[result.date.token] if result.date else (None, MISSING_CONFIDENCE)
         )
-        is_certain = result.is_layout_certain and (result.date is None or result.date.is_certain)
+        is_certain = (
+            result.is_layout_certain
+            and (result.date is None or result.date.is_certain)
+            and _is_format_certain(result, value, unit, conventions)
+        )
         confidence = min(
             number.agreement,
-            value_confidence,
             unit_confidence,
             date_confidence,
             MAX_CONFIDENCE if is_certain else DOUBTFUL_CONFIDENCE,
+            MAX_CONFIDENCE if is_plausible(result.marker, value, unit) else IMPLAUSIBLE_CONFIDENCE,
         )
         rows.append(
             OcrRow(
@@ -53,7 +67,7 @@ def build_rows(
                 unit=unit,
                 date=collected_on,
                 confidence=round(confidence, 2),
-                comparator=number.value.comparator,
+                comparator=comparator,
                 label=result.label,
             )
         )
@@ -75,22 +89,33 @@ def _read_unit(image: MatLike, result: ParsedResult) -> tuple[str | None, float]
     return verdict.value, verdict.agreement
 
 
-def _resolve_value(
-    number: PrintedNumber, marker: Marker, unit: str | None, conventions: Conventions
-) -> tuple[float, float]:
-    value = number.get_value(conventions.decimal_mark or ".")
-    confidence = MAX_CONFIDENCE
-    if number.is_ambiguous:
-        fraction, thousands = sorted((number.get_value("."), number.get_value(",")))
-        plausible = [other for other in (fraction, thousands) if is_plausible(marker, other, unit)]
-        if len(plausible) == 1:
-            value = plausible[0]
-        elif conventions.decimal_mark is None or value == fraction:
-            # Three decimals are rare, and a comma is easily misread as a point.
-            confidence = DOUBTFUL_CONFIDENCE
-    elif number.digits[0] in ".,":
-        confidence = DOUBTFUL_CONFIDENCE
-    return value, confidence if is_plausible(marker, value, unit) else IMPLAUSIBLE_CONFIDENCE
+def _parse_value(
+    marker: Marker, unit: str | None, conventions: Conventions, text: str
+) -> tuple[Comparator | None, float] | None:
+    number = parse_number(text)
+    if number is None:
+        return None
+    plausible = _get_plausible_values(number, marker, unit)
+    value = plausible.pop() if len(plausible) == 1 else number.get_value(conventions.decimal_mark)
+    return number.comparator, value
+
+
+def _get_plausible_values(number: PrintedNumber, marker: Marker, unit: str | None) -> set[float]:
+    values = {number.get_value("."), number.get_value(",")}
+    return {value for value in values if is_plausible(marker, value, unit)}
+
+
+def _is_format_certain(
+    result: ParsedResult, value: float, unit: str | None, conventions: Conventions
+) -> bool:
+    """False for the forms that every reading can get wrong in the same way."""
+    number = parse_number(result.value.text)
+    if number and len(_get_plausible_values(number, result.marker, unit)) > 1:
+        # Three decimals are rare, and a comma is easily misread as a point.
+        return conventions.is_decimal_mark_certain and value >= 1000
+    has_mark = re.search(r"\d ?[.,]", result.value.text) is not None
+    may_have_lost_mark = result.marker in DECIMAL_MARKERS and value >= 10 and value.is_integer()
+    return has_mark or not (may_have_lost_mark or result.value.text[0] in ".,")
 
 
 def _read_date(image: MatLike, token: Token, conventions: Conventions) -> tuple[date | None, float]:

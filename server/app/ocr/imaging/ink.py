@@ -29,17 +29,24 @@ def invert_dark_panels(image: MatLike, text_height: float) -> MatLike:
     dark = cv2.compare(reduced, cv2.convertScaleAbs(surroundings, alpha=0.72), cv2.CMP_LT)
     solid = cv2.morphologyEx(dark, cv2.MORPH_CLOSE, create_kernel(unit * 0.35, unit * 0.35))
     panels = cv2.morphologyEx(solid, cv2.MORPH_OPEN, create_kernel(unit * 2.5, unit * 1.3))
+    # Dense text interrupts a panel, so the parts on either side of it are rejoined.
+    panels = cv2.bitwise_and(
+        cv2.morphologyEx(panels, cv2.MORPH_CLOSE, create_kernel(unit * 20, 1)),
+        cv2.morphologyEx(dark, cv2.MORPH_CLOSE, create_kernel(unit, unit)),
+    )
     result = image.copy()
     for contour in cv2.findContours(panels, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)[0]:
         left, top, width, height = cv2.boundingRect(contour)
-        if cv2.contourArea(contour) < 0.7 * width * height:
+        if cv2.contourArea(contour) < 0.7 * width * height or min(width, height) < unit:
             continue
         panel = result[2 * top : 2 * (top + height), 2 * left : 2 * (left + width)]
-        darkest, background, lightest = np.percentile(panel[4:-4:2, 4:-4:2], [1, 65, 99.5])
-        if lightest - background > max(MIN_INK_CONTRAST, 2 * (background - darkest)):
-            paper = float(surroundings[top + height // 2, left + width // 2])
-            coverage = np.clip((panel - background) / (lightest - background), 0, 1)
-            panel[:] = paper * (1 - 0.85 * coverage)
+        paper = float(surroundings[top + height // 2, left + width // 2])
+        darkest, typical, lightest = np.percentile(panel[4:-4:2, 4:-4:2], [2, 60, 99.5])
+        if lightest - typical > max(0.15 * paper, 1.5 * (typical - darkest)):
+            text = cv2.morphologyEx(
+                panel, cv2.MORPH_TOPHAT, create_kernel(text_height, text_height)
+            )
+            panel[:] = paper * (1 - 0.85 * np.minimum(text / (lightest - typical), 1))
     return result
 
 
@@ -57,10 +64,23 @@ def threshold_ink(flat_image: MatLike, window_size: float) -> MatLike:
     """Return a mask of the pixels at least 40% as dark as the darkest ink within the window."""
     darkness = cv2.bitwise_not(cv2.GaussianBlur(flat_image, (3, 3), 0))
     peak = cv2.dilate(darkness, create_kernel(window_size, window_size))
-    noise_level = float(np.median(darkness[::8, ::8]))
-    floor = int(MIN_INK_CONTRAST + 2 * noise_level)
-    threshold = np.maximum(cv2.convertScaleAbs(peak, alpha=0.4), min(floor, 255))
-    return cv2.compare(darkness, threshold, cv2.CMP_GT)
+    is_dark = cv2.compare(darkness, cv2.convertScaleAbs(peak, alpha=0.4), cv2.CMP_GT)
+    floor = _estimate_contrast_floor(darkness[::6, ::6].copy(), peak[::6, ::6])
+    floor = cv2.resize(floor, darkness.shape[::-1], interpolation=cv2.INTER_NEAREST)
+    return cv2.bitwise_and(is_dark, cv2.compare(peak, floor, cv2.CMP_GT))
+
+
+def _estimate_contrast_floor(darkness: MatLike, peak: MatLike) -> MatLike:
+    """Return the darkness that ink must reach: little on clean paper, much on a textured table."""
+    # Most of a page is blank, so the local median measures noise or texture.
+    noise = cv2.dilate(cv2.medianBlur(darkness, 15), create_kernel(11, 11))
+    floor = cv2.convertScaleAbs(noise, alpha=3, beta=MIN_INK_CONTRAST)
+    ink_peaks = peak[peak > floor]
+    if ink_peaks.size == 0:
+        return floor
+    typical_peak = float(np.percentile(ink_peaks, 75))
+    strict_floor = np.minimum(cv2.convertScaleAbs(noise, alpha=9), int(0.65 * typical_peak))
+    return cv2.max(floor, np.maximum(strict_floor, int(0.2 * typical_peak)))
 
 
 def find_rules(ink: MatLike, text_height: float) -> MatLike:

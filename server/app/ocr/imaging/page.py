@@ -7,7 +7,7 @@ import numpy as np
 from cv2.typing import MatLike
 
 from app.ocr.box import Box
-from app.ocr.imaging.geometry import TextGeometry, create_translation, estimate_text_geometry
+from app.ocr.imaging.geometry import TextGeometry, estimate_text_geometry
 from app.ocr.imaging.ink import (
     find_rules,
     flatten_illumination,
@@ -15,20 +15,19 @@ from app.ocr.imaging.ink import (
     normalize_polarity,
     threshold_ink,
 )
-from app.ocr.imaging.segmentation import find_segments
+from app.ocr.imaging.segmentation import drop_faint_marks, find_leaders, find_segments
 
 TEXT_HEIGHT = 22
 """Pages are scaled until a typical character is this many pixels high."""
 MAX_PAGE_PIXEL_COUNT = 12_000_000
 MAX_PAGE_SIDE = 16_000
+MAP_STEP = 16
 
 
 @dataclass(frozen=True)
 class Page:
     image: MatLike
     segments: list[Box]
-    source_text_height: float
-    """The height of a typical character before scaling, in pixels."""
 
     def rotate_half_turn(self) -> "Page":
         height, width = self.image.shape
@@ -36,7 +35,7 @@ class Page:
             Box(width - box.right, height - box.bottom, width - box.left, height - box.top)
             for box in self.segments
         ]
-        return Page(cv2.rotate(self.image, cv2.ROTATE_180), segments, self.source_text_height)
+        return Page(cv2.rotate(self.image, cv2.ROTATE_180), segments)
 
 
 def prepare_page(image: MatLike) -> Page | None:
@@ -49,26 +48,31 @@ def prepare_page(image: MatLike) -> Page | None:
     flat_image = flatten_illumination(level_image, TEXT_HEIGHT * 1.2)
     ink = threshold_ink(flat_image, TEXT_HEIGHT * 0.7)
     rules = find_rules(ink, TEXT_HEIGHT)
+    rules = cv2.max(rules, find_leaders(cv2.subtract(ink, rules), TEXT_HEIGHT))
     segments = find_segments(cv2.subtract(ink, rules), TEXT_HEIGHT)
-    return Page(cv2.max(flat_image, rules), segments, geometry.text_height)
+    text_image = cv2.max(flat_image, rules)
+    return Page(text_image, drop_faint_marks(segments, text_image))
 
 
 def _warp_text_region(image: MatLike, geometry: TextGeometry) -> MatLike:
-    margin = 6 * geometry.text_height
-    top_left = geometry.glyph_centers.min(axis=0) - margin
-    width, height = geometry.glyph_centers.max(axis=0) + margin - top_left
+    left, top, right, bottom = geometry.bounds
+    margin = 4 * geometry.text_height
+    width, height = right - left + 2 * margin, bottom - top + 2 * margin
     scale = min(
         TEXT_HEIGHT / geometry.text_height,
         (MAX_PAGE_PIXEL_COUNT / (width * height)) ** 0.5,
         MAX_PAGE_SIDE / max(width, height),
     )
-    homography = np.diag([scale, scale, 1]) @ create_translation(*-top_left) @ geometry.homography
     if scale < 0.7:
         image = cv2.GaussianBlur(image, (0, 0), 0.4 / scale)
-    return cv2.warpPerspective(
-        image,
-        homography,
-        (int(width * scale), int(height * scale)),
-        flags=cv2.INTER_CUBIC,
-        borderValue=float(np.median(image[::16, ::16])),
+    # The distortion is smooth, so it is computed on a coarse grid and interpolated.
+    step = MAP_STEP / scale
+    grid_x, grid_y = np.meshgrid(
+        np.arange(left - margin, right + margin, step),
+        np.arange(top - margin, bottom + margin, step),
     )
+    map_x, map_y = (
+        cv2.resize(coordinates.astype(np.float32), None, fx=MAP_STEP, fy=MAP_STEP)
+        for coordinates in geometry.map_to_image(grid_x, grid_y)
+    )
+    return cv2.remap(image, map_x, map_y, cv2.INTER_CUBIC)

@@ -22,6 +22,30 @@ def find_components(ink: MatLike) -> list[Box]:
     return [Box(left, top, left + width, top + height) for left, top, width, height in rectangles]
 
 
+def find_leaders(ink: MatLike, text_height: float) -> MatLike:
+    """Return a mask of the dotted and dashed lines in `ink`, which Tesseract reads as digits."""
+    dots = [box for box in find_components(ink) if box.height < 0.36 * text_height]
+    runs: list[list[Box]] = []
+    open_runs: list[list[Box]] = []
+    for dot in sorted(dots, key=lambda box: box.left):
+        open_runs = [run for run in open_runs if dot.left - run[-1].right < 0.85 * text_height]
+        for run in open_runs:
+            if abs(dot.center_y - run[-1].center_y) < 0.15 * text_height:
+                run.append(dot)
+                break
+        else:
+            runs.append([dot])
+            open_runs.append(runs[-1])
+    mask = np.zeros_like(ink)
+    for run in runs:
+        if len(run) >= 4 and run[-1].right - run[0].left > 1.5 * text_height:
+            for dot in run:
+                mask[max(0, dot.top - 2) : dot.bottom + 2, max(0, dot.left - 2) : dot.right + 2] = (
+                    255
+                )
+    return mask
+
+
 def find_segments(ink: MatLike, text_height: float) -> list[Box]:
     components = [box for box in find_components(ink) if _is_text_shaped(box, text_height)]
     # Only the middle of each shape is joined, so descenders never link two lines.
@@ -42,6 +66,21 @@ def find_segments(ink: MatLike, text_height: float) -> list[Box]:
         if any(box.height >= 0.45 * text_height for box in group)
     ]
     return _merge_overlapping_segments(segments)
+
+
+def drop_faint_marks(segments: list[Box], image: MatLike) -> list[Box]:
+    """Drop the segments much fainter than the text: remnants of rules, creases and texture."""
+    if not segments:
+        return []
+    darkness = [
+        255 - int(image[box.top : box.bottom, box.left : box.right].min()) for box in segments
+    ]
+    typical = np.median(np.repeat(darkness, [box.width for box in segments]))
+    return [
+        box
+        for box, value in zip(segments, darkness, strict=True)
+        if value >= (0.3 if box.width > 2 * box.height else 0.42) * typical
+    ]
 
 
 def _is_text_shaped(box: Box, text_height: float) -> bool:

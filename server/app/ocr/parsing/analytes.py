@@ -20,7 +20,7 @@ _NAMES = {
         "follitropin", "folitropin",
     ),
     Marker.HCG: ("chorionic", "choriongonado", "choriogonado", "chorionique", "corionica"),
-    Marker.AMH: ("mullerian", "antimuller", "antimueller", "antimuler"),
+    Marker.AMH: ("mullerian", "antimuller", "antimueller", "antimiller", "antimiiller"),
 }  # fmt: skip
 # The Chinese patterns leave out the characters that are most often misread.
 _SHORT_NAMES = {
@@ -62,9 +62,7 @@ def identify_analyte(label: str) -> Marker | None:
         return Marker.OTHER if re.search(r"17.{0,3}[o0]h|hydroxy", folded) else None
     if len(markers) > 1 or _DERIVED_ANALYTE.search(folded):
         return Marker.OTHER
-    if Marker.P4 in markers and (
-        _HYDROXY_PREFIX.search(folded) or re.search(".孕酮", re.sub(r"血清|[\W\d_a-z]", "", folded))
-    ):
+    if Marker.P4 in markers and _HYDROXY_PREFIX.search(folded):
         return Marker.OTHER
     return markers.pop()
 

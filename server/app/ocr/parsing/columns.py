@@ -1,15 +1,19 @@
 """Finds table headers, and tells which column a token stands in."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from enum import IntEnum, auto
+from itertools import pairwise
 
 from app.ocr.box import Box, merge_boxes
 from app.ocr.parsing import vocabulary
 from app.ocr.parsing.analytes import identify_analyte
 from app.ocr.parsing.date_roles import DateRole
 from app.ocr.parsing.lines import Line, select_tokens
+from app.ocr.parsing.normalization import fold_text
 from app.ocr.parsing.tokens import Token, TokenKind
+from app.ocr.text import Word
 
 
 class ColumnKind(IntEnum):
@@ -38,6 +42,13 @@ _HEADING_PATTERNS = {
     ColumnKind.COUNTER: vocabulary.COUNTER_HEADING,
     ColumnKind.NOTE: vocabulary.NOTE_HEADING,
 }
+_TABLE_KINDS = {
+    ColumnKind.NAME,
+    ColumnKind.RESULT,
+    ColumnKind.UNIT,
+    ColumnKind.REFERENCE,
+    ColumnKind.PREVIOUS,
+}
 MAX_HEADING_LENGTH = 36
 
 
@@ -63,7 +74,7 @@ def find_headers(lines: Sequence[Line], roles: dict[Token, DateRole]) -> dict[Li
             identify_analyte(token.text) for token in select_tokens(line.tokens, TokenKind.TEXT)
         ):
             pending = []
-        elif _is_header(columns, line):
+        elif _is_header(columns, line, pending):
             # The date columns of a cumulative report stand several lines above its other headings.
             kept = [column for column in pending if column.date or _is_adjacent(column, line)]
             pending = _merge_columns([*kept, *columns])
@@ -145,48 +156,46 @@ def _parse_headings(line: Line, roles: dict[Token, DateRole]) -> list[Column]:
                 columns.append(Column(ColumnKind.RESULT, token.box, date=token))
         elif token.kind is TokenKind.UNIT and previous and is_same_cell:
             columns[-1] = replace(previous, unit=token, box=token.cell.box)
-        elif token.kind is TokenKind.TEXT and len(token.text) <= MAX_HEADING_LENGTH:
+        elif token.kind is TokenKind.TEXT:
             columns.extend(_parse_heading_text(token))
     return columns
 
 
 def _parse_heading_text(token: Token) -> list[Column]:
-    matches = {
-        kind: match
-        for kind, pattern in _HEADING_PATTERNS.items()
-        if (match := pattern.search(token.folded_text))
-    }
-    if not matches:
-        return []
-    if ColumnKind.RESULT in matches and ColumnKind.UNIT in matches and len(matches) > 2:
-        # Headings set so close together that they form one cell: "Result Units Range".
-        length = len(token.text)
-        return [
-            Column(kind, token.box.slice_horizontally(match.start() / length, match.end() / length))
-            for kind, match in sorted(matches.items(), key=lambda item: item[1].start())
-        ]
-    return [Column(next(iter(matches)), token.box)]
+    """Return one column, or several if neighbouring headings stand close enough to share a cell."""
+    phrases = [[token.words[0]]]
+    for previous, word in pairwise(token.words):
+        is_wide_gap = word.box.left - previous.box.right > 0.62 * token.box.height
+        is_compound = vocabulary.HEADING_MODIFIER.search(fold_text(f"{previous.text} {word.text}"))
+        if is_wide_gap and not is_compound:
+            phrases.append([])
+        phrases[-1].append(word)
+    return [
+        Column(kind, merge_boxes(word.box for word in words))
+        for words in phrases
+        if (kind := _classify_heading(words))
+    ]
 
 
-def _is_header(columns: Sequence[Column], line: Line) -> bool:
-    dated = [column for column in columns if column.date and column.kind is ColumnKind.RESULT]
-    if len(dated) >= 2:
+def _classify_heading(words: Sequence[Word]) -> ColumnKind | None:
+    text = fold_text(" ".join(word.text for word in words))
+    text = re.sub(r"(?<=[^\x00-\x7f]) ", "", text)
+    kinds = (kind for kind, pattern in _HEADING_PATTERNS.items() if pattern.search(text))
+    return next(kinds, None) if len(text) <= MAX_HEADING_LENGTH else None
+
+
+def _is_header(columns: Sequence[Column], line: Line, pending: Sequence[Column]) -> bool:
+    date_count = sum(1 for column in columns if column.date and column.kind is ColumnKind.RESULT)
+    kinds = {column.kind for column in columns} & _TABLE_KINDS
+    if date_count >= 2:
         return True
     if select_tokens(line.tokens, TokenKind.NUMBER, TokenKind.RANGE):
-        return False
-    kinds = {column.kind for column in columns}
-    if dated:
-        return bool(
-            kinds & {ColumnKind.NAME, ColumnKind.UNIT, ColumnKind.REFERENCE, ColumnKind.PREVIOUS}
+        # A cumulative report can put its other headings beside the specimen numbers.
+        return (
+            any(column.date for column in pending)
+            and {ColumnKind.UNIT, ColumnKind.REFERENCE} <= kinds
         )
-    table_kinds = {
-        ColumnKind.NAME,
-        ColumnKind.RESULT,
-        ColumnKind.UNIT,
-        ColumnKind.REFERENCE,
-        ColumnKind.PREVIOUS,
-    }
-    return len(kinds & table_kinds) >= 2
+    return len(kinds) >= 2
 
 
 def _is_adjacent(column: Column, line: Line) -> bool:

@@ -15,6 +15,7 @@ _MONTH_FIRST_REGIONS = {"US", "PH", "PR", "GU", "VI", "AS", "MP"}
 # These write the year first, or use both orders.
 _UNSETTLED_REGIONS = {"CA", "CN", "TW", "JP", "KR", "HU", "LT", "MN"}
 _UNSETTLED_LANGUAGES = {"en", "zh", "ja", "ko", "hu", "lt", "mn"}
+_DECIMAL_POINT_LANGUAGES = ("en", "zh", "ja", "ko", "hi", "he", "th")
 MAX_REPORT_SPAN_DAYS = 20
 
 
@@ -24,7 +25,8 @@ class Conventions:
     is_date_order_certain: bool
     year: int | None
     """The one recent year that the report mentions, for dates printed without a year."""
-    decimal_mark: DecimalMark | None
+    decimal_mark: DecimalMark
+    is_decimal_mark_certain: bool
 
 
 def infer_conventions(lines: Sequence[Line], locale: str | None) -> Conventions:
@@ -38,11 +40,14 @@ def infer_conventions(lines: Sequence[Line], locale: str | None) -> Conventions:
     order, is_certain = _infer_date_order(variable, get_locale_date_order(locale))
     years = {date.year for date in dates.values() if date.year and date.year >= MIN_COLLECTION_YEAR}
     numbers = select_tokens(tokens, TokenKind.NUMBER, TokenKind.RANGE)
+    printed_mark = infer_decimal_mark(token.folded_text for token in numbers)
+    is_point_locale = not locale or locale.lower().startswith(_DECIMAL_POINT_LANGUAGES)
     return Conventions(
         order,
         is_certain,
         years.pop() if len(years) == 1 else None,
-        infer_decimal_mark(token.folded_text for token in numbers),
+        printed_mark or ("." if is_point_locale else ","),
+        printed_mark is not None,
     )
 
 

@@ -218,7 +218,12 @@ def _find_unit(choice: ValueChoice, entry: Entry, block: Sequence[Sequence[Token
         *entry.tokens,
         *below,
     ]
-    return next(iter(select_tokens(candidates, TokenKind.UNIT)), None)
+    if units := select_tokens(candidates, TokenKind.UNIT):
+        return units[0]
+    # A short unit such as U/l is often read without its slash, and so as plain text.
+    texts = select_tokens([*row[index:], *row[:index]], TokenKind.TEXT)
+    marker = entry.marker or Marker.OTHER
+    return next((token for token in texts if match_unit(token.text, marker)), None)
 
 
 def _find_row_date(choice: ValueChoice, header: Header, layout: Layout) -> DateChoice | None:

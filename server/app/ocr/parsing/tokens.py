@@ -44,7 +44,7 @@ _UNIT_CANDIDATE = re.compile(
 )
 # Digits that belong to a name or a description: 17-OH, Day 3, 2nd generation, 5 weeks.
 _DESCRIPTIVE_DIGITS = re.compile(
-    r"(?<![\d.,])(?:17|25)\W{0,2}(?:a|b|[o0]h|h[yi]dro|o?estr|羟)"
+    r"(?<![\d.,])(?:17|25)\W{0,3}(?:a|b|[o0]h|h[yi]dro|o?estr|羟|.孕)|(?<!\d)[68] ?-(?= ?hcg)"
     r"|\b(?:day|cd|week|tag|jour|dia|page|gen|ca)[ -]?\d{1,3}(?:-\d+)?(?![\d.,])"
     rf"|(?<![\d.,]){_DIGITS}(?: ?- ?\d+)? ?"
     r"(?:(?:st|nd|rd|th|years?|yrs?|weeks?|wks?|days?)\b|[岁周天])"

@@ -28,12 +28,11 @@ _ALTERNATIVE_SPELLINGS = {
     "mg/dL": (),
     "mg/L": (),
     "g/dL": (),
-    "g/L": (),
     "mmol/L": (),
     "µmol/L": (),
 }
 # Thin upright strokes are interchangeable to the recognizer, and so are a few round letters.
-_LOOKALIKES = str.maketrans("i1|!/tjf[]09q", "llllllllllogg", " .,:;'()-_")
+_LOOKALIKES = str.maketrans("i1|!/tjf[]09qv", "lllllllllloggu", " .,:;'()-_")
 
 
 def _get_shape(text: str) -> str:
@@ -61,7 +60,7 @@ def resembles_unit(text: str) -> bool:
 
 
 def match_unit(text: str, marker: Marker) -> str | None:
-    """Return the unit of `marker` that `text` spells, or that alone is one edit away from it.
+    """Return the unit of `marker` that `text` spells, or is one edit away from.
 
     A correctly spelt unit is never corrected: mIU/L is a thousandth of mIU/mL.
     """
@@ -71,9 +70,13 @@ def match_unit(text: str, marker: Marker) -> str | None:
     if unit is not None:
         return unit if unit in PLAUSIBLE_RANGES[marker] else None
     shape = _get_shape(text)
-    near_units = {
+    ranges = PLAUSIBLE_RANGES[marker]
+    near_units = [
         unit
         for known, unit in _UNITS_BY_SHAPE.items()
-        if unit in PLAUSIBLE_RANGES[marker] and Levenshtein.distance(shape, known) == 1
-    }
-    return near_units.pop() if len(near_units) == 1 else None
+        if unit in ranges and Levenshtein.distance(shape, known) == 1
+    ]
+    # Units with the same range are numerically equal, so either reading is right.
+    if len({ranges[unit] for unit in near_units}) != 1:
+        return None
+    return min(near_units, key=len)

@@ -62,7 +62,7 @@ def choose_column_values(tokens: Sequence[Token], header: Header) -> list[ValueC
         for token in select_tokens(tokens, TokenKind.NUMBER)
         if token in columns
         and columns[token].kind is ColumnKind.RESULT
-        and not _has_limit_caption(token, tokens)
+        and not _is_excluded(token, tokens, None)
     ]
     dated = [token for token in numbers if columns[token].date]
     if not dated:

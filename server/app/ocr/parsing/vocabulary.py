@@ -94,3 +94,7 @@ FLAG = _compile(
     r"^\W*(?:in|out of|within|above|below) range\W*$",
     r"^\W*(?:个|偏?[高低]|正常)\W*$",
 )
+HEADING_MODIFIER = _compile(
+    r"^(?:prev\w*\.?|prior|last|ref\w*\.?|normal|expected|in|out|of|de|and|your|bio\w*\.?) ",
+    r" (?:of|de|and|&|normales?|usuelles|anterio\w+|name|date|time)$|[^\x00-\x7f]",
+)

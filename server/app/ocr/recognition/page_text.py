@@ -1,20 +1,24 @@
 """Reads every segment of a page, after settling which way up it is and its language."""
 
+import re
 from collections.abc import Sequence
 from statistics import fmean
 
 from app.ocr.box import Box
 from app.ocr.imaging.page import TEXT_HEIGHT, Page
 from app.ocr.parsing.normalization import CHINESE_CHARACTER
+from app.ocr.parsing.units import resembles_unit
 from app.ocr.recognition.rendering import Rendering, read_region
 from app.ocr.recognition.tesseract import Language, SegmentationMode
 from app.ocr.text import Cell
 
 ENGLISH = Rendering()
-CHINESE = Rendering(Language.CHINESE)
+CHINESE = Rendering(Language.CHINESE, sharpening=0.7)
+ENGLISH_RETRIES = (Rendering(height=40, sharpening=0), Rendering(mode=SegmentationMode.RAW_LINE))
+CHINESE_RETRIES = (Rendering(Language.CHINESE, SegmentationMode.RAW_LINE, sharpening=0),)
 MAX_SEGMENT_COUNT = 600
 PROBE_COUNT = 5
-LEGIBLE_SCORE = 0.75
+LEGIBLE_SCORE = 0.6
 
 
 def orient_page(page: Page) -> tuple[Page, bool]:
@@ -36,31 +40,47 @@ def orient_page(page: Page) -> tuple[Page, bool]:
 
 def read_page(page: Page, *, is_chinese: bool) -> list[Cell]:
     boxes = sorted(page.segments, key=lambda box: -box.width)[:MAX_SEGMENT_COUNT]
-    cells: dict[Box, Cell | None] = {}
-    if not is_chinese:
-        cells = {box: read_region(page.image, box, ENGLISH) for box in boxes}
-        is_chinese = _has_chinese_text(page, cells)
-    results = [_read_segment(page, box, cells, is_chinese=is_chinese) for box in boxes]
-    return [cell for cell in results if cell]
+    readings = {box: read_region(page.image, box, ENGLISH) for box in boxes}
+    is_chinese = is_chinese or _has_chinese_text(page, readings)
+    improve_reading = _reread_as_chinese if is_chinese else _reread_as_english
+    return [cell for box in boxes if (cell := improve_reading(page, box, readings[box]))]
 
 
-def _read_segment(
-    page: Page, box: Box, first_readings: dict[Box, Cell | None], *, is_chinese: bool
+def _reread_as_english(page: Page, box: Box, cell: Cell | None) -> Cell | None:
+    if box.width > 12 * box.height or (cell and resembles_unit(cell.words[-1].text)):
+        return cell
+    return _retry_until_legible(page, box, cell, ENGLISH_RETRIES)
+
+
+def _reread_as_chinese(page: Page, box: Box, english: Cell | None) -> Cell | None:
+    """Prefer the Chinese model for characters, and the English one for digits and units."""
+    if english and all(
+        resembles_unit(word.text) or word.confidence >= (0.9 if word.text.isalpha() else 0.7)
+        for word in english.words
+    ):
+        return english
+    chinese = _retry_until_legible(
+        page, box, read_region(page.image, box, CHINESE), CHINESE_RETRIES
+    )
+    if _count_chinese_characters(chinese) >= 2:
+        return chinese
+    return _reread_as_english(page, box, max(english, chinese, key=_score_cell))
+
+
+def _retry_until_legible(
+    page: Page, box: Box, cell: Cell | None, renderings: Sequence[Rendering]
 ) -> Cell | None:
-    """Try renderings until one is legible, and return the best reading."""
-    renderings = [ENGLISH, Rendering(mode=SegmentationMode.RAW_LINE, sharpening=1)]
-    if is_chinese:
-        renderings = [ENGLISH, CHINESE, Rendering(Language.CHINESE, SegmentationMode.RAW_LINE)]
-    elif box.width > 12 * box.height:
-        renderings = [ENGLISH]
-    best: Cell | None = None
     for rendering in renderings:
-        is_known = rendering is ENGLISH and box in first_readings
-        cell = first_readings[box] if is_known else read_region(page.image, box, rendering)
-        best = max(best, cell, key=_score_cell) if best else cell
-        if _score_cell(best) >= LEGIBLE_SCORE:
-            break
-    return best
+        if _score_cell(cell) < LEGIBLE_SCORE:
+            cell = max(cell, read_region(page.image, box, rendering), key=_score_cell)
+    return cell
+
+
+def _count_chinese_characters(cell: Cell | None) -> int:
+    """Count confident characters, except those that a stray rule can resemble."""
+    words = cell.words if cell else ()
+    text = "".join(word.text for word in words if word.confidence >= 0.5)
+    return len(CHINESE_CHARACTER.findall(re.sub("[一十丨上下人]", "", text)))
 
 
 def _select_probes(page: Page) -> Sequence[Box]:
@@ -78,15 +98,17 @@ def _has_chinese_text(page: Page, cells: dict[Box, Cell | None]) -> bool:
         for box, cell in cells.items()
         if _score_cell(cell) < 0.55 and 1.8 * box.height < box.width < 15 * box.height
     ]
-    for box in illegible[:3]:
-        cell = read_region(page.image, box, CHINESE)
-        if cell and _score_cell(cell) >= 0.7 and len(CHINESE_CHARACTER.findall(cell.text)) >= 2:
-            return True
-    return False
+    readings = (read_region(page.image, box, CHINESE) for box in illegible[:3])
+    return any(
+        _score_cell(cell) >= 0.7 and _count_chinese_characters(cell) >= 2 for cell in readings
+    )
 
 
 def _score_cell(cell: Cell | None) -> float:
     """Return the mean confidence of the characters."""
     if cell is None:
         return 0
+    if re.fullmatch(r"\d+:\d+", cell.text):
+        # This may be a time, but is worth another reading in case the colon is a decimal point.
+        return 0.2
     return fmean([word.confidence for word in cell.words], [len(word.text) for word in cell.words])

@@ -24,7 +24,8 @@ class Rendering:
     """The horizontal scale, relative to the vertical one."""
     gamma: float = 1.0
     """Above 1 thickens strokes; below 1 thins them."""
-    sharpening: float = 0.0
+    sharpening: float = 1.5
+    hollows_zeros: bool = False
 
 
 def read_region(image: MatLike, box: Box, rendering: Rendering) -> Cell | None:
@@ -62,7 +63,25 @@ def _render_crop(crop: MatLike, scale_x: float, scale_y: float, rendering: Rende
     ink, paper = float(levels[len(levels) // 100]), float(levels[len(levels) * 7 // 10])
     ramp = np.clip((np.arange(256) - ink) / max(paper - ink, 1), 0, 1) ** rendering.gamma
     stretched = cv2.LUT(scaled, (255 * ramp).astype(np.uint8))
+    if rendering.hollows_zeros:
+        _hollow_zeros(stretched, rendering.height)
     margin = rendering.height // 8
     return cv2.copyMakeBorder(
         stretched, margin, margin, BORDER_WIDTH, BORDER_WIDTH, cv2.BORDER_CONSTANT, value=255
     )
+
+
+def _hollow_zeros(image: MatLike, text_height: int) -> None:
+    """Erase the dot or slash inside monospace zeros, which Tesseract reads as 6, 8 or 9."""
+    _, ink = cv2.threshold(image, 140, 255, cv2.THRESH_BINARY_INV)
+    for contour in cv2.findContours(ink, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)[0]:
+        left, top, width, height = cv2.boundingRect(contour)
+        center = (left + width // 2, top + height // 2)
+        if height < 0.6 * text_height or not 0.5 < width / height < 0.95:
+            continue
+        # A zero is the only digit with a convex outline; an 8 fills at most 93% of its hull.
+        is_convex = cv2.contourArea(contour) > 0.945 * cv2.contourArea(cv2.convexHull(contour))
+        is_round = cv2.contourArea(contour) < 0.87 * width * height
+        if is_convex and is_round and image[center[1], center[0]] < 200:
+            axes = (round(width * 0.25), round(height * 0.34))
+            cv2.ellipse(image, center, axes, 0, 0, 360, 255, cv2.FILLED)

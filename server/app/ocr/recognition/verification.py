@@ -1,7 +1,8 @@
 """Reads a token again under other renderings, and measures how far the readings agree."""
 
+import re
 from collections import defaultdict
-from collections.abc import Callable, Hashable
+from collections.abc import Callable, Hashable, Sequence
 from dataclasses import dataclass
 from typing import Generic, TypeVar
 
@@ -9,23 +10,45 @@ from cv2.typing import MatLike
 
 from app.ocr.box import Box, merge_boxes
 from app.ocr.parsing.normalization import CHINESE_CHARACTER
-from app.ocr.parsing.tokens import Token, tokenize_cell
+from app.ocr.parsing.tokens import Token, TokenKind, tokenize_cell
 from app.ocr.recognition.rendering import Rendering, read_region
 from app.ocr.recognition.tesseract import Language, SegmentationMode
 
 Value = TypeVar("Value", bound=Hashable)
 
-# The Chinese model was trained separately, so it is an independent witness for digits too.
-CONFIRMING_RENDERINGS = (
-    Rendering(Language.CHINESE, stretch=1.1, sharpening=0.7),
-    Rendering(mode=SegmentationMode.RAW_LINE, stretch=1.3, gamma=1.3, sharpening=1),
+MAX_WHOLE_CELL_ASPECT_RATIO = 16
+MIN_TOTAL_WEIGHT = 2.5
+"""A token that few renderings can read at all gets low agreement."""
+OMISSION_WEIGHT = 0.35
+
+
+@dataclass(frozen=True, slots=True)
+class Witness:
+    rendering: Rendering
+    weight: float = 1
+    is_whole_cell: bool = False
+    """Tesseract's word boxes sometimes clip a digit, so some witnesses do not rely on them."""
+
+
+CONFIRMING_WITNESSES = (
+    Witness(Rendering(height=44, sharpening=3, hollows_zeros=True), is_whole_cell=True),
+    Witness(Rendering(stretch=1.12, sharpening=2.5, hollows_zeros=True)),
 )
-TIE_BREAKING_RENDERINGS = (
-    Rendering(height=40, stretch=1.2, gamma=0.7, sharpening=1.5),
-    Rendering(Language.CHINESE, SegmentationMode.RAW_LINE, stretch=1.3),
-    Rendering(height=24, stretch=0.85, gamma=1.5),
-    Rendering(Language.CHINESE, height=40, stretch=0.9, gamma=0.7, sharpening=1.5),
+TIE_BREAKING_WITNESSES = (
+    Witness(Rendering(height=38, gamma=0.7, sharpening=3, hollows_zeros=True)),
+    Witness(Rendering(stretch=1.2, sharpening=0, hollows_zeros=True), is_whole_cell=True),
+    Witness(Rendering(height=36, gamma=1.4, sharpening=3, hollows_zeros=True)),
+    Witness(Rendering(mode=SegmentationMode.RAW_LINE, stretch=1.15, hollows_zeros=True), 0.6),
+    # The Chinese model is less accurate on digits, but its mistakes are independent.
+    Witness(Rendering(Language.CHINESE, sharpening=0, hollows_zeros=True), 0.6, is_whole_cell=True),
 )
+
+
+@dataclass(frozen=True, slots=True)
+class Vote(Generic[Value]):
+    value: Value
+    text: str
+    weight: float
 
 
 @dataclass(frozen=True, slots=True)
@@ -39,47 +62,83 @@ def verify_token(
     image: MatLike, token: Token, parse: Callable[[str], Value | None]
 ) -> Verdict[Value] | None:
     """Return the value that most readings of `token` parse to, or None if none parses."""
-    region = _get_region(image, token)
-    votes: defaultdict[Value, float] = defaultdict(float)
-    reading_count = 0
 
-    def add_vote(reading: Token | None) -> None:
-        nonlocal reading_count
-        if reading and (value := parse(reading.text)) is not None:
-            votes[value] += 0.5 + min(word.confidence for word in reading.words)
-            reading_count += 1
+    def cast_vote(reading: Token | None, weight: float) -> list[Vote[Value]]:
+        if reading is None or (value := parse(reading.text)) is None:
+            return []
+        confidence = min(word.confidence for word in reading.words)
+        return [Vote(value, reading.text.replace(" ", ""), weight * (0.3 + confidence))]
 
-    add_vote(token)
-    for rendering in CONFIRMING_RENDERINGS:
-        add_vote(_reread_token(image, region, token, rendering))
-    if len(votes) != 1 or reading_count <= len(CONFIRMING_RENDERINGS):
-        for rendering in TIE_BREAKING_RENDERINGS:
-            add_vote(_reread_token(image, region, token, rendering))
-    if not votes:
+    votes = cast_vote(token, 1)
+    for witness in CONFIRMING_WITNESSES:
+        votes += cast_vote(_reread_token(image, token, witness), witness.weight)
+    is_unanimous = len(votes) > len(CONFIRMING_WITNESSES) and len({v.value for v in votes}) == 1
+    if not is_unanimous or sum(vote.weight for vote in votes) < 3.2:
+        for witness in TIE_BREAKING_WITNESSES:
+            votes += cast_vote(_reread_token(image, token, witness), witness.weight)
+    return count_votes(votes)
+
+
+def count_votes(votes: Sequence[Vote[Value]]) -> Verdict[Value] | None:
+    """Tesseract loses a decimal mark far more often than it invents one, so `13` counts for
+    little against `1.3`."""
+    texts_without_marks = {
+        re.sub("[.,]", "", vote.text) for vote in votes if re.search(r"\d[.,]\d", vote.text)
+    }
+    totals: defaultdict[Value, float] = defaultdict(float)
+    for vote in votes:
+        totals[vote.value] += vote.weight * (
+            OMISSION_WEIGHT if vote.text in texts_without_marks else 1
+        )
+    if not totals:
         return None
-    winner = max(votes, key=votes.__getitem__)
-    return Verdict(winner, votes[winner] / max(sum(votes.values()), 3))
+    winner = max(totals, key=totals.__getitem__)
+    agreement = totals[winner] / max(sum(totals.values()), MIN_TOTAL_WEIGHT)
+    return Verdict(winner, agreement)
 
 
-def _get_region(image: MatLike, token: Token) -> Box:
-    """Return the token's words, cropped to their own ink: a cell can mix type sizes."""
+def _reread_token(image: MatLike, token: Token, witness: Witness) -> Token | None:
     cell_box = token.cell.box
-    # The Chinese model's word boundaries are unreliable.
-    if CHINESE_CHARACTER.search(token.cell.text):
-        return cell_box
-    box = merge_boxes(word.box for word in token.words)
-    if box.width < 3:
-        return cell_box
-    darkest = image[box.top : box.bottom, box.left : box.right].min(axis=1)
-    (rows,) = (darkest <= (int(darkest.min()) + 255) // 2).nonzero()
-    if rows[-1] - rows[0] < 0.4 * box.height:
-        return box
-    return Box(box.left, box.top + int(rows[0]), box.right, box.top + int(rows[-1]) + 1)
-
-
-def _reread_token(image: MatLike, region: Box, token: Token, rendering: Rendering) -> Token | None:
-    cell = read_region(image, region, rendering)
-    readings = [other for other in tokenize_cell(cell) if other.kind is token.kind] if cell else []
+    is_short_cell = cell_box.width <= MAX_WHOLE_CELL_ASPECT_RATIO * cell_box.height
+    # The Chinese model's word boxes are unreliable.
+    if (witness.is_whole_cell and is_short_cell) or CHINESE_CHARACTER.search(token.cell.text):
+        region = cell_box
+    else:
+        region = _find_ink_bounds(image, merge_boxes(word.box for word in token.words), cell_box)
+    cell = read_region(image, region, witness.rendering)
+    kinds = (
+        (TokenKind.UNIT, TokenKind.TEXT)
+        if token.kind in (TokenKind.UNIT, TokenKind.TEXT)
+        else (token.kind,)
+    )
+    readings = [other for other in tokenize_cell(cell) if other.kind in kinds] if cell else []
     return max(
         readings, key=lambda other: other.box.get_horizontal_overlap(token.box), default=None
+    )
+
+
+def _find_ink_bounds(image: MatLike, box: Box, cell_box: Box) -> Box:
+    """Widen `box` to the nearest word gaps, and fit its height: a cell can mix type sizes."""
+    pixels = image[cell_box.top : cell_box.bottom, cell_box.left : cell_box.right]
+    ink = pixels <= (int(pixels.min()) + 255) // 2
+    (columns,) = ink.any(axis=0).nonzero()
+    (gap_indexes,) = (columns[1:] - columns[:-1] > 0.25 * box.height).nonzero()
+    runs = [
+        (int(start), int(end) + 1)
+        for start, end in zip(
+            columns[[0, *gap_indexes + 1]], columns[[*gap_indexes, -1]], strict=True
+        )
+        if min(end, box.right - cell_box.left) - max(start, box.left - cell_box.left) > 1
+    ]
+    if not runs:
+        return cell_box
+    left, right = runs[0][0], runs[-1][1]
+    (rows,) = ink[:, left:right].any(axis=1).nonzero()
+    if rows[-1] - rows[0] < 0.4 * box.height:
+        return cell_box
+    return Box(
+        cell_box.left + left,
+        cell_box.top + int(rows[0]),
+        cell_box.left + right,
+        cell_box.top + int(rows[-1]) + 1,
     )
