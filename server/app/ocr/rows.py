@@ -3,12 +3,14 @@
 import re
 from collections import Counter
 from collections.abc import Sequence
+from dataclasses import replace
 from datetime import date
 from functools import partial
 
 from cv2.typing import MatLike
 
-from app.ocr.markers import Marker, is_plausible
+from app.ocr.markers import PLAUSIBLE_RANGES, Marker, is_plausible
+from app.ocr.parsing.analytes import identify_analyte
 from app.ocr.parsing.conventions import Conventions
 from app.ocr.parsing.date_roles import MIN_COLLECTION_YEAR
 from app.ocr.parsing.dates import parse_date
@@ -35,7 +37,7 @@ def build_rows(
     date_tokens = {result.date.token for result in results if result.date}
     dates = {token: _read_date(image, token, conventions) for token in date_tokens}
     rows = []
-    for result in results:
+    for result in (_reread_unknown_label(image, result) for result in results):
         unit, unit_confidence = _read_unit(image, result)
         number = verify_token(
             image, result.value, partial(_parse_value, result.marker, unit, conventions)
@@ -72,6 +74,18 @@ def build_rows(
             )
         )
     return _reconcile_repeated_rows(rows)
+
+
+def _reread_unknown_label(image: MatLike, result: ParsedResult) -> ParsedResult:
+    """Give an unknown label with a hormone's unit more readings, in case it names a marker."""
+    unit = result.unit and parse_unit(result.unit.text)
+    markers = [marker for marker, ranges in PLAUSIBLE_RANGES.items() if unit in ranges]
+    if result.unknown_label is None or not markers:
+        return result
+    verdict = verify_token(image, result.unknown_label, identify_analyte)
+    if verdict is None or verdict.value not in markers:
+        return result
+    return replace(result, marker=verdict.value, is_layout_certain=False)
 
 
 def _read_unit(image: MatLike, result: ParsedResult) -> tuple[str | None, float]:
@@ -113,6 +127,9 @@ def _is_format_certain(
     if number and len(_get_plausible_values(number, result.marker, unit)) > 1:
         # Three decimals are rare, and a comma is easily misread as a point.
         return conventions.is_decimal_mark_certain and value >= 1000
+    if conventions.decimal_mark == "." and re.search(r"\d \d", result.value.text):
+        # Only reports with decimal commas group digits by spaces; these may be two numbers.
+        return False
     has_mark = re.search(r"\d ?[.,]", result.value.text) is not None
     may_have_lost_mark = result.marker in DECIMAL_MARKERS and value >= 10 and value.is_integer()
     return has_mark or not (may_have_lost_mark or result.value.text[0] in ".,")
@@ -125,7 +142,7 @@ def _read_date(image: MatLike, token: Token, conventions: Conventions) -> tuple[
         return None, MISSING_CONFIDENCE
     printed = verdict.value
     is_order_certain = printed.resolve(None, resolved.year) or conventions.is_date_order_certain
-    return resolved, verdict.agreement if is_order_certain else DOUBTFUL_CONFIDENCE
+    return resolved, verdict.agreement if is_order_certain and printed.year else DOUBTFUL_CONFIDENCE
 
 
 def _reconcile_repeated_rows(rows: Sequence[OcrRow]) -> list[OcrRow]:

@@ -85,12 +85,11 @@ def fit_columns(lefts: Vector, rights: Vector, y: Vector, text_height: float) ->
     ends = _find_run_starts(-rights, -lefts, y, text_height)
     edge_sets = ((lefts[starts], y[starts]), (rights[ends], y[ends]))
 
-    def count_aligned_pairs(model: ColumnModel) -> float:
-        count = 0.0
-        for edge_x, edge_y in edge_sets:
-            gaps = np.diff(np.sort(model.straighten(edge_x, edge_y))) / (0.12 * text_height)
-            count += float(np.exp(-gaps * gaps).sum())
-        return count
+    def measure_alignment(model: ColumnModel) -> int:
+        return sum(
+            _measure_sharpness(model.straighten(edge_x, edge_y) / (0.12 * text_height))
+            for edge_x, edge_y in edge_sets
+        )
 
     extent = max(float(np.abs(lefts).max()), 10 * text_height)
     candidates = [
@@ -98,17 +97,19 @@ def fit_columns(lefts: Vector, rights: Vector, y: Vector, text_height: float) ->
         for shear in np.linspace(-0.12, 0.12, 25)
         for convergence in np.linspace(-0.12, 0.12, 17)
     ]
-    best, unchanged = max(candidates, key=count_aligned_pairs), ColumnModel(0, 0)
-    return best if count_aligned_pairs(best) > 1.1 * count_aligned_pairs(unchanged) else unchanged
+    best, unchanged = max(candidates, key=measure_alignment), ColumnModel(0, 0)
+    return best if measure_alignment(best) > 1.2 * measure_alignment(unchanged) else unchanged
 
 
 def _find_initial_slope(x: Vector, y: Vector, text_height: float) -> float:
-    def measure_sharpness(slope: float) -> int:
-        positions = (y - slope * x) / (0.25 * text_height)
-        counts = np.convolve(np.bincount((positions - positions.min()).astype(np.intp)), (1, 2, 1))
-        return int(counts @ counts)
+    slopes: list[float] = np.linspace(-0.16, 0.16, 41).tolist()
+    return max(slopes, key=lambda slope: _measure_sharpness((y - slope * x) / (0.25 * text_height)))
 
-    return max(np.linspace(-0.16, 0.16, 41).tolist(), key=measure_sharpness)
+
+def _measure_sharpness(positions: Vector) -> int:
+    """Return a score that grows as `positions` gather into fewer unit-wide bins."""
+    counts = np.convolve(np.bincount((positions - positions.min()).astype(np.intp)), (1, 2, 1))
+    return int(counts @ counts)
 
 
 def _find_run_starts(

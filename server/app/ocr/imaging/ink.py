@@ -25,7 +25,7 @@ def invert_dark_panels(image: MatLike, text_height: float) -> MatLike:
     """Turn light text on a dark panel, such as a table header, into dark text on light."""
     reduced = np.ascontiguousarray(image[::2, ::2])
     unit = text_height / 2
-    surroundings = cv2.dilate(reduced, create_kernel(unit * 10, unit * 10))
+    surroundings = cv2.morphologyEx(reduced, cv2.MORPH_CLOSE, create_kernel(unit * 12, unit * 12))
     dark = cv2.compare(reduced, cv2.convertScaleAbs(surroundings, alpha=0.72), cv2.CMP_LT)
     solid = cv2.morphologyEx(dark, cv2.MORPH_CLOSE, create_kernel(unit * 0.35, unit * 0.35))
     panels = cv2.morphologyEx(solid, cv2.MORPH_OPEN, create_kernel(unit * 2.5, unit * 1.3))
@@ -42,7 +42,7 @@ def invert_dark_panels(image: MatLike, text_height: float) -> MatLike:
         panel = result[2 * top : 2 * (top + height), 2 * left : 2 * (left + width)]
         paper = float(surroundings[top + height // 2, left + width // 2])
         darkest, typical, lightest = np.percentile(panel[4:-4:2, 4:-4:2], [2, 60, 99.5])
-        if lightest - typical > max(0.15 * paper, 1.5 * (typical - darkest)):
+        if lightest - typical > max(0.1 * paper, 1.5 * (typical - darkest)):
             text = cv2.morphologyEx(
                 panel, cv2.MORPH_TOPHAT, create_kernel(text_height, text_height)
             )
@@ -73,14 +73,16 @@ def threshold_ink(flat_image: MatLike, window_size: float) -> MatLike:
 def _estimate_contrast_floor(darkness: MatLike, peak: MatLike) -> MatLike:
     """Return the darkness that ink must reach: little on clean paper, much on a textured table."""
     # Most of a page is blank, so the local median measures noise or texture.
-    noise = cv2.dilate(cv2.medianBlur(darkness, 15), create_kernel(11, 11))
-    floor = cv2.convertScaleAbs(noise, alpha=3, beta=MIN_INK_CONTRAST)
-    ink_peaks = peak[peak > floor]
-    if ink_peaks.size == 0:
+    noise = cv2.medianBlur(darkness, 25)
+    floor = cv2.convertScaleAbs(noise, alpha=2.5, beta=MIN_INK_CONTRAST)
+    is_ink = peak > cv2.convertScaleAbs(noise, alpha=6, beta=2 * MIN_INK_CONTRAST)
+    if not is_ink.any():
         return floor
-    typical_peak = float(np.percentile(ink_peaks, 75))
-    strict_floor = np.minimum(cv2.convertScaleAbs(noise, alpha=9), int(0.65 * typical_peak))
-    return cv2.max(floor, np.maximum(strict_floor, int(0.2 * typical_peak)))
+    typical_peak = float(np.percentile(peak[is_ink], 75))
+    paper_noise = float(np.percentile(noise[is_ink], 40))
+    texture = np.maximum(cv2.dilate(noise, create_kernel(15, 15)) - 1.3 * paper_noise, 0)
+    texture_floor = np.clip(floor + 12 * texture, 0.2 * typical_peak, 0.62 * typical_peak)
+    return cv2.max(floor, texture_floor.astype(np.uint8))
 
 
 def find_rules(ink: MatLike, text_height: float) -> MatLike:

@@ -44,9 +44,10 @@ def prepare_page(image: MatLike) -> Page | None:
     geometry = estimate_text_geometry(image)
     if geometry is None:
         return None
-    level_image = invert_dark_panels(_warp_text_region(image, geometry), TEXT_HEIGHT)
+    level_image, is_inside = _warp_text_region(image, geometry)
+    level_image = invert_dark_panels(level_image, TEXT_HEIGHT)
     flat_image = flatten_illumination(level_image, TEXT_HEIGHT * 1.2)
-    ink = threshold_ink(flat_image, TEXT_HEIGHT * 0.7)
+    ink = cv2.bitwise_and(threshold_ink(flat_image, TEXT_HEIGHT * 0.7), is_inside)
     rules = find_rules(ink, TEXT_HEIGHT)
     rules = cv2.max(rules, find_leaders(cv2.subtract(ink, rules), TEXT_HEIGHT))
     segments = find_segments(cv2.subtract(ink, rules), TEXT_HEIGHT)
@@ -54,7 +55,8 @@ def prepare_page(image: MatLike) -> Page | None:
     return Page(text_image, drop_faint_marks(segments, text_image))
 
 
-def _warp_text_region(image: MatLike, geometry: TextGeometry) -> MatLike:
+def _warp_text_region(image: MatLike, geometry: TextGeometry) -> tuple[MatLike, MatLike]:
+    """Return the levelled text, and a mask of the part that lies inside `image`."""
     left, top, right, bottom = geometry.bounds
     margin = 4 * geometry.text_height
     width, height = right - left + 2 * margin, bottom - top + 2 * margin
@@ -75,4 +77,6 @@ def _warp_text_region(image: MatLike, geometry: TextGeometry) -> MatLike:
         cv2.resize(coordinates.astype(np.float32), None, fx=MAP_STEP, fy=MAP_STEP)
         for coordinates in geometry.map_to_image(grid_x, grid_y)
     )
-    return cv2.remap(image, map_x, map_y, cv2.INTER_CUBIC)
+    is_inside = (map_x >= 0) & (map_x < image.shape[1]) & (map_y >= 0) & (map_y < image.shape[0])
+    level_image = cv2.remap(image, map_x, map_y, cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE)
+    return level_image, is_inside.astype(np.uint8) * np.uint8(255)

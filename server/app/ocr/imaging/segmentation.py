@@ -1,6 +1,7 @@
 """Finds text segments: runs of characters on one line with no column gap between them."""
 
 from collections import defaultdict
+from itertools import compress, pairwise
 
 import cv2
 import numpy as np
@@ -61,26 +62,59 @@ def find_segments(ink: MatLike, text_height: float) -> list[Box]:
     for box in components:
         groups[int(labels[int(box.center_y) // 2, int(box.center_x) // 2])].append(box)
     segments = [
-        merge_boxes(group)
+        merge_boxes(part)
         for group in groups.values()
         if any(box.height >= 0.45 * text_height for box in group)
+        for part in _split_at_size_changes(group, text_height)
     ]
     return _merge_overlapping_segments(segments)
 
 
 def drop_faint_marks(segments: list[Box], image: MatLike) -> list[Box]:
-    """Drop the segments much fainter than the text: remnants of rules, creases and texture."""
+    """Drop remnants of rules and creases, which are faint, and texture, which has no paper near."""
     if not segments:
         return []
-    darkness = [
-        255 - int(image[box.top : box.bottom, box.left : box.right].min()) for box in segments
-    ]
-    typical = np.median(np.repeat(darkness, [box.width for box in segments]))
-    return [
-        box
-        for box, value in zip(segments, darkness, strict=True)
-        if value >= (0.3 if box.width > 2 * box.height else 0.42) * typical
-    ]
+    darkness = cv2.bitwise_not(image)
+    peaks = np.array(
+        [darkness[box.top : box.bottom, box.left : box.right].max() for box in segments]
+    )
+    backgrounds = np.array([_measure_background(darkness, box) for box in segments])
+    is_on_paper = backgrounds <= 2 * np.percentile(backgrounds, 10) + 5
+    widths = np.array([box.width for box in segments])
+    typical_peak = np.median(np.repeat(peaks[is_on_paper], widths[is_on_paper]))
+    is_wide = [box.width > 2 * box.height for box in segments]
+    min_peaks = typical_peak * np.where(is_on_paper, np.where(is_wide, 0.3, 0.42), 0.8)
+    return list(compress(segments, peaks >= min_peaks))
+
+
+def _measure_background(darkness: MatLike, box: Box) -> int:
+    top, left = max(0, box.top - box.height), max(0, box.left - box.height)
+    levels = darkness[top : box.bottom + box.height : 2, left : box.right + box.height : 2]
+    return int(np.sort(levels, axis=None)[levels.size // 3])
+
+
+def _split_at_size_changes(components: list[Box], text_height: float) -> list[list[Box]]:
+    """Separate a large value from its small caption or unit; Tesseract assumes one size a line."""
+    words: list[list[Box]] = []
+    for box in sorted(components, key=lambda box: box.left):
+        if not words or box.left - max(other.right for other in words[-1]) > 0.3 * text_height:
+            words.append([])
+        words[-1].append(box)
+    parts: list[list[Box]] = [[]]
+    part_height = 0
+    for previous_word, word in pairwise([[], *words]):
+        height = sorted(box.height for box in word)[len(word) * 3 // 4]
+        smaller, larger = sorted((height, part_height))
+        # A lone small shape is a decimal point or a comparator, which belongs to the large value.
+        if len(word) == 1 and height <= max(part_height, 1.3 * text_height):
+            parts[-1].extend(word)
+            continue
+        if part_height and larger > 1.4 * smaller and larger > 1.3 * text_height:
+            has_comparator = height > part_height and len(previous_word) == 1
+            parts.append([parts[-1].pop()] if has_comparator else [])
+        parts[-1].extend(word)
+        part_height = height
+    return parts
 
 
 def _is_text_shaped(box: Box, text_height: float) -> bool:
@@ -97,7 +131,7 @@ def _merge_overlapping_segments(segments: list[Box]) -> list[Box]:
         for index, other in enumerate(merged):
             if (
                 segment.get_vertical_overlap(other) > 0.6 * min(segment.height, other.height)
-                and segment.get_horizontal_overlap(other) > -0.3 * other.height
+                and segment.get_horizontal_overlap(other) > -0.1 * other.height
             ):
                 merged[index] = merge_boxes((segment, other))
                 break

@@ -16,20 +16,25 @@ _NAMES = {
     Marker.P4: ("progesteron",),
     Marker.LH: ("luteinizing", "luteinising", "luteinis", "luteiniz", "lutropin", "luteotropin"),
     Marker.FSH: (
-        "folliclestim", "follikelstim", "folliculostim", "foliculoestim", "follicolostim",
-        "follitropin", "folitropin",
+        "folliclestim",
+        "follikelstim",
+        "folliculostim",
+        "foliculoestim",
+        "follicolostim",
+        "follitropin",
+        "folitropin",
     ),
     Marker.HCG: ("chorionic", "choriongonado", "choriogonado", "chorionique", "corionica"),
     Marker.AMH: ("mullerian", "antimuller", "antimueller", "antimiller", "antimiiller"),
-}  # fmt: skip
+}
 # The Chinese patterns leave out the characters that are most often misread.
 _SHORT_NAMES = {
     Marker.E2: r"\b[e£]-?2(?:ii+)?\b|二醇|雌二|\bo?estrogen\b",
-    Marker.P4: r"\b(?:p4|prog|prg|prge|pgn)\b|孕酮|孕激素|黄体酮"
+    Marker.P4: r"\b(?:p4|prog|prg|prge|pgn)\b|[孕孚季孛子]酮|孕激素|黄体酮"
     r"|^孕[^周期妇早中晚产次前检](?:\W|$)",
     Marker.LH: r"\b[hs]?lh\b|促黄体|黄体生成|黄体.?激素",
     Marker.FSH: r"\b[hs]?fsh\b|促卵泡|卵泡刺激|卵泡生成|促滤泡|卵泡.?激素",
-    Marker.HCG: r"\b(?:beta|[bpt8]{0,2})h[c¢][g6]b?\b|绒毛|绒促|毛膜促",
+    Marker.HCG: r"\b(?:beta|[bpt8]{0,2})h[c¢]{1,2}[g6]b?\b|绒毛|绒促|毛膜促",
     Marker.AMH: r"\bamh\b|勒.?管|抗.勒",
 }
 _SHORT_NAME_PATTERNS = {
@@ -37,8 +42,8 @@ _SHORT_NAME_PATTERNS = {
 }
 _OTHER_ANALYTES = re.compile(
     r"prola[ck]tin|testosteron|thyr[oe]|tiro[tix]|cortisol|androst|estriol|estrone|vitamin|ferritin"
-    r"|insulin|gluco|inhibin|globulin|dehydro|endometri|lining|follicles|antral"
-    r"|\b(?:prl|tsh|f?t[34]|e[13]|shbg|dhea-?s?|testo|afc)\b|乳素|泌乳|催乳|睾|甲状腺|三醇|雌酮|内膜",
+    r"|insulin|gluco|inhibin|globulin|dehydro|endometri|lining|\bfollicles\b|antral"
+    r"|\b(?:prl|tsh|f?t[34]|e[13]|shbg|dhea-?s?|testo|afc)\b|乳素|泌乳|催乳|睾|甲状腺|雌三醇|雌酮|内膜",
     re.ASCII,
 )
 _DERIVED_ANALYTE = re.compile(
@@ -47,7 +52,7 @@ _DERIVED_ANALYTE = re.compile(
     re.ASCII,
 )
 _HYDROXY_PREFIX = re.compile(
-    r"[1il|]7|[o0]hp?\b|[o0]h-?prog|h[yi]dro|idrossi|alpha|羟|medroxy", re.ASCII
+    r"[1il|]7|[o0]hp?\b|[o0]h-?prog|h[yi]dro|idrossi|alpha|羟|- ?[^孕 ]孕酮|medroxy", re.ASCII
 )
 
 
@@ -75,6 +80,11 @@ def find_markers(folded_text: str) -> set[Marker]:
         if _SHORT_NAME_PATTERNS[marker].search(folded_text)
         or any(_contains_name(letters, name) for name in names)
     }
+
+
+def has_unread_prefix(label: str) -> bool:
+    """True if an unrecognized character precedes 孕酮, which may be a misread 羟 (hydroxy)."""
+    return re.search(r"(?!清)[\u4e00-\u9fff]孕酮", label) is not None
 
 
 def is_progesterone_initial(label: str) -> bool:

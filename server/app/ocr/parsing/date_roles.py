@@ -1,7 +1,6 @@
 """Decides what each date on a report means, and which one applies to a result."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
 from enum import Enum, auto
 
 from app.ocr.parsing import vocabulary
@@ -12,6 +11,7 @@ from app.ocr.parsing.tokens import Token, TokenKind
 
 MIN_COLLECTION_YEAR = 2012
 """An earlier date is a date of birth, whatever its label was read as."""
+MAX_CAPTION_LENGTH = 28
 
 
 class DateRole(Enum):
@@ -24,10 +24,7 @@ class DateRole(Enum):
     """A date of birth, receipt, printing or an earlier result."""
 
 
-@dataclass(frozen=True, slots=True)
-class DateChoice:
-    token: Token
-    is_certain: bool = True
+_EXPLICIT_ROLES = (DateRole.COLLECTION, DateRole.UNRELATED)
 
 
 def classify_dates(lines: Sequence[Line]) -> dict[Token, DateRole]:
@@ -43,67 +40,50 @@ def classify_dates(lines: Sequence[Line]) -> dict[Token, DateRole]:
     return roles
 
 
-def choose_report_date(
-    label: Token, labels: Sequence[Token], roles: dict[Token, DateRole]
-) -> DateChoice | None:
-    """Return the date for the result named by `label`, one of the report's `labels`.
-
-    `roles` holds the dates that belong to no single row or column.
-    """
-    for role in (DateRole.COLLECTION, DateRole.GENERIC, DateRole.UNKNOWN):
-        dates = [token for token in roles if roles[token] is role]
-        if dates:
-            choice = _choose_section_date(label, labels, dates)
-            return DateChoice(choice.token, choice.is_certain and role is not DateRole.UNKNOWN)
-    return None
-
-
-def _choose_section_date(label: Token, labels: Sequence[Token], dates: list[Token]) -> DateChoice:
-    """Several dates either each head a section of results, or each follow one."""
-    if len({parse_date(token.text) for token in dates}) == 1:
-        return DateChoice(dates[0])
-    first_top = min(other.box.top for other in labels)
-    last_top = max(other.box.top for other in labels)
-    has_leading_date = dates[0].box.center_y < first_top
-    has_trailing_date = dates[-1].box.center_y > last_top
-    before = [token for token in dates if token.box.center_y < label.box.top]
-    after = [token for token in dates if token.box.center_y >= label.box.top]
-    nearest = before[-1] if before and (has_leading_date or not after) else after[0]
-    # Dates with no result between them compete for the same section.
-    rivals = [
-        token
-        for token in dates
-        if parse_date(token.text) != parse_date(nearest.text)
-        and not any(
-            min(token.box.top, nearest.box.top)
-            < other.box.center_y
-            < max(token.box.bottom, nearest.box.bottom)
-            for other in labels
-        )
-    ]
-    return DateChoice(nearest, has_leading_date != has_trailing_date and not rivals)
-
-
 def _find_role(token: Token, line: Line, lines_above: Sequence[Line]) -> DateRole | None:
     label = get_preceding_text(line.tokens, token)
     role = _classify_label(label) if label else None
-    if role in (DateRole.COLLECTION, DateRole.UNRELATED) or (label and label.cell is token.cell):
+    if role in _EXPLICIT_ROLES:
         return role
-    for line_above in reversed(lines_above):
-        for heading in select_tokens(line_above.tokens, TokenKind.TEXT):
+    texts_before = select_tokens(line.tokens[: line.tokens.index(token)], TokenKind.TEXT)
+    if any(
+        text.cell is token.cell and vocabulary.PREVIOUS.search(text.folded_text)
+        for text in texts_before
+    ):
+        return DateRole.UNRELATED
+    if label and label.cell is token.cell:
+        return role
+    return _find_role_above(token, lines_above) or role
+
+
+def _find_role_above(token: Token, lines_above: Sequence[Line]) -> DateRole | None:
+    """Return the role that a caption directly above `token` gives it."""
+    for line in reversed(lines_above):
+        if select_tokens(line.tokens, TokenKind.DATE):
+            return None
+        for caption in select_tokens(line.tokens, TokenKind.TEXT):
             is_above = (
-                heading.box.get_horizontal_overlap(token.box) > 0
-                and -heading.box.get_vertical_overlap(token.box) < 2 * token.box.height
+                caption.box.get_horizontal_overlap(token.box) > 0
+                and token.box.top - caption.box.bottom < 2 * token.box.height
             )
-            heading_role = _classify_label(heading) if is_above else None
-            has_own_date = bool(select_tokens(line_above.tokens, TokenKind.DATE))
-            if (
-                heading_role in (DateRole.COLLECTION, DateRole.UNRELATED)
-                and not has_own_date
-                and len(heading.text) <= 24
-            ):
-                return heading_role
-    return role
+            role = _classify_label(caption)
+            if is_above and role in _EXPLICIT_ROLES and _is_date_caption(caption):
+                return role
+    return None
+
+
+def _is_date_caption(caption: Token) -> bool:
+    """False for a title such as `Laboratory report`."""
+    text = caption.folded_text
+    return len(text) <= MAX_CAPTION_LENGTH and any(
+        pattern.search(text)
+        for pattern in (
+            vocabulary.DATE_HEADING,
+            vocabulary.UNRELATED_DATE_HEADING,
+            vocabulary.BIRTH_DATE,
+            vocabulary.PREVIOUS,
+        )
+    )
 
 
 def _classify_label(label: Token) -> DateRole:

@@ -1,7 +1,6 @@
 """Splits lines into entries: an analyte's label with the tokens that belong to it."""
 
 import re
-from collections.abc import Sequence
 from dataclasses import dataclass, field
 
 from app.ocr.box import Box, merge_boxes
@@ -12,7 +11,7 @@ from app.ocr.parsing.columns import ColumnKind, Header, find_column
 from app.ocr.parsing.lines import Line, select_tokens
 from app.ocr.parsing.tokens import Token, TokenKind
 
-MAX_LABEL_WORD_COUNT = 9
+MAX_LABEL_WORD_COUNT = 12
 
 
 @dataclass(eq=False)
@@ -25,10 +24,13 @@ class Entry:
     tokens: list[Token] = field(default_factory=list)
     """The rest of the line, up to the next entry."""
     has_conflicting_labels: bool = False
+    wrapped_label: str | None = None
+    """The whole text of a label that runs over two lines."""
 
     @property
     def label(self) -> str:
-        return " ".join(token.text for token in self.labels).strip(" :.*_|-")
+        text = self.wrapped_label or " ".join(token.text for token in self.labels)
+        return text.strip(" :.,*_|-\u2018").removesuffix(" (")
 
     @property
     def box(self) -> Box:
@@ -63,7 +65,11 @@ def _identify_label(token: Token, header: Header) -> Marker | None:
     marker = identify_analyte(token.text)
     if marker is None and is_progesterone_initial(token.text):
         column = find_column(header, token.box)
-        return Marker.P4 if column is None or column.kind is ColumnKind.NAME else None
+        return (
+            Marker.P4
+            if column is None or column.kind in (ColumnKind.NAME, ColumnKind.UNKNOWN)
+            else None
+        )
     return marker
 
 
@@ -120,30 +126,21 @@ def _starts_unknown_entry(token: Token, header: Header, *, is_first: bool) -> bo
     ):
         return False
     column = find_column(header, token.box)
-    return column.kind is ColumnKind.NAME if column else is_first
+    if column is None or column.kind is ColumnKind.UNKNOWN:
+        return is_first
+    return column.kind is ColumnKind.NAME
 
 
 def _is_prose(entry: Entry) -> bool:
     """True for a sentence or a prescription that merely mentions an analyte."""
-    cells = {token.cell for token in entry.labels}
-    texts = [
-        token.folded_text
+    label_cells = {token.cell for token in entry.labels}
+    is_interpretation = any(
+        vocabulary.INTERPRETATION.search(token.folded_text)
+        and not vocabulary.FLAG.search(token.folded_text)
         for token in select_tokens(entry.line.tokens, TokenKind.TEXT)
-        if token.cell in cells
-    ]
-    return (
-        len(entry.label.split()) > MAX_LABEL_WORD_COUNT
-        or any(vocabulary.INTERPRETATION.search(text) for text in texts)
-        or any(
-            vocabulary.DOSE.search(token.folded_text) for token in entry.labels + entry.tokens[:2]
-        )
+        if token.cell in label_cells
     )
-
-
-def is_wrapped_hydroxy_label(entry: Entry, entries_above: Sequence[Entry]) -> bool:
-    """True for `progesterone` on the line after a bare `17-Hydroxy`."""
-    return entry.marker is Marker.P4 and any(
-        re.search(r"(?:[o0]h|hydroxy|alpha)\W*$", other.labels[-1].folded_text)
-        and other.box.get_horizontal_overlap(entry.box) > 0
-        for other in entries_above
+    is_dose = not select_tokens(entry.tokens, TokenKind.UNIT) and any(
+        vocabulary.DOSE.search(token.folded_text) for token in entry.labels + entry.tokens[:2]
     )
+    return is_interpretation or is_dose or len(entry.label.split()) > MAX_LABEL_WORD_COUNT

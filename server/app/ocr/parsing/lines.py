@@ -4,6 +4,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
 from app.ocr.box import Box, merge_boxes
+from app.ocr.parsing.normalization import fold_text
 from app.ocr.parsing.tokens import Token, TokenKind, tokenize_cell
 from app.ocr.text import Cell
 
@@ -41,9 +42,26 @@ def build_lines(cells: Iterable[Cell]) -> list[Line]:
     lines = [
         Line(tokens, merge_boxes(token.box for token in tokens))
         for group in groups
-        if (tokens := tuple(token for _, cell in group for token in tokenize_cell(cell)))
+        if (
+            tokens := tuple(
+                token
+                for cell in _attach_comparators([cell for _, cell in group])
+                for token in tokenize_cell(cell)
+            )
+        )
     ]
     return sorted(lines, key=lambda line: line.box.center_y)
+
+
+def _attach_comparators(cells: Sequence[Cell]) -> list[Cell]:
+    """Join `<` or `>` to the number after it, from which padding can separate it."""
+    joined: list[Cell] = []
+    for cell in cells:
+        if joined and fold_text(joined[-1].words[-1].text) in ("<", ">", "<=", ">="):
+            joined[-1] = Cell(joined[-1].words + cell.words)
+        else:
+            joined.append(cell)
+    return joined
 
 
 def _measure_continuity(previous: Box, box: Box) -> float:

@@ -33,10 +33,19 @@ _ALTERNATIVE_SPELLINGS = {
 }
 # Thin upright strokes are interchangeable to the recognizer, and so are a few round letters.
 _LOOKALIKES = str.maketrans("i1|!/tjf[]09qv", "lllllllllloggu", " .,:;'()-_")
+# A slash also merges with its neighbour: l/ reads as V, and /l as A.
+_LIGATURES = (
+    (re.compile("rn"), "m"),
+    (re.compile("ov"), "ol/"),
+    (re.compile("(?<=[ugl])a$"), "/l"),
+)
 
 
 def _get_shape(text: str) -> str:
-    return fold_text(text).strip("[]").translate(_LOOKALIKES).replace("rn", "m")
+    folded = fold_text(text).strip("[]")
+    for misreading, correction in _LIGATURES:
+        folded = misreading.sub(correction, folded)
+    return folded.translate(_LOOKALIKES)
 
 
 _UNITS_BY_SHAPE = {

@@ -70,7 +70,7 @@ GENERIC_DATE = _compile(
 INTERPRETATION = _compile(
     r"\b(?:above|below|over|under|between|exceed\w*|suggest\w*|indicat\w+|consistent|confirms?)\b",
     r"\b(?:if|when|may|should|usually|typically|associated|considered|predict\w*|repeat|until)\b",
-    r"\b(?:comments?|notes?|interpret\w+|doubl\w+|spricht|indique|indica|sugiere|hinweis)\b",
+    r"^\W*(?:comments?|notes?)\b|\b(?:interpret\w+|doubl\w+|spricht|indique|indica|sugiere|hinweis)\b",
     "建议|大于|小于|高于|低于|提示.|说明|备注",
 )
 DOSE = _compile(
@@ -91,10 +91,16 @@ VALUE_CAPTION = _compile(
 )
 FLAG = _compile(
     r"^\W*(?:[hlan]{1,2}|t|high|low|normal|abnormal|final)\W*$",
-    r"^\W*(?:in|out of|within|above|below) range\W*$",
+    r"^\W*(?:in|out of|within|above|below) (?:normal )?range\W*$",
     r"^\W*(?:个|偏?[高低]|正常)\W*$",
 )
-HEADING_MODIFIER = _compile(
+COMPOUND_HEADING = _compile(
     r"^(?:prev\w*\.?|prior|last|ref\w*\.?|normal|expected|in|out|of|de|and|your|bio\w*\.?) ",
     r" (?:of|de|and|&|normales?|usuelles|anterio\w+|name|date|time)$|[^\x00-\x7f]",
+)
+REFERENCE_HEADING = _compile(REFERENCE.pattern, r"^\W*(?:min|max|low|high|lower|upper)\W*$")
+UNRELATED_DATE_HEADING = _compile(
+    r"\b(?:reported|printed|received|registered|resulted|released|authori[sz]ed|verified)\b",
+    r"\b(?:ordered|requested|issued|updated|(?:report|result|order|print) date|eingang)\b",
+    "(?:报告|打印|审核|接收|申请)[时日]",
 )

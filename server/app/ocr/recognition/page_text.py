@@ -6,6 +6,8 @@ from statistics import fmean
 
 from app.ocr.box import Box
 from app.ocr.imaging.page import TEXT_HEIGHT, Page
+from app.ocr.parsing.analytes import identify_analyte
+from app.ocr.parsing.dates import parse_date
 from app.ocr.parsing.normalization import CHINESE_CHARACTER
 from app.ocr.parsing.units import resembles_unit
 from app.ocr.recognition.rendering import Rendering, read_region
@@ -15,7 +17,10 @@ from app.ocr.text import Cell
 ENGLISH = Rendering()
 CHINESE = Rendering(Language.CHINESE, sharpening=0.7)
 ENGLISH_RETRIES = (Rendering(height=40, sharpening=0), Rendering(mode=SegmentationMode.RAW_LINE))
-CHINESE_RETRIES = (Rendering(Language.CHINESE, SegmentationMode.RAW_LINE, sharpening=0),)
+CHINESE_RETRIES = (
+    Rendering(Language.CHINESE, height=44, gamma=0.7, sharpening=2),
+    Rendering(Language.CHINESE, SegmentationMode.RAW_LINE, sharpening=0),
+)
 MAX_SEGMENT_COUNT = 600
 PROBE_COUNT = 5
 LEGIBLE_SCORE = 0.6
@@ -32,7 +37,7 @@ def orient_page(page: Page) -> tuple[Page, bool]:
             ]
             score = fmean(map(_score_cell, cells))
             if score > best[0]:
-                best = (score, candidate, rendering is CHINESE)
+                best = (score, candidate, sum(map(_count_chinese_characters, cells)) >= 6)
             if score >= 0.8:
                 return best[1:]
     return best[1:]
@@ -47,6 +52,8 @@ def read_page(page: Page, *, is_chinese: bool) -> list[Cell]:
 
 
 def _reread_as_english(page: Page, box: Box, cell: Cell | None) -> Cell | None:
+    if cell and _has_broken_date(cell):
+        return _retry_until_legible(page, box, cell, ENGLISH_RETRIES)
     if box.width > 12 * box.height or (cell and resembles_unit(cell.words[-1].text)):
         return cell
     return _retry_until_legible(page, box, cell, ENGLISH_RETRIES)
@@ -62,7 +69,10 @@ def _reread_as_chinese(page: Page, box: Box, english: Cell | None) -> Cell | Non
     chinese = _retry_until_legible(
         page, box, read_region(page.image, box, CHINESE), CHINESE_RETRIES
     )
-    if _count_chinese_characters(chinese) >= 2:
+    # An arrow beside a number is read as a character or two, at the cost of the number.
+    has_number = english is not None and re.search(r"^[<>]? ?\d+[.,]?\d", english.text)
+    has_characters = chinese and len(CHINESE_CHARACTER.findall(chinese.text)) >= 2
+    if _count_chinese_characters(chinese) >= 2 or (has_characters and not has_number):
         return chinese
     return _reread_as_english(page, box, max(english, chinese, key=_score_cell))
 
@@ -104,11 +114,19 @@ def _has_chinese_text(page: Page, cells: dict[Box, Cell | None]) -> bool:
     )
 
 
+def _has_broken_date(cell: Cell) -> bool:
+    has_date_shape = re.search(r"\d\S?/\S*\d\d|[-./]20\d\d\b|\b20\d\d[-./]", cell.text)
+    return has_date_shape is not None and parse_date(cell.text) is None
+
+
 def _score_cell(cell: Cell | None) -> float:
     """Return the mean confidence of the characters."""
     if cell is None:
         return 0
-    if re.fullmatch(r"\d+:\d+", cell.text):
-        # This may be a time, but is worth another reading in case the colon is a decimal point.
+    # A lone 2:22 may be a time, but the colon may also be a misread decimal point.
+    if re.fullmatch(r"\d+:\d+", cell.text) or _has_broken_date(cell):
         return 0.2
+    if CHINESE_CHARACTER.search(cell.text) and identify_analyte(cell.text.replace(" ", "")):
+        # Medical characters get a low confidence even when they are read correctly.
+        return 1
     return fmean([word.confidence for word in cell.words], [len(word.text) for word in cell.words])

@@ -7,6 +7,7 @@ import numpy as np
 from cv2.typing import MatLike
 
 from app.ocr.box import Box
+from app.ocr.recognition.digits import clean_digits
 from app.ocr.recognition.tesseract import Language, SegmentationMode, recognize_line
 from app.ocr.text import Cell, Word
 
@@ -25,16 +26,14 @@ class Rendering:
     gamma: float = 1.0
     """Above 1 thickens strokes; below 1 thins them."""
     sharpening: float = 1.5
-    hollows_zeros: bool = False
+    cleans_digits: bool = False
 
 
 def read_region(image: MatLike, box: Box, rendering: Rendering) -> Cell | None:
     """Return the words inside `box`, in page coordinates, or None if there are none."""
-    left, top = max(0, box.left - CROP_MARGIN), max(0, box.top - CROP_MARGIN)
-    crop = image[top : box.bottom + CROP_MARGIN, left : box.right + CROP_MARGIN]
-    scale_y = rendering.height / box.height
-    scale_x = scale_y * rendering.stretch
-    rendered = _render_crop(crop, scale_x, scale_y, rendering)
+    left = max(0, box.left - CROP_MARGIN)
+    scale_x = rendering.height / box.height * rendering.stretch
+    rendered = render_region(image, box, rendering)
 
     def convert_x(x: int) -> int:
         return min(max(round(left + (x - BORDER_WIDTH) / scale_x), box.left), box.right)
@@ -50,7 +49,12 @@ def read_region(image: MatLike, box: Box, rendering: Rendering) -> Cell | None:
     return Cell(words) if words else None
 
 
-def _render_crop(crop: MatLike, scale_x: float, scale_y: float, rendering: Rendering) -> MatLike:
+def render_region(image: MatLike, box: Box, rendering: Rendering) -> MatLike:
+    """Return `box` as black text on white, with a border."""
+    left, top = max(0, box.left - CROP_MARGIN), max(0, box.top - CROP_MARGIN)
+    crop = image[top : box.bottom + CROP_MARGIN, left : box.right + CROP_MARGIN]
+    scale_y = rendering.height / box.height
+    scale_x = scale_y * rendering.stretch
     size = (max(1, round(crop.shape[1] * scale_x)), max(1, round(crop.shape[0] * scale_y)))
     interpolation = cv2.INTER_CUBIC if scale_y >= 1 else cv2.INTER_AREA
     scaled = cv2.resize(crop, size, interpolation=interpolation)
@@ -63,25 +67,9 @@ def _render_crop(crop: MatLike, scale_x: float, scale_y: float, rendering: Rende
     ink, paper = float(levels[len(levels) // 100]), float(levels[len(levels) * 7 // 10])
     ramp = np.clip((np.arange(256) - ink) / max(paper - ink, 1), 0, 1) ** rendering.gamma
     stretched = cv2.LUT(scaled, (255 * ramp).astype(np.uint8))
-    if rendering.hollows_zeros:
-        _hollow_zeros(stretched, rendering.height)
+    if rendering.cleans_digits:
+        stretched = clean_digits(stretched, rendering.height)
     margin = rendering.height // 8
     return cv2.copyMakeBorder(
         stretched, margin, margin, BORDER_WIDTH, BORDER_WIDTH, cv2.BORDER_CONSTANT, value=255
     )
-
-
-def _hollow_zeros(image: MatLike, text_height: int) -> None:
-    """Erase the dot or slash inside monospace zeros, which Tesseract reads as 6, 8 or 9."""
-    _, ink = cv2.threshold(image, 140, 255, cv2.THRESH_BINARY_INV)
-    for contour in cv2.findContours(ink, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)[0]:
-        left, top, width, height = cv2.boundingRect(contour)
-        center = (left + width // 2, top + height // 2)
-        if height < 0.6 * text_height or not 0.5 < width / height < 0.95:
-            continue
-        # A zero is the only digit with a convex outline; an 8 fills at most 93% of its hull.
-        is_convex = cv2.contourArea(contour) > 0.945 * cv2.contourArea(cv2.convexHull(contour))
-        is_round = cv2.contourArea(contour) < 0.87 * width * height
-        if is_convex and is_round and image[center[1], center[0]] < 200:
-            axes = (round(width * 0.25), round(height * 0.34))
-            cv2.ellipse(image, center, axes, 0, 0, 360, 255, cv2.FILLED)

@@ -3,15 +3,18 @@
 import re
 from collections import defaultdict
 from collections.abc import Callable, Hashable, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from itertools import pairwise
 from typing import Generic, TypeVar
 
+import numpy as np
 from cv2.typing import MatLike
 
 from app.ocr.box import Box, merge_boxes
 from app.ocr.parsing.normalization import CHINESE_CHARACTER
 from app.ocr.parsing.tokens import Token, TokenKind, tokenize_cell
-from app.ocr.recognition.rendering import Rendering, read_region
+from app.ocr.recognition.digits import has_decimal_mark
+from app.ocr.recognition.rendering import Rendering, read_region, render_region
 from app.ocr.recognition.tesseract import Language, SegmentationMode
 
 Value = TypeVar("Value", bound=Hashable)
@@ -20,6 +23,10 @@ MAX_WHOLE_CELL_ASPECT_RATIO = 16
 MIN_TOTAL_WEIGHT = 2.5
 """A token that few renderings can read at all gets low agreement."""
 OMISSION_WEIGHT = 0.35
+CONTRADICTED_WEIGHT = 0.1
+"""For a reading that lacks a decimal mark which is plainly in the image."""
+MIN_UNANIMOUS_WEIGHT = 3.2
+SHAPE_RENDERING = Rendering(height=48, sharpening=2.5)
 
 
 @dataclass(frozen=True, slots=True)
@@ -31,16 +38,16 @@ class Witness:
 
 
 CONFIRMING_WITNESSES = (
-    Witness(Rendering(height=44, sharpening=3, hollows_zeros=True), is_whole_cell=True),
-    Witness(Rendering(stretch=1.12, sharpening=2.5, hollows_zeros=True)),
+    Witness(Rendering(height=44, sharpening=3, cleans_digits=True), is_whole_cell=True),
+    Witness(Rendering(stretch=1.12, sharpening=2.5, cleans_digits=True)),
 )
 TIE_BREAKING_WITNESSES = (
-    Witness(Rendering(height=38, gamma=0.7, sharpening=3, hollows_zeros=True)),
-    Witness(Rendering(stretch=1.2, sharpening=0, hollows_zeros=True), is_whole_cell=True),
-    Witness(Rendering(height=36, gamma=1.4, sharpening=3, hollows_zeros=True)),
-    Witness(Rendering(mode=SegmentationMode.RAW_LINE, stretch=1.15, hollows_zeros=True), 0.6),
+    Witness(Rendering(height=38, gamma=0.7, sharpening=3, cleans_digits=True)),
+    Witness(Rendering(stretch=1.2, sharpening=0, cleans_digits=True), is_whole_cell=True),
+    Witness(Rendering(height=36, gamma=1.4, sharpening=3, cleans_digits=True)),
+    Witness(Rendering(mode=SegmentationMode.RAW_LINE, stretch=1.15, cleans_digits=True), 0.6),
     # The Chinese model is less accurate on digits, but its mistakes are independent.
-    Witness(Rendering(Language.CHINESE, sharpening=0, hollows_zeros=True), 0.6, is_whole_cell=True),
+    Witness(Rendering(Language.CHINESE, sharpening=0, cleans_digits=True), 0.6, is_whole_cell=True),
 )
 
 
@@ -63,9 +70,16 @@ def verify_token(
 ) -> Verdict[Value] | None:
     """Return the value that most readings of `token` parse to, or None if none parses."""
 
+    has_mark = token.kind is TokenKind.NUMBER and has_decimal_mark(
+        render_region(image, _find_word_bounds(image, token), SHAPE_RENDERING),
+        SHAPE_RENDERING.height,
+    )
+
     def cast_vote(reading: Token | None, weight: float) -> list[Vote[Value]]:
         if reading is None or (value := parse(reading.text)) is None:
             return []
+        if has_mark and not re.search("[.,]", reading.text):
+            weight *= CONTRADICTED_WEIGHT
         confidence = min(word.confidence for word in reading.words)
         return [Vote(value, reading.text.replace(" ", ""), weight * (0.3 + confidence))]
 
@@ -73,7 +87,7 @@ def verify_token(
     for witness in CONFIRMING_WITNESSES:
         votes += cast_vote(_reread_token(image, token, witness), witness.weight)
     is_unanimous = len(votes) > len(CONFIRMING_WITNESSES) and len({v.value for v in votes}) == 1
-    if not is_unanimous or sum(vote.weight for vote in votes) < 3.2:
+    if not is_unanimous or sum(vote.weight for vote in votes) < MIN_UNANIMOUS_WEIGHT:
         for witness in TIE_BREAKING_WITNESSES:
             votes += cast_vote(_reread_token(image, token, witness), witness.weight)
     return count_votes(votes)
@@ -104,8 +118,13 @@ def _reread_token(image: MatLike, token: Token, witness: Witness) -> Token | Non
     if (witness.is_whole_cell and is_short_cell) or CHINESE_CHARACTER.search(token.cell.text):
         region = cell_box
     else:
-        region = _find_ink_bounds(image, merge_boxes(word.box for word in token.words), cell_box)
-    cell = read_region(image, region, witness.rendering)
+        region = _find_word_bounds(image, token)
+    rendering = witness.rendering
+    if CHINESE_CHARACTER.search(token.text):
+        rendering = replace(rendering, language=Language.CHINESE, stretch=1, cleans_digits=False)
+    elif token.kind is not TokenKind.NUMBER and not token.text[-1].isdigit():
+        rendering = replace(rendering, cleans_digits=False)
+    cell = read_region(image, region, rendering)
     kinds = (
         (TokenKind.UNIT, TokenKind.TEXT)
         if token.kind in (TokenKind.UNIT, TokenKind.TEXT)
@@ -117,28 +136,26 @@ def _reread_token(image: MatLike, token: Token, witness: Witness) -> Token | Non
     )
 
 
-def _find_ink_bounds(image: MatLike, box: Box, cell_box: Box) -> Box:
-    """Widen `box` to the nearest word gaps, and fit its height: a cell can mix type sizes."""
+def _find_word_bounds(image: MatLike, token: Token) -> Box:
+    """Return the token's words, cut at the widest nearby gaps and fitted to their own height."""
+    cell_box, box = token.cell.box, merge_boxes(word.box for word in token.words)
     pixels = image[cell_box.top : cell_box.bottom, cell_box.left : cell_box.right]
     ink = pixels <= (int(pixels.min()) + 255) // 2
-    (columns,) = ink.any(axis=0).nonzero()
-    (gap_indexes,) = (columns[1:] - columns[:-1] > 0.25 * box.height).nonzero()
-    runs = [
-        (int(start), int(end) + 1)
-        for start, end in zip(
-            columns[[0, *gap_indexes + 1]], columns[[*gap_indexes, -1]], strict=True
-        )
-        if min(end, box.right - cell_box.left) - max(start, box.left - cell_box.left) > 1
-    ]
-    if not runs:
+    columns = (np.flatnonzero(ink.any(axis=0)) + cell_box.left).tolist()
+    gaps = [(start + 1, end) for start, end in pairwise(columns) if end - start > 1]
+
+    def find_widest_gap(min_x: float, max_x: float) -> tuple[int, int] | None:
+        nearby = [(start, end) for start, end in gaps if end >= min_x and start <= max_x]
+        return max(nearby, key=lambda gap: gap[1] - gap[0], default=None)
+
+    left, right = cell_box.left, cell_box.right
+    if token.words[0] is not token.cell.words[0]:
+        gap = find_widest_gap(box.left - box.height, box.left + 0.3 * box.height)
+        left = gap[1] if gap else left
+    if token.words[-1] is not token.cell.words[-1]:
+        gap = find_widest_gap(box.right - 0.3 * box.height, box.right + box.height)
+        right = gap[0] if gap else right
+    rows = np.flatnonzero(ink[:, left - cell_box.left : right - cell_box.left].any(axis=1))
+    if len(rows) < 0.4 * box.height:
         return cell_box
-    left, right = runs[0][0], runs[-1][1]
-    (rows,) = ink[:, left:right].any(axis=1).nonzero()
-    if rows[-1] - rows[0] < 0.4 * box.height:
-        return cell_box
-    return Box(
-        cell_box.left + left,
-        cell_box.top + int(rows[0]),
-        cell_box.left + right,
-        cell_box.top + int(rows[-1]) + 1,
-    )
+    return Box(left, cell_box.top + int(rows[0]), right, cell_box.top + int(rows[-1]) + 1)

@@ -1,0 +1,183 @@
+"""Finds table headers, which may span several lines."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import replace
+from itertools import pairwise
+
+from app.ocr.box import merge_boxes
+from app.ocr.parsing import vocabulary
+from app.ocr.parsing.analytes import identify_analyte
+from app.ocr.parsing.columns import Column, ColumnKind, Header, find_column
+from app.ocr.parsing.date_roles import DateRole
+from app.ocr.parsing.lines import Line, select_tokens
+from app.ocr.parsing.normalization import fold_text
+from app.ocr.parsing.tokens import Token, TokenKind
+from app.ocr.text import Word
+
+MAX_HEADING_LENGTH = 36
+_HEADING_PATTERNS = {
+    ColumnKind.PREVIOUS: vocabulary.PREVIOUS,
+    ColumnKind.REFERENCE: vocabulary.REFERENCE_HEADING,
+    ColumnKind.COLLECTION_DATE: vocabulary.COLLECTION_DATE,
+    ColumnKind.UNRELATED_DATE: vocabulary.UNRELATED_DATE_HEADING,
+    ColumnKind.RESULT: vocabulary.RESULT_HEADING,
+    ColumnKind.DATE: vocabulary.DATE_HEADING,
+    ColumnKind.UNIT: vocabulary.UNIT_HEADING,
+    ColumnKind.NAME: vocabulary.NAME_HEADING,
+    ColumnKind.COUNTER: vocabulary.COUNTER_HEADING,
+    ColumnKind.NOTE: vocabulary.NOTE_HEADING,
+}
+_TABLE_KINDS = {
+    ColumnKind.NAME,
+    ColumnKind.RESULT,
+    ColumnKind.UNIT,
+    ColumnKind.REFERENCE,
+    ColumnKind.PREVIOUS,
+}
+
+
+def find_headers(lines: Sequence[Line], roles: dict[Token, DateRole]) -> dict[Line, Header]:
+    """Return the header in force at each line; it is empty above the first table."""
+    headers: dict[Line, Header] = {}
+    header: Header = ()
+    has_body = True
+    columns_above: list[Column] = []
+    for line in lines:
+        columns = _parse_headings(line, roles)
+        open_header = () if has_body else header
+        if _names_analyte(line):
+            has_body, columns = True, []
+        elif _is_header(columns, line, open_header):
+            # A cumulative report's date columns stand several lines above its other headings.
+            dated = [column for column in open_header if _is_dated_result(column)]
+            stacked = [
+                column
+                for column in (*open_header, *columns_above)
+                if _is_stacked(column, line, columns)
+            ]
+            # An unread heading still marks a column, whose values belong to no neighbour.
+            unread = [
+                Column(ColumnKind.UNKNOWN, token.cell.box)
+                for token in line.tokens
+                if not find_column(columns, token.cell.box)
+            ]
+            header, has_body = _merge_columns([*dated, *stacked, *columns, *unread]), False
+        elif not select_tokens(line.tokens, TokenKind.NUMBER, TokenKind.RANGE) and open_header:
+            header = _merge_columns(
+                [*header, *(column for column in columns if _is_under(column, header))]
+            )
+        columns_above = [
+            column
+            for column in columns
+            if column.kind in (ColumnKind.PREVIOUS, ColumnKind.REFERENCE) and not column.date
+        ]
+        headers[line] = header
+    return headers
+
+
+def _names_analyte(line: Line) -> bool:
+    return any(identify_analyte(token.text) for token in select_tokens(line.tokens, TokenKind.TEXT))
+
+
+def _is_dated_result(column: Column) -> bool:
+    return column.date is not None and column.kind is ColumnKind.RESULT
+
+
+def _is_stacked(column: Column, line: Line, columns: Sequence[Column]) -> bool:
+    """True if `column` is the upper half of one of the `columns` of `line`."""
+    is_close = line.box.top - column.box.bottom < 1.2 * line.box.height
+    return is_close and not column.date and find_column(columns, column.box) is not None
+
+
+def _is_under(column: Column, header: Header) -> bool:
+    above = find_column(header, column.box)
+    return above is not None and column.box.top - above.box.bottom < 1.2 * column.box.height
+
+
+def _is_header(columns: Sequence[Column], line: Line, open_header: Header) -> bool:
+    if sum(map(_is_dated_result, columns)) >= 2 and not _has_captioned_dates(line):
+        return True
+    kinds = {column.kind for column in columns} & _TABLE_KINDS
+    if select_tokens(line.tokens, TokenKind.NUMBER, TokenKind.RANGE):
+        # A cumulative report can put its other headings beside the specimen numbers.
+        has_headings = {ColumnKind.UNIT, ColumnKind.REFERENCE} <= kinds
+        return has_headings and any(map(_is_dated_result, open_header))
+    return len(kinds) >= 2
+
+
+def _has_captioned_dates(line: Line) -> bool:
+    """True for `Sample  date  Checked  date`, which is a pair of details and not a header."""
+    dates = select_tokens(line.tokens, TokenKind.DATE)
+    between = line.tokens[line.tokens.index(dates[0]) : line.tokens.index(dates[-1])]
+    date_cells = {token.cell for token in dates}
+    return any(
+        len(token.text) > 4 and token.cell not in date_cells
+        for token in select_tokens(between, TokenKind.TEXT)
+    )
+
+
+def _parse_headings(line: Line, roles: dict[Token, DateRole]) -> list[Column]:
+    columns: list[Column] = []
+    for token in line.tokens:
+        heading = find_column(columns[-1:], token.cell.box)
+        if token.kind is TokenKind.TEXT:
+            if not (heading and heading.date):
+                columns.extend(_parse_heading_text(token))
+        elif token.kind is TokenKind.UNIT and heading:
+            columns[-1] = replace(heading, unit=token, box=merge_boxes((heading.box, token.box)))
+        elif token.kind is TokenKind.UNIT:
+            columns.append(Column(ColumnKind.NOTE, token.box, unit=token))
+        elif token.kind is TokenKind.DATE and heading and not heading.date:
+            # "Day 3 14/03/2026" heads results; "Previous 01/02/2026" keeps its kind.
+            kind = ColumnKind.RESULT if heading.kind is ColumnKind.COUNTER else heading.kind
+            columns[-1] = Column(kind, merge_boxes((heading.box, token.box)), token)
+        elif token.kind is TokenKind.DATE and roles[token] is not DateRole.UNRELATED:
+            columns.append(Column(ColumnKind.RESULT, token.box, token))
+    return columns
+
+
+def _parse_heading_text(token: Token) -> list[Column]:
+    """Return one column, or several if neighbouring headings stand close enough to share a cell."""
+    phrases = [[token.words[0]]]
+    for previous, word in pairwise(token.words):
+        is_wide_gap = word.box.left - previous.box.right > 0.62 * token.box.height
+        is_compound = vocabulary.COMPOUND_HEADING.search(fold_text(f"{previous.text} {word.text}"))
+        if is_wide_gap and not is_compound:
+            phrases.append([])
+        phrases[-1].append(word)
+    return [
+        Column(kind, merge_boxes(word.box for word in words))
+        for words in phrases
+        if (kind := _classify_heading(words))
+    ]
+
+
+def _classify_heading(words: Sequence[Word]) -> ColumnKind | None:
+    text = re.sub(r"(?<=[^\x00-\x7f]) ", "", fold_text(" ".join(word.text for word in words)))
+    kinds = (kind for kind, pattern in _HEADING_PATTERNS.items() if pattern.search(text))
+    return next(kinds, None) if len(text) <= MAX_HEADING_LENGTH else None
+
+
+def _merge_columns(columns: Sequence[Column]) -> list[Column]:
+    """Join headings that stand above one another, and sort the result from left to right."""
+    merged: list[Column] = []
+    for column in sorted(columns, key=lambda column: column.box.left):
+        other = find_column(merged[-1:], column.box)
+        if other is None:
+            merged.append(column)
+            continue
+        upper, lower = sorted((other, column), key=lambda part: part.box.top)
+        merged[-1] = Column(
+            _merge_kinds(upper, lower),
+            merge_boxes((upper.box, lower.box)),
+            upper.date or lower.date,
+            upper.unit or lower.unit,
+        )
+    return merged
+
+
+def _merge_kinds(upper: Column, lower: Column) -> ColumnKind:
+    kind = min(upper.kind, lower.kind)
+    is_dated = _is_dated_result(upper) or _is_dated_result(lower)
+    return ColumnKind.RESULT if is_dated and kind is ColumnKind.COLLECTION_DATE else kind

@@ -1,0 +1,82 @@
+"""A report's structure: its lines, the header over each, and the entries on each."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+
+from app.ocr.parsing import vocabulary
+from app.ocr.parsing.columns import Header
+from app.ocr.parsing.date_roles import DateRole, classify_dates
+from app.ocr.parsing.entries import Entry, find_entries
+from app.ocr.parsing.headers import find_headers
+from app.ocr.parsing.lines import Line
+from app.ocr.parsing.tokens import Token
+from app.ocr.parsing.wrapped_labels import join_wrapped_labels
+
+MAX_LINE_GAP_IN_TEXT_HEIGHTS = 4
+
+
+@dataclass(frozen=True, slots=True)
+class BlockLine:
+    line: Line
+    tokens: list[Token]
+    """The part of the line that stands under one entry."""
+
+
+@dataclass(frozen=True)
+class Layout:
+    lines: Sequence[Line]
+    headers: dict[Line, Header]
+    entries: dict[Line, list[Entry]]
+    date_roles: dict[Token, DateRole]
+
+    def iterate_block(self, entry: Entry) -> Iterator[BlockLine]:
+        """Yield the lines under `entry`, as far as the next analyte or a large gap."""
+        previous = entry.line
+        for line in self.lines[self.lines.index(entry.line) + 1 :]:
+            tokens = self.select_aligned_tokens(entry, line)
+            if not tokens:
+                continue
+            gap = line.box.top - previous.box.bottom
+            has_next_analyte = any(
+                other.labels[0] in tokens
+                and (other.has_number or other.marker not in (None, entry.marker))
+                for other in self.entries[line]
+            )
+            if has_next_analyte or gap > MAX_LINE_GAP_IN_TEXT_HEIGHTS * entry.box.height:
+                return
+            yield BlockLine(line, tokens)
+            previous = line
+
+    def select_aligned_tokens(self, entry: Entry, line: Line) -> list[Token]:
+        """Return the tokens of `line` that belong to `entry` and not to an entry beside it."""
+        siblings = [other for other in self.entries[entry.line] if other.marker or other.has_number]
+        if any(sibling.has_number for sibling in siblings):
+            return [token for token in line.tokens if _find_panel_owner(siblings, token) is entry]
+        is_column_heading = len(siblings) > 1 or any(
+            vocabulary.DATE_HEADING.search(token.folded_text) and token.box.right < entry.box.left
+            for token in entry.line.tokens
+        )
+        if is_column_heading:
+            return [token for token in line.tokens if _is_nearest_heading(entry, token)]
+        return list(line.tokens)
+
+
+def build_layout(lines: Sequence[Line]) -> Layout:
+    date_roles = classify_dates(lines)
+    headers = find_headers(lines, date_roles)
+    entries = {line: find_entries(line, headers[line]) for line in lines}
+    join_wrapped_labels(lines, entries)
+    return Layout(lines, headers, entries, date_roles)
+
+
+def _find_panel_owner(siblings: Sequence[Entry], token: Token) -> Entry:
+    owners = [sibling for sibling in siblings if sibling.box.left <= token.box.center_x]
+    return owners[-1] if owners else siblings[0]
+
+
+def _is_nearest_heading(entry: Entry, token: Token) -> bool:
+    nearest = max(
+        (other.cell for other in entry.line.tokens),
+        key=lambda cell: cell.box.get_horizontal_overlap(token.cell.box),
+    )
+    return any(label.cell is nearest for label in entry.labels)

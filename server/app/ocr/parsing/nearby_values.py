@@ -1,0 +1,163 @@
+"""Finds the results of a label that has none on its own line: cards, tiles and dated lists."""
+
+import math
+from collections.abc import Collection, Sequence
+from dataclasses import replace
+
+from app.ocr.parsing import vocabulary
+from app.ocr.parsing.columns import ColumnKind
+from app.ocr.parsing.date_roles import DateRole
+from app.ocr.parsing.entries import Entry
+from app.ocr.parsing.layout import BlockLine, Layout
+from app.ocr.parsing.lines import get_preceding_text, select_tokens
+from app.ocr.parsing.tokens import Token, TokenKind
+from app.ocr.parsing.values import (
+    ValueChoice,
+    choose_column_values,
+    get_following_unit,
+    is_reference_number,
+)
+
+MAX_CARD_LINE_COUNT = 6
+PROMINENT_HEIGHT_RATIO = 1.15
+
+
+def choose_nearby_values(
+    entry: Entry, block: Sequence[BlockLine], layout: Layout, used_values: Collection[Token]
+) -> list[ValueChoice]:
+    first_tokens = [*entry.tokens, *(token for row in block[:2] for token in row.tokens)]
+    if any(vocabulary.NO_RESULT.search(token.folded_text) for token in first_tokens):
+        return []
+    dated = _choose_dated_values(block, layout)
+    dated_tokens = {choice.token for choice in dated}
+    card = [row for row in block[:MAX_CARD_LINE_COUNT] if not dated_tokens & set(row.tokens)]
+    single = _choose_value_above(entry, layout, used_values) or _choose_value_below(
+        entry, card, layout
+    )
+    # A headline value that the dated lines do not repeat is the result, and they are its history.
+    is_headline = (
+        bool(single and dated)
+        and single[0].is_certain
+        and single[0].token.box.top < dated[0].token.box.top
+        and single[0].token.text not in {token.text for token in dated_tokens}
+    )
+    return single if is_headline or not dated else dated
+
+
+def _choose_dated_values(block: Sequence[BlockLine], layout: Layout) -> list[ValueChoice]:
+    """Return one result for each line of a list or table that has its dates down the side."""
+    choices = []
+    for row in block:
+        dates = [
+            token
+            for token in select_tokens(row.line.tokens, TokenKind.DATE)
+            if layout.date_roles[token] is not DateRole.UNRELATED
+        ]
+        numbers = [
+            token
+            for token in select_tokens(row.tokens, TokenKind.NUMBER)
+            if not is_reference_number(token, row.tokens)
+        ]
+        if len(dates) != 1 or not numbers:
+            continue
+        in_column = [
+            choice.token for choice in choose_column_values(row.tokens, layout.headers[row.line])
+        ]
+        with_unit = [token for token in numbers if get_following_unit(token, row.tokens)]
+        candidates = in_column or with_unit or numbers
+        row_tokens = row.tokens if dates[0] in row.tokens else [dates[0], *row.tokens]
+        choices.append(ValueChoice(candidates[0], row_tokens, is_certain=len(candidates) == 1))
+    return choices
+
+
+def _choose_value_above(
+    entry: Entry, layout: Layout, used_values: Collection[Token]
+) -> list[ValueChoice]:
+    """Return a value set just above its label: in a tile, or centred beside a two-line label."""
+    index = layout.lines.index(entry.line)
+    line = layout.lines[index - 1]
+    has_label = any(other.marker or other.has_number for other in layout.entries[line])
+    if index == 0 or has_label or entry.box.top - line.box.bottom > 1.3 * entry.box.height:
+        return []
+    tokens = layout.select_aligned_tokens(entry, line)
+    if any(token in used_values for token in tokens):
+        return []
+    is_beside = line.box.get_vertical_overlap(entry.box) > 0
+    if is_beside and (choices := choose_column_values(tokens, layout.headers[line])):
+        return choices
+    choice = _choose_best_number(entry, [tokens])
+    if choice is None or is_beside:
+        return [choice] if choice else []
+    gap_below = min(
+        (other.box.top - entry.box.bottom for other in layout.lines[index + 1 : index + 2]),
+        default=math.inf,
+    )
+    is_nearer = entry.box.top - line.box.bottom < 0.7 * gap_below
+    return [choice] if is_nearer and _is_prominent(choice.token, entry) else []
+
+
+def _choose_value_below(
+    entry: Entry, card: Sequence[BlockLine], layout: Layout
+) -> list[ValueChoice]:
+    for row in card[:3]:
+        if choices := choose_column_values(row.tokens, layout.headers[row.line]):
+            return choices
+    choice = _choose_best_number(entry, [row.tokens for row in card])
+    if choice is None:
+        return []
+    # Inside a table, a number outside the result column is more likely part of a note.
+    is_in_table = any(column.kind is ColumnKind.NAME for column in layout.headers[entry.line])
+    return [replace(choice, is_certain=choice.is_certain and not is_in_table)]
+
+
+def _choose_best_number(entry: Entry, rows: Sequence[Sequence[Token]]) -> ValueChoice | None:
+    candidates = [
+        ValueChoice(token, tokens)
+        for tokens in rows
+        for token in select_tokens(tokens, TokenKind.NUMBER)
+        if _is_candidate(token, tokens) and token.box.height > 0.5 * entry.box.height
+    ]
+    scores = {choice: _score_number(entry, choice, candidates) for choice in candidates}
+    if not scores:
+        return None
+    best = max(scores, key=scores.__getitem__)
+    has_rival = any(
+        score == scores[best]
+        and choice.token.text != best.token.text
+        and get_following_unit(choice.token, choice.row_tokens)
+        == get_following_unit(best.token, best.row_tokens)
+        for choice, score in scores.items()
+    )
+    return replace(best, is_certain=scores[best] > 1 and not has_rival)
+
+
+def _score_number(entry: Entry, choice: ValueChoice, candidates: Sequence[ValueChoice]) -> int:
+    token, tokens = choice.token, choice.row_tokens
+    caption = get_preceding_text(tokens, token)
+    has_caption = caption is not None and vocabulary.VALUE_CAPTION.search(caption.folded_text)
+    # The ends of a range bar are printed smaller than the value.
+    is_largest = all(
+        token.box.height > PROMINENT_HEIGHT_RATIO * other.token.box.height
+        for other in candidates
+        if other is not choice
+    )
+    return (
+        (4 if has_caption else 0)
+        + (2 if get_following_unit(token, tokens) else 0)
+        + (2 if is_largest or _is_prominent(token, entry) else 0)
+        + (1 if len(select_tokens(tokens, TokenKind.NUMBER)) == 1 else 0)
+        - (1 if token.text[0] in "<>" else 0)
+    )
+
+
+def _is_prominent(token: Token, entry: Entry) -> bool:
+    return token.box.height > PROMINENT_HEIGHT_RATIO * entry.box.height
+
+
+def _is_candidate(token: Token, tokens: Sequence[Token]) -> bool:
+    caption = get_preceding_text(tokens, token)
+    if caption is None or len(caption.text) <= 2:
+        return not is_reference_number(token, tokens)
+    text = caption.folded_text
+    is_flag = vocabulary.FLAG.search(text) and caption.cell is not token.cell
+    return bool(is_flag or vocabulary.VALUE_CAPTION.search(text))

@@ -1,0 +1,143 @@
+"""Chooses the date that applies to each result: its column's, its row's or the report's."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from app.ocr.parsing.columns import ColumnKind, Header, find_column
+from app.ocr.parsing.date_roles import DateRole
+from app.ocr.parsing.dates import parse_date
+from app.ocr.parsing.entries import Entry
+from app.ocr.parsing.layout import Layout
+from app.ocr.parsing.lines import select_tokens
+from app.ocr.parsing.tokens import Token, TokenKind
+from app.ocr.parsing.values import ValueChoice
+
+
+@dataclass(frozen=True, slots=True)
+class DateChoice:
+    token: Token
+    is_certain: bool = True
+
+
+def choose_dates(
+    results: Sequence[tuple[Entry, ValueChoice]], layout: Layout
+) -> list[DateChoice | None]:
+    """Return one date for each of `results`, which are in reading order."""
+    own_dates = [
+        _find_own_date(value, layout.headers[entry.line], layout) for entry, value in results
+    ]
+    free_dates = _find_free_dates({value.token for _, value in results}, layout)
+    labels = [entry.labels[0] for entry, _ in results]
+    has_collection_date = DateRole.COLLECTION in free_dates.values()
+    choices: list[DateChoice | None] = []
+    date_above: Token | None = None
+    for (entry, value), own_date in zip(results, own_dates, strict=True):
+        if own_date:
+            choices.append(DateChoice(own_date))
+            date_above = None if value.column and value.column.date else own_date
+        elif date_above and not has_collection_date:
+            is_only_date = len(set(own_dates) - {None}) == 1 and not free_dates
+            is_certain = is_only_date or _has_blank_date_cell(entry, layout.headers[entry.line])
+            choices.append(DateChoice(date_above, is_certain))
+        else:
+            choice = _choose_report_date(entry.labels[0], labels, free_dates)
+            # Where other rows have dates of their own, this row's may have been unreadable.
+            choices.append(
+                choice and DateChoice(choice.token, choice.is_certain and not any(own_dates))
+            )
+    return choices
+
+
+def _find_own_date(value: ValueChoice, header: Header, layout: Layout) -> Token | None:
+    if value.column and value.column.date:
+        return value.column.date
+    tokens = value.row_tokens
+    for token in select_tokens(tokens, TokenKind.DATE):
+        column = find_column(header, token.box)
+        kind = column.kind if column else None
+        if kind is ColumnKind.COLLECTION_DATE:
+            return token
+        # A date after a second number is the date of that earlier result.
+        between = tokens[tokens.index(value.token) + 1 : tokens.index(token)]
+        numbers = [
+            other for other in select_tokens(between, TokenKind.NUMBER) if other.text[0] not in "<>"
+        ]
+        is_unrelated = (
+            kind in (ColumnKind.PREVIOUS, ColumnKind.UNRELATED_DATE)
+            or layout.date_roles[token] is DateRole.UNRELATED
+        )
+        if not numbers and not is_unrelated:
+            return token
+    return None
+
+
+def _has_blank_date_cell(entry: Entry, header: Header) -> bool:
+    """True in a table that prints each date once, on the first of its rows."""
+    columns = [
+        column for column in header if column.kind in (ColumnKind.DATE, ColumnKind.COLLECTION_DATE)
+    ]
+    return bool(columns) and not any(
+        find_column(tuple(columns), token.box) for token in entry.line.tokens
+    )
+
+
+def _find_free_dates(values: set[Token], layout: Layout) -> dict[Token, DateRole]:
+    """Return the possible collection dates that belong to no single row or column."""
+    column_dates = {
+        column.date
+        for header in layout.headers.values()
+        for column in header
+        if column.kind in (ColumnKind.RESULT, ColumnKind.PREVIOUS)
+    }
+    free_dates: dict[Token, DateRole] = {}
+    for line in layout.lines:
+        for token in select_tokens(line.tokens, TokenKind.DATE):
+            column = find_column(layout.headers[line], token.box)
+            role = layout.date_roles[token]
+            is_history = (
+                column is not None
+                and column.kind is ColumnKind.PREVIOUS
+                and role is not DateRole.COLLECTION
+            )
+            is_bound = values & set(line.tokens) or (
+                token in column_dates and role is not DateRole.COLLECTION
+            )
+            printed = parse_date(token.text)
+            # Without a year or a caption, "1/2" is more likely a page number.
+            is_date = role is DateRole.COLLECTION or (
+                printed is not None and printed.year is not None
+            )
+            if is_date and role is not DateRole.UNRELATED and not is_history and not is_bound:
+                free_dates[token] = role
+    return free_dates
+
+
+def _choose_report_date(
+    label: Token, labels: Sequence[Token], free_dates: dict[Token, DateRole]
+) -> DateChoice | None:
+    for role in (DateRole.COLLECTION, DateRole.GENERIC, DateRole.UNKNOWN):
+        if dates := [token for token in free_dates if free_dates[token] is role]:
+            choice = _choose_section_date(label, labels, dates)
+            return DateChoice(choice.token, choice.is_certain and role is not DateRole.UNKNOWN)
+    return None
+
+
+def _choose_section_date(label: Token, labels: Sequence[Token], dates: list[Token]) -> DateChoice:
+    """Several dates either each head a section of results, or each follow one."""
+    if len({parse_date(token.text) for token in dates}) == 1:
+        return DateChoice(dates[0])
+
+    def get_section_index(token: Token) -> int:
+        return sum(other.box.top <= token.box.center_y for other in labels)
+
+    has_leading_date = get_section_index(dates[0]) == 0
+    has_trailing_date = get_section_index(dates[-1]) == len(labels)
+    before = [token for token in dates if token.box.center_y < label.box.top]
+    after = [token for token in dates if token not in before]
+    nearest = before[-1] if before and (has_leading_date or not after) else after[0]
+    has_rival = any(
+        get_section_index(token) == get_section_index(nearest)
+        and parse_date(token.text) != parse_date(nearest.text)
+        for token in dates
+    )
+    return DateChoice(nearest, has_leading_date != has_trailing_date and not has_rival)

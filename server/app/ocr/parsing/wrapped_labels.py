@@ -1,0 +1,42 @@
+"""Corrects the marker of labels that run over two lines."""
+
+import re
+from collections.abc import Mapping, Sequence
+from itertools import pairwise
+
+from app.ocr.markers import Marker
+from app.ocr.parsing.analytes import identify_analyte
+from app.ocr.parsing.entries import Entry
+from app.ocr.parsing.lines import Line
+from app.ocr.parsing.normalization import CHINESE_CHARACTER, fold_text
+
+_CONTINUATION = re.compile(r"^(?:\(|hormon|stimul|gonadotr|serum|total|quant|level|subunit)")
+_HYDROXY_ONLY = re.compile(r"^\W*(?:17)?\W*(?:alpha|a)?\W*(?:[o0]h|hydroxy)?\W*$")
+
+
+def join_wrapped_labels(lines: Sequence[Line], entries: Mapping[Line, list[Entry]]) -> None:
+    for upper_line, lower_line in pairwise(lines):
+        for upper in entries[upper_line]:
+            for lower in entries[lower_line]:
+                if _is_stacked(upper, lower) and not (upper.has_number and lower.has_number):
+                    _join_labels(upper, lower)
+
+
+def _is_stacked(upper: Entry, lower: Entry) -> bool:
+    is_close = lower.box.top - upper.box.bottom < 1.2 * upper.box.height
+    return is_close and upper.box.get_horizontal_overlap(lower.box) > 0
+
+
+def _join_labels(upper: Entry, lower: Entry) -> None:
+    for name, prefix in ((upper, lower), (lower, upper)):
+        is_prefix = not prefix.has_number and _HYDROXY_ONLY.match(fold_text(prefix.label))
+        if name.marker is Marker.P4 and is_prefix:
+            name.marker, prefix.marker = Marker.OTHER, None
+    is_translation = CHINESE_CHARACTER.search(upper.label) and lower.label.isascii()
+    if is_translation and upper.marker is None and upper.has_number:
+        upper.marker, upper.has_conflicting_labels = lower.marker, True
+    if lower.marker is None and _CONTINUATION.match(fold_text(lower.label)):
+        holder = lower if lower.has_number else upper
+        if holder.marker is None:
+            holder.marker = identify_analyte(f"{upper.label} {lower.label}")
+            holder.wrapped_label = f"{upper.label} {lower.label}"

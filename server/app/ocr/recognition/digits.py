@@ -1,0 +1,77 @@
+"""Shape checks for the features of printed numbers that Tesseract consistently misreads."""
+
+from itertools import pairwise
+
+import cv2
+import numpy as np
+from cv2.typing import MatLike
+
+from app.ocr.box import Box
+from app.ocr.imaging.segmentation import find_components
+
+
+def clean_digits(image: MatLike, text_height: int) -> MatLike:
+    """`image` is one line of black text on white."""
+    return _erase_arrows(_hollow_zeros(image, text_height), text_height)
+
+
+def _erase_arrows(image: MatLike, text_height: int) -> MatLike:
+    """Erase a high or low arrow at either end, which otherwise reads as 1, 4 or 7."""
+    _, ink = cv2.threshold(image, 170, 255, cv2.THRESH_BINARY_INV)
+    glyphs = [box for box in find_components(ink) if box.height > 0.5 * text_height]
+    glyphs.sort(key=lambda box: box.left)
+    result = image.copy()
+    for box in (glyphs[0], glyphs[-1]) if len(glyphs) > 1 else ():
+        shape = ink[box.top : box.bottom, box.left : box.right]
+        if _is_up_arrow(shape) or _is_up_arrow(shape[::-1]):
+            result[:, max(0, box.left - 2) : box.right + 2] = 255
+    return result
+
+
+def _is_up_arrow(shape: MatLike) -> bool:
+    """True for a thin, centred shaft under a head that narrows to a tip."""
+    height, width = shape.shape
+    shaft = np.flatnonzero(shape[int(0.55 * height) :].any(axis=0))
+    overhang = min(shaft[0], width - 1 - shaft[-1])
+    is_pointed = np.count_nonzero(shape[1]) < 0.6 * width
+    return bool(overhang >= max(2, 0.2 * width) and is_pointed and width < 0.7 * height)
+
+
+def _hollow_zeros(image: MatLike, text_height: int) -> MatLike:
+    """Erase the dot or slash inside monospace zeros, which makes them read as 6, 8 or 9."""
+    result = image.copy()
+    _, ink = cv2.threshold(image, 140, 255, cv2.THRESH_BINARY_INV)
+    for contour in cv2.findContours(ink, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)[0]:
+        left, top, width, height = cv2.boundingRect(contour)
+        if height < 0.6 * text_height or not 0.5 < width / height < 0.95:
+            continue
+        area, center = cv2.contourArea(contour), (left + width // 2, top + height // 2)
+        # A zero is the only digit with a convex outline; an 8 fills at most 93% of its hull.
+        is_oval = 0.945 * cv2.contourArea(cv2.convexHull(contour)) < area < 0.87 * width * height
+        if is_oval and image[center[1], center[0]] < 200:
+            axes = (round(width * 0.25), round(height * 0.34))
+            cv2.ellipse(result, center, axes, 0, 0, 360, 255, cv2.FILLED)
+    return result
+
+
+def has_decimal_mark(image: MatLike, text_height: int) -> bool:
+    """True if a point or comma stands between two characters, as a separate shape."""
+    for level in (120, 170):
+        components = find_components(cv2.threshold(image, level, 255, cv2.THRESH_BINARY_INV)[1])
+        glyphs = sorted(
+            (box for box in components if box.height > 0.65 * text_height), key=lambda box: box.left
+        )
+        for before, after in pairwise(glyphs):
+            if any(_is_mark_between(mark, before, after) for mark in components):
+                return True
+    return False
+
+
+def _is_mark_between(mark: Box, before: Box, after: Box) -> bool:
+    height = before.height
+    return (
+        0.08 * height < mark.width < 0.33 * height
+        and 0.08 * height < mark.height < 0.45 * height
+        and mark.center_y > before.bottom - 0.2 * height
+        and before.right - 0.15 * height < mark.center_x < after.left + 0.1 * height
+    )
