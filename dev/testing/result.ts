@@ -1,5 +1,6 @@
 import { createId } from '@/db/createId';
 import type { FollicleScan, HormoneResult } from '@/domain/result/types';
+import type { ReportRow } from '@/domain/scan/types';
 
 export function buildHormoneResult(fields: Partial<HormoneResult> = {}): HormoneResult {
   return {
@@ -28,6 +29,19 @@ export function buildFollicleScan(fields: Partial<FollicleScan> = {}): FollicleS
     rightSmallCount: 0,
     endometriumMm: null,
     note: null,
+    ...fields,
+  };
+}
+
+export function buildReportRow(fields: Partial<ReportRow> = {}): ReportRow {
+  return {
+    marker: 'E2',
+    label: 'Estradiol',
+    comparator: null,
+    value: 1240,
+    unit: 'pg/mL',
+    date: '2027-01-14',
+    confidence: 0.95,
     ...fields,
   };
 }
