@@ -1,11 +1,12 @@
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { ConfirmationSheet, ListCard, ListRow, Text } from '@/components/ui';
 import type { Measurement } from '@/domain/result/types';
 import { isAtRecheckLimit } from '@/domain/result/units';
+import { useSingleSubmit } from '@/hooks/useSingleSubmit';
 
 import { useResultText } from './useResultText';
 
@@ -21,6 +22,7 @@ interface RecheckedSaveOptions<Input> {
 }
 
 interface RecheckedSave<Input> {
+  isSaving: boolean;
   requestSave(input: Input): void;
   /** Must be rendered by the screen. */
   recheckSheet: ReactElement;
@@ -32,24 +34,14 @@ export function useRecheckedSave<Input>(
 ): RecheckedSave<Input> {
   const { mutation, listRecheckItems, onSaved } = options;
   const { t } = useTranslation();
-  const hasStartedSaving = useRef(false);
+  const { submit, isSubmitted } = useSingleSubmit(mutation);
   const [recheck, setRecheck] = useState<{ input: Input; items: RecheckItem[] } | null>(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  function saveOnce(input: Input): void {
-    if (hasStartedSaving.current) {
-      return;
-    }
-    hasStartedSaving.current = true;
-    mutation.mutate(input, {
-      onSuccess: () => onSaved(input),
-      onError: () => {
-        hasStartedSaving.current = false;
-      },
-    });
-  }
+  const saveOnce = (input: Input) => submit(input, () => onSaved(input));
 
   return {
+    isSaving: isSubmitted,
     requestSave(input) {
       const items = listRecheckItems(input);
       if (items.length === 0) {

@@ -37,10 +37,9 @@ function FollicleScanForm({ cycleId, scan }: { cycleId: string; scan?: FollicleS
   const today = useToday();
   const form = useFollicleScanForm(scan);
   const { discardSheet, leaveScreen } = useDiscardGuard(form.formState.isDirty);
-  const saveMutation = useSaveFollicleScan();
   const deleteMutation = useDeleteFollicleScan();
-  const { requestSave, recheckSheet } = useRecheckedSave({
-    mutation: saveMutation,
+  const { isSaving, requestSave, recheckSheet } = useRecheckedSave({
+    mutation: useSaveFollicleScan(),
     listRecheckItems: ({ endometriumMm }) =>
       endometriumMm !== null && endometriumMm >= ENDOMETRIUM_RECHECK_LIMIT_MM
         ? [{ name: t('result.follicleForm.lining'), quantity: formatMillimetres(endometriumMm) }]
@@ -58,7 +57,7 @@ function FollicleScanForm({ cycleId, scan }: { cycleId: string; scan?: FollicleS
   return (
     <StackScreen
       title={t(scan ? 'result.follicleForm.editTitle' : 'result.follicleForm.addTitle')}
-      footer={<Button label={t('common.save')} isBusy={saveMutation.isPending} onPress={submit} />}
+      footer={<Button label={t('common.save')} isBusy={isSaving} onPress={submit} />}
     >
       <FieldPair>
         <Controller

@@ -32,10 +32,9 @@ export function HormoneResultForm({ result }: { result: HormoneResult }) {
     rows: [createDraft(result, formatNumberInput)],
   });
   const { discardSheet, leaveScreen } = useDiscardGuard(form.formState.isDirty);
-  const updateMutation = useUpdateHormoneResult();
   const deleteMutation = useDeleteHormoneResult();
-  const { requestSave, recheckSheet } = useRecheckedSave({
-    mutation: updateMutation,
+  const { isSaving, requestSave, recheckSheet } = useRecheckedSave({
+    mutation: useUpdateHormoneResult(),
     listRecheckItems: (editedResult) => listRecheckItems([editedResult]),
     onSaved(editedResult) {
       revealResults([editedResult]);
@@ -54,9 +53,7 @@ export function HormoneResultForm({ result }: { result: HormoneResult }) {
   return (
     <StackScreen
       title={t('result.draw.editTitle')}
-      footer={
-        <Button label={t('common.save')} isBusy={updateMutation.isPending} onPress={submit} />
-      }
+      footer={<Button label={t('common.save')} isBusy={isSaving} onPress={submit} />}
     >
       <FormProvider {...form}>
         <SampleTimeFields />

@@ -37,9 +37,8 @@ function LoadedForm({ cycleId, latestUnits, renderNotice }: LoadedFormProps) {
   });
   const { fields, append } = useFieldArray({ control: form.control, name: 'rows' });
   const { discardSheet, leaveScreen } = useDiscardGuard(form.formState.isDirty);
-  const mutation = useCreateHormoneResults();
-  const { requestSave, recheckSheet } = useRecheckedSave({
-    mutation,
+  const { isSaving, requestSave, recheckSheet } = useRecheckedSave({
+    mutation: useCreateHormoneResults(),
     listRecheckItems: useHormoneRecheckItems(),
     onSaved(results) {
       revealResults(results);
@@ -54,7 +53,7 @@ function LoadedForm({ cycleId, latestUnits, renderNotice }: LoadedFormProps) {
   return (
     <StackScreen
       title={t('result.draw.addTitle')}
-      footer={<Button label={t('common.save')} isBusy={mutation.isPending} onPress={submit} />}
+      footer={<Button label={t('common.save')} isBusy={isSaving} onPress={submit} />}
     >
       {renderNotice?.(form.formState.isDirty)}
       <FormProvider {...form}>

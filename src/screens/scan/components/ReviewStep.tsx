@@ -65,9 +65,8 @@ export function ReviewStep({ cycleId, photo, reportRows }: ReviewStepProps) {
   const { fields, append, insert, remove } = useFieldArray({ control: form.control, name: 'rows' });
   const isDuplicate = useDuplicateCheck(cycleId);
   const { discardSheet, leaveScreen } = useDiscardGuard(fields.length > 0);
-  const mutation = useCreateHormoneResults();
-  const { requestSave, recheckSheet } = useRecheckedSave({
-    mutation,
+  const { isSaving, requestSave, recheckSheet } = useRecheckedSave({
+    mutation: useCreateHormoneResults(),
     listRecheckItems: useHormoneRecheckItems(),
     onSaved(results) {
       revealResults(results);
@@ -112,7 +111,7 @@ export function ReviewStep({ cycleId, photo, reportRows }: ReviewStepProps) {
         !isPhotoExpanded && (
           <Button
             label={t('scan.review.save', { count: fields.length })}
-            isBusy={mutation.isPending}
+            isBusy={isSaving}
             isDisabled={fields.length === 0}
             onPress={submit}
           />
