@@ -19,6 +19,7 @@ declare global {
   interface Window {
     /** For the dev panel, the screenshots and the end-to-end tests. */
     fakeServices: FakeServices;
+    waitBeforeLaunch?(): Promise<void>;
   }
 }
 
@@ -52,4 +53,6 @@ const services: AppServices = {
 };
 
 window.fakeServices = fakes;
+// The benchmark times start-up from here, after the seeding.
+await window.waitBeforeLaunch?.();
 createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />);

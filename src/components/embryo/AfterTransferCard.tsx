@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '@/components/ui';
 import type { CycleDetail } from '@/domain/cycle/types';
 import {
-  getDaysToTest,
   getHcgDoubling,
   getPregnancyDating,
   getTransferDate,
@@ -23,11 +22,10 @@ interface TransferProps {
   transferDate: LocalDate;
 }
 
-function WaitRow({ cycle, transferDate }: TransferProps) {
+function WaitRow({ transferDate }: TransferProps) {
   const { t } = useTranslation();
-  const today = useToday();
-  const daysPastTransfer = getDaysBetween(transferDate, today);
-  const daysToTest = getDaysToTest(cycle, today);
+  const { formatDate } = useFormatter();
+  const daysPastTransfer = getDaysBetween(transferDate, useToday());
   return (
     <ListRow
       icon="timer-sand"
@@ -36,11 +34,7 @@ function WaitRow({ cycle, transferDate }: TransferProps) {
           ? t('embryo.afterTransfer.daysPast', { count: daysPastTransfer })
           : t('embryo.afterTransfer.transferDay')
       }
-      subtitle={
-        daysToTest === null
-          ? undefined
-          : t('embryo.afterTransfer.daysToTest', { count: daysToTest })
-      }
+      subtitle={t('embryo.afterTransfer.transferDate', { date: formatDate(transferDate, 'long') })}
     />
   );
 }

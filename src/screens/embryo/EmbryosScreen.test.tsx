@@ -75,7 +75,7 @@ describe('embryos', () => {
     await typeText('Grade', '5BB');
     await press('Save');
 
-    expect(screen.getByText('Embryo 5 · 5BB')).toBeOnTheScreen();
+    expect(screen.getByText('Embryo 5 · Day 6 · 5BB')).toBeOnTheScreen();
   });
 
   it('requires the day of development', async () => {
@@ -94,8 +94,8 @@ describe('embryos', () => {
     await press('Delete this record');
     await press('Delete');
 
-    expect(screen.getByText('Embryo 1 · 4AA')).toBeOnTheScreen();
-    expect(screen.queryByText('Embryo 2 · 4AB')).toBeNull();
+    expect(screen.getByText('Embryo 1 · Day 5 · 4AA')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Embryo 2/)).toBeNull();
   });
 
   it('unlinks an embryo from the transfer when it is set back to frozen', async () => {
@@ -115,7 +115,7 @@ describe('Today after a transfer', () => {
     await renderApp(afterTransfer);
 
     expect(screen.getByText('4 days past transfer')).toBeOnTheScreen();
-    expect(screen.getByText('6 days to your pregnancy test')).toBeOnTheScreen();
+    expect(screen.getByText(/Test expected in about 6\sdays/)).toBeOnTheScreen();
   });
 
   it('shows the doubling time of two rising hCG values', async () => {

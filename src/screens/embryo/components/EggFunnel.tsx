@@ -10,8 +10,12 @@ import { createStyles, RADII } from '@/theme';
 export function EggFunnel({ counts }: { counts: EggCounts }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const maxCount = Math.max(1, ...listReportedCounts(counts).map(({ count }) => count));
-  return COUNT_STEPS.map((step) => {
+  const reportedCounts = listReportedCounts(counts);
+  const maxCount = Math.max(1, ...reportedCounts.map(({ count }) => count));
+  // After a count of 0 there is nothing left to wait for.
+  const steps =
+    reportedCounts.at(-1)?.count === 0 ? reportedCounts.map(({ step }) => step) : COUNT_STEPS;
+  return steps.map((step) => {
     const count = counts[step];
     const label = t(`embryo.counts.steps.${step}`);
     const value = count === null ? t('embryo.counts.notReported') : String(count);

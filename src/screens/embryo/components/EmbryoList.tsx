@@ -35,12 +35,15 @@ export function EmbryoList(props: EmbryoListProps) {
             <ListRow
               key={embryo.id}
               {...STATUS_ICONS[embryo.status]}
-              title={[t('embryo.name', { number: embryo.number }), embryo.grade]
+              title={[
+                t('embryo.name', { number: embryo.number }),
+                t('embryo.day', { day: embryo.day }),
+                embryo.grade,
+              ]
                 .filter(Boolean)
                 .join(' · ')}
               subtitle={[
                 describeEmbryo(embryo),
-                t('embryo.day', { day: embryo.day }),
                 embryo.pgtResult !== 'not_tested' && t(`embryo.pgtResults.${embryo.pgtResult}`),
               ]
                 .filter(Boolean)
