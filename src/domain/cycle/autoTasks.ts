@@ -49,7 +49,7 @@ function listTaskDates({ type, plannedStart, plannedEnd }: Stage): LocalDate[] {
 }
 
 /** Returns the suggested tasks of the current and upcoming stages. */
-export function generateAutoTasks(stages: readonly Stage[]): AutoTask[] {
+function generateAutoTasks(stages: readonly Stage[]): AutoTask[] {
   return stages.filter(isStagePending).flatMap((stage) =>
     listTaskDates(stage).flatMap((dueDate, index) =>
       (KINDS_BY_STAGE[stage.type] ?? []).map((kind) => ({
