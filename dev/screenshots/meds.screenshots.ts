@@ -120,6 +120,17 @@ export const screenshots: Screenshot[] = [
     now: LATE_TRIGGER_NOW,
     prepare: createPressStep('Log the shot', 'I took it', /^Confirm$/),
   },
+  defineScreenshot(
+    'loading',
+    'medications',
+    (page) => setSqlFault(page, 'readPending'),
+    openGonalF,
+  ),
+  {
+    name: 'supply-warning',
+    scenario: 'medications',
+    prepare: createScrollStep('Gonal-f is running low'),
+  },
   defineScreenshot('supply', 'medications', openGonalF, createPressStep(/^Supply/)),
   defineScreenshot('supply-untracked', 'medications', createPressStep(/^Menopur · /, /^Supply/)),
 ];

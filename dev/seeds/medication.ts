@@ -1,7 +1,7 @@
 import type { Connection } from '@/db/database';
 import { logDoseTaken } from '@/db/doseLogRepository';
 import { createMedication, getMedication, updateMedication } from '@/db/medicationRepository';
-import { listDosesUntil } from '@/domain/medication/course';
+import { listDoses } from '@/domain/medication/doses';
 import {
   INJECTION_SITES,
   type MedicationDetails,
@@ -30,7 +30,8 @@ export async function seedTakenDoses(
   takenUntil: Instant,
 ): Promise<void> {
   const record = await getMedication(connection, medicationId);
-  for (const [index, dose] of listDosesUntil([record], clock.today, clock.zone).entries()) {
+  const range = { start: record.periods[0]?.startDate ?? clock.today, end: clock.today };
+  for (const [index, dose] of listDoses([record], range, clock.zone).entries()) {
     if (!dose.log && dose.dueAt <= takenUntil) {
       const delayedAt = addMinutes(dose.dueAt, (index * 4 + record.name.length) % 9);
       const site = INJECTION_SITES[(index + record.name.length) % ROTATED_SITE_COUNT] ?? null;

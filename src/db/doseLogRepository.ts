@@ -1,5 +1,4 @@
 import { listDosesOn } from '@/domain/medication/doses';
-import { countMissedDoses } from '@/domain/medication/missedDoses';
 import type {
   DateRange,
   DoseLog,
@@ -8,6 +7,7 @@ import type {
   MedicationRecord,
   ScheduledDose,
 } from '@/domain/medication/types';
+import { countMissedDoses } from '@/domain/medication/unloggedDoses';
 import type { ClockReading, Instant, TimeZone } from '@/domain/time/types';
 import { toLocalDateTime } from '@/domain/time/zone';
 

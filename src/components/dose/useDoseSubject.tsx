@@ -91,7 +91,7 @@ export function useDoseSubject(
       <ButtonRow>
         <Button
           variant="neutral"
-          label={t('common.back')}
+          label={t('common.done')}
           onPress={() => selectSite(injectionSite)}
         />
         {injectionSite && (

@@ -1,8 +1,7 @@
 import { addDays } from '@/domain/time/calendar';
-import type { ClockReading, LocalDate, TimeZone } from '@/domain/time/types';
-import { toLocalDateTime } from '@/domain/time/zone';
+import type { ClockReading, LocalDate } from '@/domain/time/types';
 
-import { getCutoff, isDosePending, listDoses } from './doses';
+import { isDosePending, listDoses } from './doses';
 import type { MedicationRecord, ScheduledDose, SchedulePeriod } from './types';
 
 /** Every frequency repeats within this many days. */
@@ -23,43 +22,41 @@ export function getCourseStatus(record: MedicationRecord, today: LocalDate): Cou
   return hasEnded || record.cycleEndedAt !== null ? 'finished' : 'active';
 }
 
+/** Yields the doses up to `end` that are still to be taken. Each week is built only when reached. */
+export function* iteratePendingDoses(
+  record: MedicationRecord,
+  end: LocalDate,
+  { now, zone, today }: ClockReading,
+): Generator<ScheduledDose> {
+  const yesterday = addDays(today, -1);
+  for (const period of record.periods) {
+    const lastDate = period.endDate !== null && period.endDate < end ? period.endDate : end;
+    let start = period.startDate > yesterday ? period.startDate : yesterday;
+    while (start <= lastDate) {
+      const weekEnd = addDays(start, MAX_DOSE_INTERVAL_DAYS - 1);
+      const range = { start, end: weekEnd < lastDate ? weekEnd : lastDate };
+      yield* listDoses([record], range, zone).filter((dose) => isDosePending(dose, now));
+      start = addDays(weekEnd, 1);
+    }
+  }
+}
+
 /** Returns the first `count` doses that are still to be taken, however far ahead they start. */
 export function listNextDoses(
   record: MedicationRecord,
   count: number,
-  { now, zone, today }: ClockReading,
+  clock: ClockReading,
 ): ScheduledDose[] {
-  const yesterday = addDays(today, -1);
-  return record.periods
-    .flatMap((period) => {
-      const start = period.startDate > yesterday ? period.startDate : yesterday;
-      const limit = addDays(start, (count + 1) * MAX_DOSE_INTERVAL_DAYS);
-      const end = period.endDate !== null && period.endDate < limit ? period.endDate : limit;
-      return listDoses([record], { start, end }, zone);
-    })
-    .filter((dose) => isDosePending(dose, now))
-    .slice(0, count);
-}
-
-/** Returns dates that include the first and the last of the record's doses up to `end`. */
-function listBoundaryDates(record: MedicationRecord, end: LocalDate, zone: TimeZone): LocalDate[] {
-  const cutoff = getCutoff(record, zone);
-  const openEnd = cutoff === null ? end : toLocalDateTime(cutoff, zone).date;
-  return [
-    ...record.periods.flatMap(({ startDate, endDate }) => [startDate, endDate ?? openEnd]),
-    ...record.logs.map((log) => log.scheduledDate),
-  ];
-}
-
-/** Returns every dose up to `end`. The days after an ended course cost nothing. */
-export function listDosesUntil(
-  records: readonly MedicationRecord[],
-  end: LocalDate,
-  zone: TimeZone,
-): ScheduledDose[] {
-  const dates = records.flatMap((record) => listBoundaryDates(record, end, zone)).sort();
-  const lastDate = dates.at(-1) ?? end;
-  return listDoses(records, { start: dates[0] ?? end, end: lastDate < end ? lastDate : end }, zone);
+  const latestStartDate = record.periods.at(-1)?.startDate ?? clock.today;
+  const lastStartDate = latestStartDate > clock.today ? latestStartDate : clock.today;
+  const end = addDays(lastStartDate, count * MAX_DOSE_INTERVAL_DAYS);
+  const doses: ScheduledDose[] = [];
+  for (const dose of iteratePendingDoses(record, end, clock)) {
+    if (doses.push(dose) === count) {
+      break;
+    }
+  }
+  return doses;
 }
 
 /** Returns the period in force, else the next one to start, else the last one. */

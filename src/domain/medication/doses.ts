@@ -75,8 +75,11 @@ function listMedicationDoses(
   }
 
   const logsByDate = new Map<LocalDate, DoseLog[]>();
+  const [start = '', end = start] = [dates[0], dates.at(-1)];
   for (const log of record.logs) {
-    logsByDate.set(log.scheduledDate, [...(logsByDate.get(log.scheduledDate) ?? []), log]);
+    if (log.scheduledDate >= start && log.scheduledDate <= end) {
+      logsByDate.set(log.scheduledDate, [...(logsByDate.get(log.scheduledDate) ?? []), log]);
+    }
   }
   return dates.flatMap((date) => {
     const logs = logsByDate.get(date) ?? [];

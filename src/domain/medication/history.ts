@@ -1,40 +1,48 @@
-import { addDays } from '@/domain/time/calendar';
-import type { Instant, LocalDate, TimeZone } from '@/domain/time/types';
+import type { ClockReading, Instant, LocalDate, TimeZone } from '@/domain/time/types';
 
-import { listDosesUntil } from './course';
+import { listDoses } from './doses';
 import type { MedicationRecord, ScheduledDose } from './types';
+import { getLoggedWallClocks, listUnloggedDates } from './unloggedDoses';
 
-export interface HistoryDay {
-  date: LocalDate;
-  doses: ScheduledDose[];
-  doseCount: number;
-  takenCount: number;
+export interface HistoryDates {
+  /** The days up to today that have a dose, latest first. */
+  all: LocalDate[];
+  /** Those of them that have a dose without a log. */
+  unlogged: LocalDate[];
 }
 
-/** Returns the days that have doses, from today backwards. */
-export function listHistoryDays(
+function sortLatestFirst(dates: LocalDate[]): LocalDate[] {
+  return [...new Set(dates)].sort().reverse();
+}
+
+/** Lists dates only, so that a virtualised list builds the doses of just the days that it shows. */
+export function listHistoryDates(
   records: readonly MedicationRecord[],
   today: LocalDate,
   zone: TimeZone,
-): HistoryDay[] {
-  const dayByDate = new Map<LocalDate, HistoryDay>();
-  // A log is dated tomorrow when the phone has since travelled west.
-  for (const dose of listDosesUntil(records, addDays(today, 1), zone)) {
-    const { date, log } = dose;
-    if (date <= today || log) {
-      const day = dayByDate.get(date) ?? { date, doses: [], doseCount: 0, takenCount: 0 };
-      day.doses.push(dose);
-      day.doseCount += 1;
-      day.takenCount += log?.status === 'taken' ? 1 : 0;
-      dayByDate.set(date, day);
-    }
-  }
-  return [...dayByDate.values()].reverse();
+): HistoryDates {
+  const unloggedDates = records.flatMap((record) =>
+    listUnloggedDates(record, getLoggedWallClocks(record), { end: today }, zone),
+  );
+  const loggedDates = records.flatMap(({ logs }) => logs.map((log) => log.scheduledDate));
+  return {
+    all: sortLatestFirst(loggedDates.concat(unloggedDates)),
+    unlogged: sortLatestFirst(unloggedDates),
+  };
 }
 
-/** Keeps the doses whose time has come and that have no log. The counts stay those of the day. */
-export function filterUnloggedDays(days: readonly HistoryDay[], now: Instant): HistoryDay[] {
-  return days
-    .map((day) => ({ ...day, doses: day.doses.filter(({ log, dueAt }) => !log && dueAt <= now) }))
-    .filter((day) => day.doses.length > 0);
+/** True for a dose whose time has come and that has no log. */
+export function isDoseAwaitingLog({ log, dueAt }: ScheduledDose, now: Instant): boolean {
+  return log === null && dueAt <= now;
+}
+
+/** Removes today from `unloggedDates` while all its unlogged doses are still ahead. */
+export function filterDatesAwaitingLog(
+  records: readonly MedicationRecord[],
+  unloggedDates: readonly LocalDate[],
+  { now, today, zone }: ClockReading,
+): LocalDate[] {
+  const doses = listDoses(records, { start: today, end: today }, zone);
+  const isTodayAwaitingLog = doses.some((dose) => isDoseAwaitingLog(dose, now));
+  return unloggedDates.filter((date) => date < today || isTodayAwaitingLog);
 }

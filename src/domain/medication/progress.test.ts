@@ -1,9 +1,12 @@
-import { buildDoseLog, buildMedication } from '@dev/testing/medication';
+import { buildClock, buildDoseLog, buildMedication } from '@dev/testing/medication';
 
-import { getCourseProgress, listCourseDoses } from './progress';
+import { getCourseProgress, summarizeCourse } from './progress';
 
 function getProgress(record) {
-  return getCourseProgress(listCourseDoses(record, '2027-01-14', 'UTC'), '2027-01-14T09:00:00Z');
+  return getCourseProgress(
+    summarizeCourse(record, '2027-01-14', 'UTC'),
+    buildClock('2027-01-14T09:00:00Z'),
+  );
 }
 
 it('counts each status of a course with an end date', () => {
@@ -13,7 +16,13 @@ it('counts each status of a course with an end date', () => {
   ];
   const record = buildMedication({ endDate: '2027-01-15' }, { logs, enteredOn: '2027-01-11' });
 
-  expect(getProgress(record)).toMatchObject({ notRecorded: 1, taken: 1, skipped: 1, missed: 1, total: 6 });
+  expect(getProgress(record)).toMatchObject({
+    notRecorded: 1,
+    taken: 1,
+    skipped: 1,
+    missed: 1,
+    total: 6,
+  });
 });
 
 it('has no total for a course with no end date', () => {
@@ -21,7 +30,10 @@ it('has no total for a course with no end date', () => {
 });
 
 it('totals a stopped course up to its stop', () => {
-  const record = buildMedication({}, { active: false, stoppedAt: { date: '2027-01-12', time: '09:00' } });
+  const record = buildMedication(
+    {},
+    { active: false, stoppedAt: { date: '2027-01-12', time: '09:00' } },
+  );
 
   expect(getProgress(record).total).toBe(2);
 });

@@ -1,48 +1,81 @@
 import { addDays } from '@/domain/time/calendar';
-import type { Instant, LocalDate, TimeZone } from '@/domain/time/types';
+import type { ClockReading, LocalDate, TimeZone } from '@/domain/time/types';
 
-import { getCourseEndDate, listDosesUntil } from './course';
-import { getDoseStatus } from './doses';
-import type { DoseStatus, MedicationRecord, ScheduledDose } from './types';
+import { getCourseEndDate, MAX_DOSE_INTERVAL_DAYS } from './course';
+import { getDoseStatus, listDoses } from './doses';
+import { MAX_DAILY_DOSE_COUNT, type MedicationRecord, type ScheduledDose } from './types';
+import { getLoggedWallClocks, listUnloggedDates } from './unloggedDoses';
 
-const PROGRESS_HORIZON_DAYS = 31;
 const MAX_SEGMENT_COUNT = 14;
 const MIN_UPCOMING_SEGMENT_COUNT = 3;
+/** A course that ends later than this shows no total. */
+const MAX_TOTAL_HORIZON_DAYS = 120;
 
-export interface CourseDoses {
-  doses: ScheduledDose[];
-  /** False when the course goes on beyond the listed doses. */
-  isComplete: boolean;
+/** The part of a course's progress that changes only with its data and the date. */
+interface CourseSummary {
+  taken: number;
+  skipped: number;
+  notRecorded: number;
+  missedBeforeYesterday: number;
+  total: number | null;
+  /** The doses around today, or the last ones of an ended course. */
+  nearbyDoses: ScheduledDose[];
 }
 
-export function listCourseDoses(
+export function summarizeCourse(
   record: MedicationRecord,
   today: LocalDate,
   zone: TimeZone,
-): CourseDoses {
-  const horizon = addDays(today, PROGRESS_HORIZON_DAYS);
-  const endDate = getCourseEndDate(record.periods);
+): CourseSummary {
+  const { logs, periods, enteredOn } = record;
+  const endDate = getCourseEndDate(periods);
   const hasEnded = !record.active || record.cycleEndedAt !== null;
+  const hasTotal =
+    hasEnded || (endDate !== null && endDate <= addDays(today, MAX_TOTAL_HORIZON_DAYS));
+  const end = hasTotal
+    ? (endDate ?? today)
+    : addDays(today, MIN_UPCOMING_SEGMENT_COUNT * MAX_DOSE_INTERVAL_DAYS);
+  const unloggedDates = listUnloggedDates(record, getLoggedWallClocks(record), { end }, zone);
+
+  const doseDates = logs
+    .map((log) => log.scheduledDate)
+    .concat(unloggedDates)
+    .sort();
+  const pastCount = doseDates.filter((date) => date <= today).length;
+  const nearbyDates = doseDates.slice(
+    Math.max(0, pastCount - MAX_SEGMENT_COUNT - MAX_DAILY_DOSE_COUNT),
+    pastCount + MAX_SEGMENT_COUNT,
+  );
+  const nearbyRange = { start: nearbyDates[0] ?? today, end: nearbyDates.at(-1) ?? today };
+
+  const yesterday = addDays(today, -1);
+  const taken = logs.filter((log) => log.status === 'taken').length;
   return {
-    doses: listDosesUntil([record], horizon, zone),
-    isComplete: hasEnded || (endDate !== null && endDate <= horizon),
+    taken,
+    skipped: logs.length - taken,
+    notRecorded: unloggedDates.filter((date) => date < enteredOn).length,
+    missedBeforeYesterday: unloggedDates.filter((date) => date >= enteredOn && date < yesterday)
+      .length,
+    total: hasTotal ? doseDates.length : null,
+    nearbyDoses: listDoses([record], nearbyRange, zone),
   };
 }
 
-export function getCourseProgress({ doses, isComplete }: CourseDoses, now: Instant) {
-  const statuses = doses.map((dose) => getDoseStatus(dose, now));
-  const countStatus = (status: DoseStatus) => statuses.filter((other) => other === status).length;
-  const pastCount = statuses.length - countStatus('upcoming');
+export function getCourseProgress(summary: CourseSummary, { now, today }: ClockReading) {
+  const { missedBeforeYesterday, nearbyDoses, ...counts } = summary;
+  const yesterday = addDays(today, -1);
+  const statuses = nearbyDoses.map((dose) => getDoseStatus(dose, now));
+  const recentlyMissedDoses = nearbyDoses.filter(
+    (dose, index) => dose.date >= yesterday && statuses[index] === 'missed',
+  );
+  const pastCount = statuses.filter((status) => status !== 'upcoming').length;
   const segmentEnd = Math.min(
     statuses.length,
     Math.max(pastCount + MIN_UPCOMING_SEGMENT_COUNT, MAX_SEGMENT_COUNT),
   );
   return {
-    taken: countStatus('taken'),
-    missed: countStatus('missed'),
-    skipped: countStatus('skipped'),
-    notRecorded: countStatus('notRecorded'),
-    total: isComplete ? statuses.length : null,
+    ...counts,
+    missed: missedBeforeYesterday + recentlyMissedDoses.length,
     /** The statuses of the doses around now. */
     segments: statuses.slice(Math.max(0, segmentEnd - MAX_SEGMENT_COUNT), segmentEnd),
   };

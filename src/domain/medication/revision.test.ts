@@ -10,11 +10,13 @@ import {
   buildPrescription,
 } from '@dev/testing/medication';
 
-import { getCourseStatus, listDosesUntil } from './course';
+import { getCourseStatus } from './course';
 import { getDoseKey, getDoseStatus, isDosePending, listDoses, listDosesOn } from './doses';
 import { draftRevision } from './draft';
-import { countMissedDoses } from './missedDoses';
+import { listHistoryDates } from './history';
+import { getCourseProgress, summarizeCourse } from './progress';
 import { FREQUENCIES, medicationScheduleSchema } from './types';
+import { countMissedDoses, getLoggedWallClocks } from './unloggedDoses';
 
 const ID = '00000000-0000-4000-8000-000000000000';
 
@@ -82,6 +84,10 @@ function checkEachEdit(check) {
   );
 }
 
+function listDosesUntil(record, end, zone) {
+  return listDoses([record], { start: addDays(end, -21), end }, zone);
+}
+
 function describeDose({ date, time, doseAmount, log }) {
   return [date, time, doseAmount, log?.id];
 }
@@ -96,7 +102,7 @@ function isRecurringChange({ before, clock }) {
 it('never alters a dose before today', () => {
   checkEachEdit(({ before, after, clock }) => {
     const listPastDoses = (record) =>
-      listDosesUntil([record], addDays(clock.today, -1), clock.zone).map(describeDose).sort();
+      listDosesUntil(record, addDays(clock.today, -1), clock.zone).map(describeDose).sort();
 
     expect(listPastDoses(after)).toEqual(listPastDoses(before));
   });
@@ -104,7 +110,7 @@ it('never alters a dose before today', () => {
 
 it('lists each log exactly once', () => {
   checkEachEdit(({ after, clock }) => {
-    const doses = listDosesUntil([after], addDays(clock.today, 7), clock.zone);
+    const doses = listDosesUntil(after, addDays(clock.today, 7), clock.zone);
 
     expect(doses.flatMap((dose) => dose.log?.id ?? []).sort()).toEqual(
       after.logs.map((log) => log.id).sort(),
@@ -114,7 +120,7 @@ it('lists each log exactly once', () => {
 
 it('never lists a dose twice', () => {
   checkEachEdit(({ after, clock }) => {
-    const keys = listDosesUntil([after], addDays(clock.today, 7), clock.zone).map(getDoseKey);
+    const keys = listDosesUntil(after, addDays(clock.today, 7), clock.zone).map(getDoseKey);
 
     expect(new Set(keys).size).toBe(keys.length);
   });
@@ -155,14 +161,36 @@ it('leaves valid, ordered and disjoint periods', () => {
 
 it('counts as many missed doses as it lists', () => {
   checkEachEdit(({ before, clock: { today, zone } }) => {
-    const wallClocks = new Set(before.logs.map((log) => log.scheduledDate + log.scheduledTime));
-    const missedDoses = listDosesUntil([before], addDays(today, 2), zone).filter(
+    const wallClocks = getLoggedWallClocks(before);
+    const missedDoses = listDosesUntil(before, addDays(today, 2), zone).filter(
       (dose) => getDoseStatus(dose, '2030-01-01T00:00:00Z') === 'missed',
     );
 
     expect(
       countMissedDoses(before, wallClocks, { start: '2026-01-01', end: addDays(today, 2) }, zone),
     ).toBe(missedDoses.length);
+  });
+});
+
+it('shows as many missed doses on Meds as it lists', () => {
+  checkEachEdit(({ before, clock }) => {
+    const missedDoses = listDosesUntil(before, clock.today, clock.zone).filter(
+      (dose) => getDoseStatus(dose, clock.now) === 'missed',
+    );
+
+    expect(getCourseProgress(summarizeCourse(before, clock.today, clock.zone), clock).missed).toBe(
+      missedDoses.length,
+    );
+  });
+});
+
+it('gives the history exactly the days that have a dose', () => {
+  checkEachEdit(({ before, clock: { today, zone } }) => {
+    const dates = listDosesUntil(before, today, zone).map((dose) => dose.date);
+
+    expect(listHistoryDates([before], today, zone).all).toEqual(
+      [...new Set(dates)].sort().reverse(),
+    );
   });
 });
 

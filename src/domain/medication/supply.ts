@@ -1,8 +1,7 @@
 import { addDays, getDaysBetween, getWeekday } from '@/domain/time/calendar';
 import type { ClockReading, LocalDate } from '@/domain/time/types';
 
-import { getCourseEndDate, listNextDoses } from './course';
-import { isDosePending, listDoses } from './doses';
+import { getCourseEndDate, iteratePendingDoses, listNextDoses } from './course';
 import type { DoseLog, DoseUnit, MedicationRecord, Supply } from './types';
 
 const SUPPLY_WARNING_DAYS = 3;
@@ -68,25 +67,24 @@ export function adjustSupply(
 export function forecastSupply(
   record: MedicationRecord,
   supply: Supply,
-  { now, today, zone }: ClockReading,
+  clock: ClockReading,
 ): SupplyForecast {
   if (needsRecount({ ...record, supply }, supply.unit)) {
     return { status: 'otherUnit' };
   }
-  const end = addDays(today, SUPPLY_FORECAST_DAYS);
-  const doses = listDoses([record], { start: addDays(today, -1), end }, zone).filter((dose) =>
-    isDosePending(dose, now),
-  );
+  const end = addDays(clock.today, SUPPLY_FORECAST_DAYS);
+  const coveredDates: LocalDate[] = [];
   let remainingAmount = getRemainingAmount(record.logs, supply);
-  for (const dose of doses) {
+  for (const dose of iteratePendingDoses(record, end, clock)) {
     if (dose.unit !== supply.unit) {
       return { status: 'otherUnit' };
     }
     remainingAmount = roundAmount(remainingAmount - dose.doseAmount);
     if (remainingAmount < 0) {
-      const lastCoveredDate = doses.filter(({ date }) => date < dose.date).at(-1)?.date ?? null;
+      const lastCoveredDate = coveredDates.filter((date) => date < dose.date).at(-1) ?? null;
       return { status: 'short', shortfallDate: dose.date, lastCoveredDate };
     }
+    coveredDates.push(dose.date);
   }
   const courseEndDate = getCourseEndDate(record.periods);
   return { status: courseEndDate !== null && courseEndDate <= end ? 'complete' : 'lasting' };

@@ -14,9 +14,14 @@ import {
   SegmentedControl,
   StackScreen,
 } from '@/components/ui';
-import { getDoseKey } from '@/domain/medication/doses';
-import { filterUnloggedDays, listHistoryDays, type HistoryDay } from '@/domain/medication/history';
+import { getDoseKey, listDoses } from '@/domain/medication/doses';
+import {
+  filterDatesAwaitingLog,
+  isDoseAwaitingLog,
+  listHistoryDates,
+} from '@/domain/medication/history';
 import type { DoseReference, MedicationRecord } from '@/domain/medication/types';
+import type { LocalDate } from '@/domain/time/types';
 import { useCycleMedications } from '@/hooks/queries/useMedications';
 import { useClock } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -30,13 +35,44 @@ interface HistoryListProps {
   onDosePress(dose: DoseReference): void;
 }
 
-function HistoryList({ records, onDosePress }: HistoryListProps) {
+interface HistoryDayProps extends HistoryListProps {
+  date: LocalDate;
+  showsLogged: boolean;
+}
+
+function HistoryDay({ records, date, showsLogged, onDosePress }: HistoryDayProps) {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatter();
   const { now, today, zone } = useClock();
+  const doses = useMemo(
+    () => listDoses(records, { start: date, end: date }, zone),
+    [records, date, zone],
+  );
+  const count = doses.filter((dose) => dose.log?.status === 'taken').length;
+  return (
+    <Column gap="sm">
+      <SectionHeader
+        title={formatRelativeDate(date, today, 'long')}
+        detail={t('medication.list.takenOfTotal', { count, total: doses.length })}
+      />
+      <ListCard>
+        {doses
+          .filter((dose) => showsLogged || isDoseAwaitingLog(dose, now))
+          .map((dose) => (
+            <DoseRow key={getDoseKey(dose)} dose={dose} onPress={onDosePress} />
+          ))}
+      </ListCard>
+    </Column>
+  );
+}
+
+function HistoryList({ records, onDosePress }: HistoryListProps) {
+  const { t } = useTranslation();
+  const clock = useClock();
+  const { today, zone } = clock;
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
-  const days = useMemo(() => listHistoryDays(records, today, zone), [records, today, zone]);
-  if (days.length === 0) {
+  const dates = useMemo(() => listHistoryDates(records, today, zone), [records, today, zone]);
+  if (dates.all.length === 0) {
     return (
       <EmptyState
         icon="history"
@@ -46,29 +82,21 @@ function HistoryList({ records, onDosePress }: HistoryListProps) {
     );
   }
 
-  function renderDay({ item: day }: { item: HistoryDay }) {
+  function renderDay({ item: date }: { item: LocalDate }) {
     return (
-      <Column gap="sm">
-        <SectionHeader
-          title={formatRelativeDate(day.date, today, 'long')}
-          detail={t('medication.list.takenOfTotal', {
-            count: day.takenCount,
-            total: day.doseCount,
-          })}
-        />
-        <ListCard>
-          {day.doses.map((dose) => (
-            <DoseRow key={getDoseKey(dose)} dose={dose} onPress={onDosePress} />
-          ))}
-        </ListCard>
-      </Column>
+      <HistoryDay
+        records={records}
+        date={date}
+        showsLogged={filter === 'all'}
+        onDosePress={onDosePress}
+      />
     );
   }
 
   return (
     <FlatList
-      data={filter === 'all' ? days : filterUnloggedDays(days, now)}
-      keyExtractor={(day) => day.date}
+      data={filter === 'all' ? dates.all : filterDatesAwaitingLog(records, dates.unlogged, clock)}
+      keyExtractor={(date) => date}
       renderItem={renderDay}
       initialNumToRender={INITIAL_DAY_COUNT}
       maxToRenderPerBatch={INITIAL_DAY_COUNT}

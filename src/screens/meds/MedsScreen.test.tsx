@@ -192,6 +192,19 @@ describe('editing a medication', () => {
   });
 });
 
+it('filters the history to the doses whose time has come and that have no log', async () => {
+  await renderToday({ medications: [{ ...TAKEN_COURSE, takenUntil: '2027-01-12T23:00:00Z' }] });
+  await openTab('Meds');
+  await press('Dose history');
+
+  await press('Not logged', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Gonal-f 225 IU' })).toHaveTextContent(
+    /20:00 · Missed/,
+  );
+  expect(screen.queryByRole('heading', { name: 'Today' })).toBeNull();
+});
+
 describe('supplies', () => {
   async function renderWithSupply(amount) {
     await renderToday({ now: '2027-01-11T20:00:00Z', medications: [{}] });

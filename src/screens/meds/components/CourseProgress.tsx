@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useSupplyText } from '@/components/dose/useSupplyText';
 import { Badge, Row, Text } from '@/components/ui';
-import { getCourseProgress, listCourseDoses } from '@/domain/medication/progress';
+import { getCourseProgress, summarizeCourse } from '@/domain/medication/progress';
 import { forecastSupply } from '@/domain/medication/supply';
 import type { MedicationRecord } from '@/domain/medication/types';
 import { useClock } from '@/hooks/useClock';
@@ -22,9 +22,9 @@ export function CourseProgress({ record, isActive }: CourseProgressProps) {
   const styles = useStyles();
   const { describeForecast } = useSupplyText();
   const clock = useClock();
-  const { now, today, zone } = clock;
-  const courseDoses = useMemo(() => listCourseDoses(record, today, zone), [record, today, zone]);
-  const progress = getCourseProgress(courseDoses, now);
+  const { today, zone } = clock;
+  const courseSummary = useMemo(() => summarizeCourse(record, today, zone), [record, today, zone]);
+  const progress = getCourseProgress(courseSummary, clock);
   const { taken: count, total } = progress;
   const summary = [
     total
