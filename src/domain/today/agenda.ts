@@ -41,7 +41,7 @@ export function getTriggerPhase(shot: TriggerShot, now: Instant): TriggerPhase |
   return -remainingMinutes < TRIGGER_LATE_MINUTES ? 'due' : 'late';
 }
 
-export function listTriggerShots(cycles: readonly CycleDetail[]): TriggerShot[] {
+function listTriggerShots(cycles: readonly CycleDetail[]): TriggerShot[] {
   return cycles.flatMap(({ triggerShot }) => triggerShot ?? []);
 }
 

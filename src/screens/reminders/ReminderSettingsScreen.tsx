@@ -12,6 +12,7 @@ import {
   SectionHeader,
   StackScreen,
 } from '@/components/ui';
+import { MAX_REMINDER_LEAD_MINUTES } from '@/domain/profile/types';
 import { useProfile, useUpdateProfile } from '@/hooks/queries/useProfile';
 import { useFormatter } from '@/hooks/useFormatter';
 
@@ -19,7 +20,7 @@ import { DeliveryCard } from './components/DeliveryCard';
 import { NamesCard } from './components/NamesCard';
 import { QuietHoursCard } from './components/QuietHoursCard';
 
-const LEAD_MINUTE_CHOICES = [0, 5, 10, 15, 30, 60];
+const LEAD_MINUTE_CHOICES = [0, 5, 10, 15, 30, MAX_REMINDER_LEAD_MINUTES];
 
 function LeadTimeCard({ value, onChange }: { value: number; onChange(minutes: number): void }) {
   const { t } = useTranslation();
