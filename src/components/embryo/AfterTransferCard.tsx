@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '@/components/ui';
 import type { CycleDetail } from '@/domain/cycle/types';
 import {
+  getDaysToTest,
   getHcgDoubling,
   getPregnancyDating,
   getTransferDate,
@@ -22,10 +23,11 @@ interface TransferProps {
   transferDate: LocalDate;
 }
 
-function WaitRow({ transferDate }: TransferProps) {
+function WaitRow({ cycle, transferDate }: TransferProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
-  const daysPastTransfer = getDaysBetween(transferDate, useToday());
+  const today = useToday();
+  const daysPastTransfer = getDaysBetween(transferDate, today);
+  const daysToTest = getDaysToTest(cycle, today);
   return (
     <ListRow
       icon="timer-sand"
@@ -34,7 +36,11 @@ function WaitRow({ transferDate }: TransferProps) {
           ? t('embryo.afterTransfer.daysPast', { count: daysPastTransfer })
           : t('embryo.afterTransfer.transferDay')
       }
-      subtitle={t('embryo.afterTransfer.transferDate', { date: formatDate(transferDate, 'long') })}
+      subtitle={
+        daysToTest === null
+          ? undefined
+          : t('embryo.afterTransfer.daysToTest', { count: daysToTest })
+      }
     />
   );
 }

@@ -30,6 +30,13 @@ export function getTransferDate(cycle: Pick<CycleDetail, 'stages'>): LocalDate |
   return stage?.status === 'done' ? stage.plannedStart : null;
 }
 
+/** Null once the test is done or its date has passed. */
+export function getDaysToTest(cycle: Pick<CycleDetail, 'stages'>, today: LocalDate): number | null {
+  const stage = findStage(cycle, 'pregnancy_test');
+  const isAhead = stage?.status === 'upcoming' || stage?.status === 'current';
+  return isAhead && stage.plannedStart >= today ? getDaysBetween(today, stage.plannedStart) : null;
+}
+
 function getElapsedHours(earlier: HormoneResult, later: HormoneResult, zone: TimeZone): number {
   if (earlier.sampledTime === null || later.sampledTime === null) {
     return getDaysBetween(earlier.sampledOn, later.sampledOn) * 24;

@@ -115,7 +115,7 @@ describe('Today after a transfer', () => {
     await renderApp(afterTransfer);
 
     expect(screen.getByText('4 days past transfer')).toBeOnTheScreen();
-    expect(screen.getByText(/test expected in about 6\sdays/i)).toBeOnTheScreen();
+    expect(screen.getByText('6 days to your pregnancy test')).toBeOnTheScreen();
   });
 
   it('shows the doubling time of two rising hCG values', async () => {
