@@ -80,6 +80,13 @@ const PREPARATIONS: Record<string, (page: Page) => Promise<unknown>> = {
     await chooseFile(page, await exportFromMe(page));
     await press(page, /^Restore$/);
   },
+  async 'restore-failed'(page) {
+    await chooseFile(page, await exportFromMe(page));
+    await setSqlFault(page, 'writeError');
+    await press(page, /^Restore$/);
+    await press(page, 'Replace');
+    await page.getByText('The restore didn’t finish').last().waitFor();
+  },
   'restore-truncated': async (page) => chooseFile(page, (await exportFromMe(page)).slice(0, 500)),
   'restore-invalid': async (page) =>
     chooseFile(page, (await exportFromMe(page)).replace('"20:00"', '"25:00"')),

@@ -55,7 +55,7 @@ export const legal = {
       },
       {
         heading: 'Crash reports',
-        body: 'Crash reports are off until you turn them on. They go to Sentry, and hold the app’s version, your phone’s model and where the app failed, never your records.',
+        body: 'Crash reports are off until you turn them on. They go to Sentry, and hold the app’s version, your phone’s system version and where the app failed, never your records.',
       },
       {
         heading: 'Deleting your data',

@@ -27,8 +27,10 @@ export function ProfileCard({ profile }: { profile: Profile }) {
             </Text>
           </View>
           <Column isFlexible>
-            <Text variant="heading">{nickname}</Text>
-            <Text variant="caption" tone="neutral">
+            <Text variant="heading" numberOfLines={1}>
+              {nickname}
+            </Text>
+            <Text variant="caption" tone="neutral" numberOfLines={2}>
               {details}
             </Text>
           </Column>
