@@ -7,6 +7,7 @@ import { chromium, type Browser, type Page } from '@playwright/test';
 
 import { getChromiumLaunchOptions } from '../browser/chromium';
 import { startPreviewServer } from '../browser/previewServer';
+import { enlargeText } from './enlargeText';
 import type { Screenshot } from './screenshot';
 
 const VARIANTS = {
@@ -41,23 +42,6 @@ async function loadScreenshots(): Promise<Screenshot[]> {
   return screenshots.filter(
     ({ name }) => nameFilters.length === 0 || nameFilters.some((filter) => name.includes(filter)),
   );
-}
-
-/** Approximates a phone's 200% text size, with the cap that `Text` puts on large variants. */
-async function enlargeText(page: Page): Promise<void> {
-  await page.evaluate(() => {
-    const sizes = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')]
-      .filter((element) => element.ariaHidden !== 'true')
-      .map((element) => {
-        const { fontSize, lineHeight } = getComputedStyle(element);
-        return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
-      });
-    for (const { element, fontSize, lineHeight } of sizes) {
-      const scale = fontSize > 24 || element.closest('[role="tab"]') ? 1.4 : 2;
-      element.style.fontSize = `${fontSize * scale}px`;
-      element.style.lineHeight = `${lineHeight * scale}px`;
-    }
-  });
 }
 
 async function assertAccessible(page: Page): Promise<void> {
