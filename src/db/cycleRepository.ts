@@ -40,6 +40,11 @@ export function listCycles(connection: Connection): Promise<Cycle[]> {
   return cycleTable.select(connection, CYCLE_ORDER);
 }
 
+export async function countCycles(connection: Connection): Promise<number> {
+  const [row] = await connection.execute('SELECT count(*) AS cycleCount FROM cycle');
+  return Number(row?.cycleCount);
+}
+
 export function listCycleDetails(connection: Connection): Promise<CycleDetail[]> {
   return selectCycleDetails(connection, CYCLE_ORDER);
 }

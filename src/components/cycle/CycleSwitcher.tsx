@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, Icon, OptionCard, Sheet, Text, Touchable } from '@/components/ui';
+import { Column, Icon, OptionCard, QueryState, Sheet, Text, Touchable } from '@/components/ui';
 import type { Cycle } from '@/domain/cycle/types';
-import { useCycles, useSelectedCycle } from '@/hooks/queries/useCycles';
+import { useCycleCount, useCycles, useSelectedCycle } from '@/hooks/queries/useCycles';
 import { useFormatter } from '@/hooks/useFormatter';
 import { selectCycle } from '@/store/selectedCycleStore';
 import { SPACING } from '@/theme';
@@ -12,16 +12,10 @@ import { SPACING } from '@/theme';
 /** The header does not scroll, so its text scales no more than the title above it. */
 const MAX_LABEL_SCALE = 1.4;
 
-/** The subtitle of a tab: names the selected cycle, and opens the list when there are several. */
-export function CycleSwitcher() {
+function CycleOptions({ selectedId, onSelected }: { selectedId: string; onSelected(): void }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const cycles = useCycles().data ?? [];
-  const selectedCycle = useSelectedCycle().data;
-  const [isOpen, setIsOpen] = useState(false);
-  if (!selectedCycle) {
-    return null;
-  }
+  const cyclesQuery = useCycles();
 
   function describeCycle(cycle: Cycle): string {
     const status = t(
@@ -31,12 +25,45 @@ export function CycleSwitcher() {
     return [formatDate(cycle.startDate, 'withYear'), status, ...outcome].join(' · ');
   }
 
+  return (
+    <QueryState query={cyclesQuery}>
+      {(cycles) => (
+        <Column role="radiogroup" gap="sm">
+          {cycles.map((cycle) => (
+            <OptionCard
+              key={cycle.id}
+              title={t(`cycle.protocols.${cycle.protocol}`)}
+              subtitle={describeCycle(cycle)}
+              isSelected={cycle.id === selectedId}
+              onPress={() => {
+                selectCycle(cycle.id);
+                onSelected();
+              }}
+            />
+          ))}
+        </Column>
+      )}
+    </QueryState>
+  );
+}
+
+/** The subtitle of a tab: names the selected cycle, and opens the list when there are several. */
+export function CycleSwitcher() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const cycleCount = useCycleCount().data ?? 0;
+  const selectedCycle = useSelectedCycle().data;
+  const [isOpen, setIsOpen] = useState(false);
+  if (!selectedCycle) {
+    return null;
+  }
+
   const { protocol, startDate, endedOn } = selectedCycle;
   const label = t(endedOn ? 'cycle.switcher.endedLabel' : 'cycle.switcher.label', {
     protocol: t(`cycle.protocols.${protocol}`),
     date: formatDate(endedOn ?? startDate, endedOn ? 'withYear' : 'short'),
   });
-  if (cycles.length < 2) {
+  if (cycleCount < 2) {
     return (
       <Text variant="caption" tone="neutral" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {label}
@@ -61,20 +88,7 @@ export function CycleSwitcher() {
         <Icon name="chevron-down" size={18} tone="brand" />
       </Touchable>
       <Sheet isVisible={isOpen} title={t('cycle.switcher.title')} onClose={() => setIsOpen(false)}>
-        <Column role="radiogroup" gap="sm">
-          {cycles.map((cycle) => (
-            <OptionCard
-              key={cycle.id}
-              title={t(`cycle.protocols.${cycle.protocol}`)}
-              subtitle={describeCycle(cycle)}
-              isSelected={cycle.id === selectedCycle.id}
-              onPress={() => {
-                selectCycle(cycle.id);
-                setIsOpen(false);
-              }}
-            />
-          ))}
-        </Column>
+        <CycleOptions selectedId={selectedCycle.id} onSelected={() => setIsOpen(false)} />
       </Sheet>
     </>
   );

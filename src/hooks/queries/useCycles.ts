@@ -2,6 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 
 import {
   completeStage,
+  countCycles,
   createCycle,
   deleteCycle,
   endCycle,
@@ -20,6 +21,10 @@ import { useDatabaseMutation, useDatabaseQuery } from './useDatabase';
 /** Every cycle without its stages: active ones first, then the latest start first. */
 export function useCycles() {
   return useDatabaseQuery(['cycles'], listCycles);
+}
+
+export function useCycleCount() {
+  return useDatabaseQuery(['cycleCount'], countCycles);
 }
 
 export function useCycle(cycleId: string) {
