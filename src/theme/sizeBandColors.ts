@@ -2,17 +2,17 @@ import type { SizeBand } from '@/domain/result/follicles';
 
 import { useTheme } from './ThemeProvider';
 
-/** `foreground` is readable on `background`. Contrast with the card grows with the band. */
+/** `foreground` is readable on `background`. */
 type SizeBandColors = Record<SizeBand, { foreground: string; background: string }>;
 
-const LIGHT_BAND_COLORS: SizeBandColors = {
+export const LIGHT_BAND_COLORS: SizeBandColors = {
   under10: { foreground: '#07303A', background: '#BFE1E5' },
   from10: { foreground: '#07303A', background: '#6CB6C4' },
   from14: { foreground: '#FFFFFF', background: '#0E5F72' },
   from18: { foreground: '#FFFFFF', background: '#7550B0' },
 };
 
-const DARK_BAND_COLORS: SizeBandColors = {
+export const DARK_BAND_COLORS: SizeBandColors = {
   under10: { foreground: '#E6E8EA', background: '#1F5360' },
   from10: { foreground: '#04181D', background: '#4597A8' },
   from14: { foreground: '#07303A', background: '#A9DADF' },

@@ -163,7 +163,8 @@ export function MeasurementFields({ rowIndex, inputRef, children }: MeasurementF
 
 const useStyles = createStyles(({ colors }) => ({
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  valueBox: { flexGrow: 1, flexBasis: 128 },
+  // Takes nearly all the spare width, while a control that wraps can still fill its own line.
+  valueBox: { flexGrow: 100, flexBasis: 128 },
   comparator: {
     width: MIN_TOUCH_SIZE,
     alignItems: 'center',

@@ -1,5 +1,7 @@
+import { useRef } from 'react';
 import { Controller, FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { useRecheckedSave } from '@/components/result/useRecheckedSave';
 import { useResultText } from '@/components/result/useResultText';
@@ -8,6 +10,7 @@ import {
   DateTimeField,
   FormTextField,
   QueryScreen,
+  SCREEN_CONTENT_STYLE,
   StackScreen,
   Text,
 } from '@/components/ui';
@@ -35,6 +38,7 @@ function FollicleScanForm({ cycleId, scan }: { cycleId: string; scan?: FollicleS
   const { formatDate } = useFormatter();
   const { formatMillimetres } = useResultText();
   const today = useToday();
+  const scrollView = useRef<ScrollView>(null);
   const form = useFollicleScanForm(scan);
   const { discardSheet, leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const deleteMutation = useDeleteFollicleScan();
@@ -57,62 +61,72 @@ function FollicleScanForm({ cycleId, scan }: { cycleId: string; scan?: FollicleS
   return (
     <StackScreen
       title={t(scan ? 'result.follicleForm.editTitle' : 'result.follicleForm.addTitle')}
+      isScrollable={false}
       footer={<Button label={t('common.save')} isBusy={isSaving} onPress={submit} />}
     >
-      <FieldPair>
-        <Controller
-          control={form.control}
-          name="scannedOn"
-          render={({ field }) => (
-            <DateTimeField
-              mode="date"
-              label={t('result.follicleForm.date')}
-              maxDate={today}
-              value={field.value}
-              onChange={field.onChange}
+      <ScrollView
+        ref={scrollView}
+        contentContainerStyle={SCREEN_CONTENT_STYLE}
+        keyboardShouldPersistTaps="handled"
+      >
+        <FieldPair>
+          <Controller
+            control={form.control}
+            name="scannedOn"
+            render={({ field }) => (
+              <DateTimeField
+                mode="date"
+                label={t('result.follicleForm.date')}
+                maxDate={today}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+          <FormTextField
+            control={form.control}
+            name="liningText"
+            label={t('result.follicleForm.lining')}
+            suffix={t('result.follicleForm.unit')}
+            returnKeyType="done"
+            isDecimal
+          />
+        </FieldPair>
+        <Text variant="caption" tone="neutral">
+          {t('result.follicleForm.sizeHint')}
+        </Text>
+        <FormProvider {...form}>
+          {SIDES.map((side) => (
+            <OvaryFields
+              key={side}
+              side={side}
+              onScrollTo={(y) => scrollView.current?.scrollTo({ y })}
             />
-          )}
-        />
+          ))}
+        </FormProvider>
         <FormTextField
           control={form.control}
-          name="liningText"
-          label={t('result.follicleForm.lining')}
-          suffix={t('result.follicleForm.unit')}
-          returnKeyType="done"
-          isDecimal
+          name="note"
+          label={t('result.follicleForm.note')}
+          maxLength={MAX_SCAN_NOTE_LENGTH}
+          multiline
           isOptional
         />
-      </FieldPair>
-      <Text variant="caption" tone="neutral">
-        {t('result.follicleForm.sizeHint')}
-      </Text>
-      <FormProvider {...form}>
-        {SIDES.map((side) => (
-          <OvaryFields key={side} side={side} />
-        ))}
-      </FormProvider>
-      <FormTextField
-        control={form.control}
-        name="note"
-        label={t('result.follicleForm.note')}
-        maxLength={MAX_SCAN_NOTE_LENGTH}
-        multiline
-        isOptional
-      />
-      {scan && (
-        <DeleteRecordButton
-          label={t('result.follicleForm.delete')}
-          confirmationTitle={t('result.follicleForm.deleteTitle')}
-          confirmationMessage={t('result.follicleForm.deleteMessage', {
-            date: formatDate(scan.scannedOn),
-          })}
-          onDelete={() =>
-            deleteMutation.mutate(scan.id, {
-              onSuccess: () => leaveWithToast(t('result.follicleForm.deleted')),
-            })
-          }
-        />
-      )}
+        {scan && (
+          <DeleteRecordButton
+            label={t('result.follicleForm.delete')}
+            confirmationTitle={t('result.follicleForm.deleteTitle')}
+            confirmationMessage={t('result.follicleForm.deleteMessage', {
+              date: formatDate(scan.scannedOn),
+            })}
+            onDelete={() =>
+              deleteMutation.mutate(scan.id, {
+                onSuccess: () => leaveWithToast(t('result.follicleForm.deleted')),
+              })
+            }
+          />
+        )}
+      </ScrollView>
       {recheckSheet}
       {discardSheet}
     </StackScreen>

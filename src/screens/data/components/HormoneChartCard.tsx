@@ -59,21 +59,19 @@ function PointReadout({ series, point, previousPoint }: PointReadoutProps) {
           formatVisitDate(result.sampledOn, result.sampledTime),
         )}
       </Text>
-      <Row gap="xs" style={styles.readoutLine}>
-        <Row gap="xs" style={styles.quantity}>
-          <Text variant="display">{formatValue(result)}</Text>
-          <Text>{result.unit}</Text>
-        </Row>
-        {change && (
-          <Column>
-            <ChangeBadge change={change} />
-          </Column>
-        )}
+      <Row gap="xs" style={styles.quantity}>
+        <Text variant="display">{formatValue(result)}</Text>
+        <Text>{result.unit}</Text>
       </Row>
-      {convertedQuantity && (
-        <Text variant="caption" tone="neutral">
-          {formatConvertedQuantity({ ...result, ...convertedQuantity })}
-        </Text>
+      {(convertedQuantity || series.points.length > 1) && (
+        <Row gap="sm" style={styles.details}>
+          {convertedQuantity && (
+            <Text variant="caption" tone="neutral">
+              {formatConvertedQuantity({ ...result, ...convertedQuantity })}
+            </Text>
+          )}
+          {change && <ChangeBadge change={change} />}
+        </Row>
       )}
     </Column>
   );
@@ -156,6 +154,7 @@ export function HormoneChartCard({ series }: { series: HormoneSeries }) {
 }
 
 const styles = StyleSheet.create({
-  readoutLine: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  quantity: { flexShrink: 1, flexWrap: 'wrap', alignItems: 'baseline' },
+  quantity: { flexWrap: 'wrap', alignItems: 'baseline' },
+  // As high as the badge, so that the chart stays still while a finger moves across it.
+  details: { minHeight: 24, flexWrap: 'wrap', marginTop: 2 },
 });

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -48,10 +49,17 @@ function SizeChip({ sizeMm, onRemove }: { sizeMm: number; onRemove(): void }) {
   );
 }
 
+interface OvaryFieldsProps {
+  side: Side;
+  /** Scrolls the form to `offset`. */
+  onScrollTo(offset: number): void;
+}
+
 /** The sizes and the count of small follicles on one side. */
-export function OvaryFields({ side }: { side: Side }) {
+export function OvaryFields({ side, onScrollTo }: OvaryFieldsProps) {
   const { t } = useTranslation();
   const { parseNumber } = useFormatter();
+  const cardOffset = useRef(0);
   const parseTypedSizes = useTypedSizeParser();
   const { control, getValues, setError, clearErrors } = useFormContext<FollicleScanValues>();
   const { field: sizes } = useController({ control, name: `${side}.sizesMm` });
@@ -69,16 +77,27 @@ export function OvaryFields({ side }: { side: Side }) {
     }
   }
 
+  function addAndRevealSizes(): void {
+    addTypedSizes();
+    // The keyboard leaves only the input in view, which would hide the new chip or the error.
+    onScrollTo(cardOffset.current);
+  }
+
   function changeSizeText(text: string): void {
     clearErrors(sizeText.name);
     sizeText.onChange(text);
     if (endsWithSizeSeparator(text)) {
-      addTypedSizes();
+      addAndRevealSizes();
     }
   }
 
   return (
-    <Card gap="sm">
+    <Card
+      gap="sm"
+      onLayout={({ nativeEvent }) => {
+        cardOffset.current = nativeEvent.layout.y;
+      }}
+    >
       <SectionHeader
         title={t(`result.follicleForm.ovary.${side}`)}
         detail={count > 0 ? t('result.follicles.count', { count }) : undefined}
@@ -96,7 +115,7 @@ export function OvaryFields({ side }: { side: Side }) {
           maxLength={MAX_SIZE_TEXT_LENGTH}
           value={sizeText.value}
           onChangeText={changeSizeText}
-          onSubmitEditing={addTypedSizes}
+          onSubmitEditing={addAndRevealSizes}
           onEndEditing={addTypedSizes}
         />
         <FormTextField

@@ -130,5 +130,5 @@ const useStyles = createStyles(({ tones }) => ({
   saved: { borderColor: tones.info.foreground },
   header: { alignItems: 'flex-start', marginLeft: SPACING.xs, marginRight: -SPACING.sm },
   heading: { flexWrap: 'wrap' },
-  dateButton: { minWidth: 80, paddingHorizontal: SPACING.md },
+  dateButton: { flexGrow: 1, minWidth: 80, paddingHorizontal: SPACING.md },
 }));
