@@ -85,12 +85,14 @@ function WreathArt({ color }: ArtProps) {
           fillOpacity={MARK.leafOpacity}
         >
           <Path d="M0 146A146 146 0 0 0 66 -130" fill="none" />
-          {WREATH_LEAF_ANGLES.map((angle, index) => (
-            <Path
-              key={angle}
-              d={LEAF_PATH}
-              transform={`rotate(${-angle}) translate(0 146) scale(1 ${index % 2 ? 1 : -1})`}
-            />
+          {WREATH_LEAF_ANGLES.map((angle) => (
+            <G key={angle}>
+              <Path d={LEAF_PATH} transform={`rotate(${-angle}) translate(0 146) scale(0.9)`} />
+              <Path
+                d={LEAF_PATH}
+                transform={`rotate(${-angle - 5}) translate(0 146) scale(1 -1)`}
+              />
+            </G>
           ))}
         </G>
       ))}

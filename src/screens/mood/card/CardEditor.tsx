@@ -39,7 +39,13 @@ function createFormSchema(t: TFunction, profile: Profile) {
     message: z
       .string()
       .overwrite(normalizeCardMessage)
-      .max(MAX_CARD_MESSAGE_LENGTH, t('mood.card.errors.tooLong', { max: MAX_CARD_MESSAGE_LENGTH }))
+      .max(MAX_CARD_MESSAGE_LENGTH, {
+        error: ({ input }) =>
+          t('mood.card.errors.tooLong', {
+            max: MAX_CARD_MESSAGE_LENGTH,
+            length: String(input).length,
+          }),
+      })
       .superRefine((message, context) => {
         const identifier = findIdentifier(message, profile);
         if (identifier) {

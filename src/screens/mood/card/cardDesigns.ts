@@ -47,7 +47,7 @@ export const CARD_DESIGNS: Record<CardStyle, CardDesign> = {
     gradient: ['#3B2568', '#7550B0'],
     textColor: '#FFFFFF',
     artColor: '#E3D2FA',
-    textBox: { top: 122, height: 206, inset: 78 },
+    textBox: { top: 130, height: 206, inset: 76 },
     justifyContent: 'center',
     textAlign: 'center',
     titleSize: 28,

@@ -5,7 +5,16 @@ import { View } from 'react-native';
 
 import { MoodFace } from '@/components/mood/MoodFace';
 import { getMoodName } from '@/components/mood/moodLabels';
-import { Button, Card, ErrorState, IconButton, Row, Text, Touchable } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  ErrorState,
+  IconButton,
+  Row,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { getMonthEnd, listMonthWeeks } from '@/domain/mood/calendar';
 import type { Mood } from '@/domain/mood/types';
 import { addMonths, getMonthStart } from '@/domain/time/calendar';
@@ -105,7 +114,7 @@ export function MoodCalendar() {
           </Text>
         ))}
       </View>
-      <View>
+      <Column gap="xs">
         {weeks.map((week) => (
           <View key={week[0]} style={styles.week}>
             {week.map((date) => (
@@ -117,7 +126,7 @@ export function MoodCalendar() {
             ))}
           </View>
         ))}
-      </View>
+      </Column>
       <View style={styles.footer}>
         {moodByDate.size > 0 && (
           <Button

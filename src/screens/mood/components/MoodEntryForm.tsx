@@ -30,6 +30,7 @@ import type { LocalDate } from '@/domain/time/types';
 import { useDeleteMoodEntry, useSaveMoodEntry } from '@/hooks/queries/useMoodEntries';
 import { useToday } from '@/hooks/useClock';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useSingleSubmit } from '@/hooks/useSingleSubmit';
 import { showToast } from '@/store/toastStore';
 
 function createFormSchema(t: TFunction) {
@@ -39,7 +40,10 @@ function createFormSchema(t: TFunction) {
     note: z
       .string()
       .trim()
-      .max(MAX_MOOD_NOTE_LENGTH, t('mood.entry.noteTooLong', { max: MAX_MOOD_NOTE_LENGTH })),
+      .max(MAX_MOOD_NOTE_LENGTH, {
+        error: ({ input }) =>
+          t('mood.entry.noteTooLong', { max: MAX_MOOD_NOTE_LENGTH, length: String(input).length }),
+      }),
   });
 }
 
@@ -74,7 +78,7 @@ interface MoodEntryFormProps {
 export function MoodEntryForm({ title, date, storedEntry }: MoodEntryFormProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const saveEntry = useSaveMoodEntry();
+  const { submit, isSubmitted } = useSingleSubmit(useSaveMoodEntry());
   const deleteEntry = useDeleteMoodEntry();
   // Kept from the first render, so that the header does not change while the screen leaves.
   const [entry] = useState(storedEntry);
@@ -92,10 +96,7 @@ export function MoodEntryForm({ title, date, storedEntry }: MoodEntryFormProps) 
 
   const submitForm = handleSubmit(
     ({ mood, tags, note }) =>
-      saveEntry.mutate(
-        { date, mood, tags, note: note || null },
-        { onSuccess: () => leaveWithToast(t('mood.entry.saved')) },
-      ),
+      submit({ date, mood, tags, note: note || null }, () => leaveWithToast(t('mood.entry.saved'))),
     // The picker cannot take focus, and may be scrolled out of view while the note is typed.
     ({ mood }) => mood && showToast({ message: t('mood.entry.notSaved'), isError: true }),
   );
@@ -112,7 +113,7 @@ export function MoodEntryForm({ title, date, storedEntry }: MoodEntryFormProps) 
           />
         )
       }
-      footer={<Button label={t('common.save')} isBusy={saveEntry.isPending} onPress={submitForm} />}
+      footer={<Button label={t('common.save')} isBusy={isSubmitted} onPress={submitForm} />}
     >
       <Controller
         control={control}
