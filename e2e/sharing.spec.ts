@@ -3,11 +3,12 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { press, typeText } from '../dev/browser/actions';
-import { openMilestoneCard } from '../dev/browser/journalActions';
+import { openCycleRecord, openMilestoneCard } from '../dev/browser/journalActions';
 import { expect, test } from './fixtures';
 
 const PNG_WIDTH_OFFSET = 16;
 const PNG_HEIGHT_OFFSET = 20;
+const A4_ASPECT_RATIO = Math.SQRT2;
 
 async function downloadImage(page: Page, buttonName: RegExp) {
   const downloadPromise = page.waitForEvent('download');
@@ -41,3 +42,21 @@ for (const deviceScaleFactor of [2, 2.625]) {
     });
   });
 }
+
+test.describe('a cycle summary', () => {
+  test.use({ deviceScaleFactor: 3 });
+
+  for (const protocol of ['Antagonist', 'Long']) {
+    test(`of the ${protocol} protocol fits one A4 page`, async ({ page, stack }) => {
+      await page.goto(`${stack.appUrl}&scenario=twoCycles`);
+      await openCycleRecord(page, /summary/i, new RegExp(`^${protocol}`));
+      await press(page, 'Share as image');
+
+      const image = await downloadImage(page, /^Share$/);
+
+      expect(image).toMatchObject({ fileName: 'tendril-cycle-summary.png', width: 2050 });
+      expect(image.height).toBeGreaterThan(1200);
+      expect(image.height).toBeLessThan(image.width * A4_ASPECT_RATIO);
+    });
+  }
+});

@@ -1,18 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { openTab, press, setSqlFault, typeText } from '../browser/actions';
-import { openMilestoneCard, openMood } from '../browser/journalActions';
+import { openMilestoneCard, openMood, scrollToHeading } from '../browser/journalActions';
 import type { Screenshot } from './screenshot';
 
 const STYLE_NAMES = ['Lagoon', 'Dawn', 'Wreath', 'Meadow', 'Night', 'Arch'];
 const LONGEST_MESSAGE =
   'Wondering, waiting, hoping. Whatever tomorrow brings, we showed up every evening';
-
-function scrollToHeading(page: Page, name: string) {
-  return page
-    .getByRole('heading', { name })
-    .evaluate((heading) => heading.scrollIntoView({ block: 'start' }));
-}
 
 async function openEntry(page: Page, day: RegExp) {
   await openMood(page);

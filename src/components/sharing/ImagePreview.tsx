@@ -44,7 +44,7 @@ export function ImagePreview({ imageRef, imageWidthPx, designWidth, children }: 
 const useStyles = createStyles(({ colors }) => ({
   preview: {
     overflow: 'hidden',
-    borderRadius: RADII.card,
+    borderRadius: RADII.control,
     boxShadow: `0 0 0 1px ${colors.border}`,
   },
   scaler: { position: 'absolute', transformOrigin: 'top left' },

@@ -170,7 +170,7 @@ const ART_BY_STYLE: Record<CardStyle, ComponentType<ArtProps>> = {
 };
 
 /** Fills its parent. Memoised, since the card renders again on each keystroke of its message. */
-export const CardArtwork = memo(function CardArtwork({ cardStyle }: { cardStyle: CardStyle }) {
+export const CardArtwork = memo(function Artwork({ cardStyle }: { cardStyle: CardStyle }) {
   const Art = ART_BY_STYLE[cardStyle];
   return (
     <Svg
