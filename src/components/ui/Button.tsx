@@ -1,4 +1,4 @@
-import { Children, isValidElement, type ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '@/theme';
@@ -6,6 +6,8 @@ import { MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const IsInRowContext = createContext(false);
 
 interface ButtonProps {
   label: string;
@@ -26,6 +28,7 @@ export function Button({
   isDisabled,
 }: ButtonProps) {
   const { colors, tones } = useTheme();
+  const isInRow = useContext(IsInRowContext);
   const { foreground, background } = {
     primary: { foreground: colors.onBrand, background: colors.brand },
     tinted: tones.brand,
@@ -40,7 +43,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor: background }]}
+      style={[styles.button, isInRow && styles.rowButton, { backgroundColor: background }]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={foreground} />}
       {icon && !isBusy && <Icon name={icon} size={20} color={foreground} />}
@@ -51,17 +54,11 @@ export function Button({
   );
 }
 
-/** Lays buttons side by side at equal widths. */
+/** Lays buttons side by side at equal sizes. */
 export function ButtonRow({ children }: { children: ReactNode }) {
   return (
     <View style={styles.row}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((button) => (
-          <View key={button.key} style={styles.cell}>
-            {button}
-          </View>
-        ))}
+      <IsInRowContext value={true}>{children}</IsInRowContext>
     </View>
   );
 }
@@ -102,7 +99,7 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', gap: SPACING.md },
-  cell: { flex: 1 },
+  rowButton: { flex: 1, paddingHorizontal: SPACING.sm },
   iconButton: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -4,6 +4,7 @@ export { Chip, ChipRow, ChipSelect, OptionCard, SegmentedControl } from './Choic
 export { ConfirmationSheet, SheetHeading } from './ConfirmationSheet';
 export { DateTimeField } from './DateTimeField';
 export { Field, FieldError } from './Field';
+export { FieldPair } from './FieldPair';
 export { Icon, IconTile, type IconName } from './Icon';
 export { Card, Column, Divider, ListCard, Row, SectionHeader } from './Layout';
 export { CheckMark, ListRow, SwitchRow } from './ListRow';

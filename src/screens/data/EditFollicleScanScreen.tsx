@@ -8,6 +8,7 @@ import { useResultText } from '@/components/result/useResultText';
 import {
   Button,
   DateTimeField,
+  FieldPair,
   FormTextField,
   QueryScreen,
   SCREEN_CONTENT_STYLE,
@@ -29,7 +30,6 @@ import { useDataViewStore } from '@/store/dataViewStore';
 import { showToast } from '@/store/toastStore';
 
 import { DeleteRecordButton } from './components/DeleteRecordButton';
-import { FieldPair } from './components/FieldPair';
 import { OvaryFields } from './components/OvaryFields';
 import { useFollicleScanForm } from './follicleScanForm';
 

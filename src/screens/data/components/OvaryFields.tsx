@@ -8,6 +8,7 @@ import {
   Card,
   ChipRow,
   FieldError,
+  FieldPair,
   FormTextField,
   Icon,
   SectionHeader,
@@ -22,7 +23,6 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme';
 import { useSizeBandColors } from '@/theme/sizeBandColors';
 
 import { useTypedSizeParser, type FollicleScanValues } from '../follicleScanForm';
-import { FieldPair } from './FieldPair';
 
 /** Long enough for a pasted list of every size on one side. */
 const MAX_SIZE_TEXT_LENGTH = 400;

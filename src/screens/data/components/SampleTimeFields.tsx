@@ -1,11 +1,10 @@
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateTimeField } from '@/components/ui';
+import { DateTimeField, FieldPair } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
 
 import type { BloodDrawValues } from '../bloodDrawForm';
-import { FieldPair } from './FieldPair';
 
 export function SampleTimeFields() {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
-  ButtonRow,
+  FieldPair,
   Column,
   DateTimeField,
   FieldError,
@@ -49,7 +49,7 @@ export function QuietHoursCard({ value, onChange }: QuietHoursCardProps) {
       />
       {quietStart !== null && (
         <Column gap="sm" style={styles.times}>
-          <ButtonRow>
+          <FieldPair>
             <DateTimeField
               mode="time"
               label={t('reminder.settings.quiet.start')}
@@ -62,7 +62,7 @@ export function QuietHoursCard({ value, onChange }: QuietHoursCardProps) {
               value={quietEnd}
               onChange={(time) => changeHours({ quietStart, quietEnd: time })}
             />
-          </ButtonRow>
+          </FieldPair>
           {invalidValue ? (
             <FieldError message={t('reminder.settings.quiet.sameTimes')} />
           ) : (
