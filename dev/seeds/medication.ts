@@ -23,7 +23,7 @@ export interface MedicationSeed extends Partial<MedicationDetails>, Partial<Pres
   takenUntil?: Instant;
 }
 
-export async function seedTakenDoses(
+async function seedTakenDoses(
   connection: Connection,
   clock: ClockReading,
   medicationId: string,

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, QueryState, Sheet, SheetHeading } from '@/components/ui';
+import { SheetHeading } from '@/components/ui';
 import { getDoseKey } from '@/domain/medication/doses';
 import type { DoseReference } from '@/domain/medication/types';
 import { useDose } from '@/hooks/queries/useDoses';
 import { useClock } from '@/hooks/useClock';
 
+import { StepSheet } from './StepSheet';
 import { useDoseSubject } from './useDoseSubject';
 import { useSheetSubject } from './useSheetSubject';
 import { useTwoStepContent } from './useTwoStepContent';
@@ -29,29 +30,21 @@ function DoseSheet({ reference, isVisible, openCount, onClose, onHidden }: Loade
   const subject = useDoseSubject(query.data ?? null, openCount, onClose);
   const content = useTwoStepContent(subject, openCount, onClose);
   return (
-    <Sheet
+    <StepSheet
       isVisible={isVisible}
       title={t('dose.sheet.title')}
-      isTitleHidden
+      content={content}
+      query={query}
       onClose={onClose}
       onHidden={onHidden}
-      footer={
-        content?.footer ?? <Button variant="neutral" label={t('common.done')} onPress={onClose} />
-      }
     >
-      {content?.body ?? (
-        <QueryState query={query}>
-          {() => (
-            <SheetHeading
-              icon="calendar-remove-outline"
-              tone="neutral"
-              title={t('dose.sheet.gone.title')}
-              message={t('dose.sheet.gone.message')}
-            />
-          )}
-        </QueryState>
-      )}
-    </Sheet>
+      <SheetHeading
+        icon="calendar-remove-outline"
+        tone="neutral"
+        title={t('dose.sheet.gone.title')}
+        message={t('dose.sheet.gone.message')}
+      />
+    </StepSheet>
   );
 }
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatTriggerDrugs } from '@/components/cycle/cycleLabels';
-import { Button, Footnote, QueryState, Sheet, SheetHeading } from '@/components/ui';
+import { Footnote, SheetHeading } from '@/components/ui';
 import type { TriggerShot } from '@/domain/cycle/types';
 import { getCourseStatus } from '@/domain/medication/course';
 import { getMinutesBetween } from '@/domain/time/instant';
@@ -19,6 +19,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { showToast } from '@/store/toastStore';
 
 import { AskClinicNotice, EarlyNotice } from './DoseNotices';
+import { StepSheet } from './StepSheet';
 import { useDoseText } from './useDoseText';
 import { useSheetSubject } from './useSheetSubject';
 import { useStopMedicationsContent } from './useStopMedicationsContent';
@@ -139,22 +140,16 @@ function TriggerSheet({ cycleId, isVisible, openCount, onClose, onHidden }: Trig
   const content = reviewedOpenCount === openCount ? stopContent : stepContent;
 
   return (
-    <Sheet
+    <StepSheet
       isVisible={isVisible}
       title={t('dose.trigger.title')}
-      isTitleHidden
+      content={content}
+      query={query}
       onClose={onClose}
       onHidden={onHidden}
-      footer={
-        content?.footer ?? <Button variant="neutral" label={t('common.done')} onPress={onClose} />
-      }
     >
-      {content?.body ?? (
-        <QueryState query={query}>
-          {() => <SheetHeading icon="needle" tone="neutral" title={t('dose.trigger.gone')} />}
-        </QueryState>
-      )}
-    </Sheet>
+      <SheetHeading icon="needle" tone="neutral" title={t('dose.trigger.gone')} />
+    </StepSheet>
   );
 }
 

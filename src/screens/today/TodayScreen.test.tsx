@@ -78,8 +78,8 @@ describe('days', () => {
     });
 
     expect(screen.getAllByText(/225 IU/).map(({ props }) => props.children)).toEqual([
-      'Menopur 225 IU',
-      'Gonal-f 225 IU',
+      'Menopur 225\u00a0IU',
+      'Gonal-f 225\u00a0IU',
     ]);
   });
 

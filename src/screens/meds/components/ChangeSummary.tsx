@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useDoseText } from '@/components/dose/useDoseText';
-import { Text } from '@/components/ui';
+import { Column, Text } from '@/components/ui';
 import { listNextDoses } from '@/domain/medication/course';
 import type { MedicationRecord } from '@/domain/medication/types';
 import { useClock } from '@/hooks/useClock';
@@ -30,16 +30,19 @@ export function ChangeSummary({ schema, record }: ChangeSummaryProps) {
   const [nextDose] = listNextDoses(draft.record, 1, clock);
   const date = formatRelativeDate(draft.effectiveDate, clock.today);
   return (
-    <Text role="status" variant="caption" isCentered style={styles.summary}>
-      <Text variant="captionStrong" tone="brand">
+    <Column role="status" style={styles.summary}>
+      <Text variant="captionStrong" tone="brand" isCentered>
         {t(`medication.form.summary.${draft.kind}`, { date })}
       </Text>
-      {nextDose &&
-        `\n${t('medication.form.summary.nextDose', {
-          when: formatDayAndTime(nextDose, clock.today),
-          amount: formatAmount(nextDose),
-        })}`}
-    </Text>
+      {nextDose && (
+        <Text variant="caption" isCentered>
+          {t('medication.form.summary.nextDose', {
+            when: formatDayAndTime(nextDose, clock.today),
+            amount: formatAmount(nextDose),
+          })}
+        </Text>
+      )}
+    </Column>
   );
 }
 
