@@ -18,7 +18,7 @@ it('rewrites pending reminders when names are turned on', async () => {
 
   await press(/Show names/, 'switch');
 
-  expect(listPendingOn(services, TODAY)).toEqual(['23:00 Estradiol 2 mg due at 23:00']);
+  expect(listPendingOn(services, TODAY)).toEqual(['23:00 Estradiol 2\u00a0mg due at 23:00']);
 });
 
 it('moves reminders by the lead time', async () => {
