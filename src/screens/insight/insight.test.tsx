@@ -92,7 +92,7 @@ describe('Cycle summary', () => {
     ]);
     expect(listCapturedText(services)).toEqual(
       expect.arrayContaining([
-        '2,400 IU',
+        '2,400\u00a0IU',
         '2,150',
         '21  19',
         '10.5',
