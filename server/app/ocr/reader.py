@@ -7,7 +7,7 @@ from app.ocr.imaging.page import prepare_page
 from app.ocr.parsing.conventions import infer_conventions
 from app.ocr.parsing.lines import build_lines
 from app.ocr.parsing.results import parse_results
-from app.ocr.recognition.page_text import orient_page, read_page
+from app.ocr.recognition.page_text import read_page
 from app.ocr.recognition.tesseract import Language, load_engine
 from app.ocr.rows import build_rows
 from app.ocr.schemas import OcrRow
@@ -27,6 +27,6 @@ def read_report(content: bytes, locale: str | None) -> list[OcrRow]:
     page = prepare_page(decode_image(content))
     if page is None or not page.segments:
         return []
-    page, is_chinese = orient_page(page)
-    lines = build_lines(read_page(page, is_chinese=is_chinese))
+    page, cells = read_page(page)
+    lines = build_lines(cells)
     return build_rows(page.image, parse_results(lines), infer_conventions(lines, locale))

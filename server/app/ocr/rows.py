@@ -127,11 +127,14 @@ def _is_format_certain(
     if number and len(_get_plausible_values(number, result.marker, unit)) > 1:
         # Three decimals are rare, and a comma is easily misread as a point.
         return conventions.is_decimal_mark_certain and value >= 1000
-    if conventions.decimal_mark == "." and re.search(r"\d \d", result.value.text):
+    if conventions.decimal_mark == "." and re.search(r"\d \d{3}", result.value.text):
         # Only reports with decimal commas group digits by spaces; these may be two numbers.
         return False
     has_mark = re.search(r"\d ?[.,]", result.value.text) is not None
-    may_have_lost_mark = result.marker in DECIMAL_MARKERS and value >= 10 and value.is_integer()
+    is_limit = result.value.text[0] in "<>"
+    may_have_lost_mark = (
+        result.marker in DECIMAL_MARKERS and value >= 10 and value.is_integer() and not is_limit
+    )
     return has_mark or not (may_have_lost_mark or result.value.text[0] in ".,")
 
 

@@ -30,7 +30,7 @@ class RowModel:
         return np.stack([u, u * v, u * u, u * u * u, u * u * v], axis=-1)
 
     def level(self, x: Vector, y: Vector) -> Vector:
-        return y - self.get_terms(x, y) @ self.coefficients
+        return y - _combine_terms(self.get_terms(x, y), self.coefficients)
 
     def restore(self, x: Vector, level_y: Vector) -> Vector:
         """Invert `level`, which is linear in y."""
@@ -72,9 +72,12 @@ def fit_rows(x: Vector, tops: Vector, bottoms: Vector, text_height: float) -> Ro
         all_terms = [model.get_terms(x, y) for y in (tops, bottoms)]
         terms = np.concatenate([values[first] - values[second] for values in all_terms])
         for tolerance in (0.25, 0.15, 0.1):
-            residuals = (differences - terms @ model.coefficients) / (tolerance * text_height)
+            residuals = (differences - _combine_terms(terms, model.coefficients)) / (
+                tolerance * text_height
+            )
             weighted = terms.T * np.exp(-residuals * residuals)
-            coefficients = np.linalg.solve(weighted @ terms + ROW_PRIOR, weighted @ differences)
+            normal_matrix = np.einsum("ip,pj->ij", weighted, terms) + ROW_PRIOR
+            coefficients = np.linalg.solve(normal_matrix, _combine_terms(weighted, differences))
             model = RowModel(coefficients, extent)
     return model
 
@@ -83,33 +86,40 @@ def fit_columns(lefts: Vector, rights: Vector, y: Vector, text_height: float) ->
     """Fit to the starts and the ends of text runs. `y` is the levelled centre of each glyph."""
     starts = _find_run_starts(lefts, rights, y, text_height)
     ends = _find_run_starts(-rights, -lefts, y, text_height)
-    edge_sets = ((lefts[starts], y[starts]), (rights[ends], y[ends]))
-
-    def measure_alignment(model: ColumnModel) -> int:
-        return sum(
-            _measure_sharpness(model.straighten(edge_x, edge_y) / (0.12 * text_height))
-            for edge_x, edge_y in edge_sets
-        )
-
     extent = max(float(np.abs(lefts).max()), 10 * text_height)
-    candidates = [
-        ColumnModel(float(shear), float(convergence) / extent)
-        for shear in np.linspace(-0.12, 0.12, 25)
-        for convergence in np.linspace(-0.12, 0.12, 17)
-    ]
-    best, unchanged = max(candidates, key=measure_alignment), ColumnModel(0, 0)
-    return best if measure_alignment(best) > 1.2 * measure_alignment(unchanged) else unchanged
+    shears, convergences = (
+        grid.reshape(-1, 1)
+        for grid in np.meshgrid(np.linspace(-0.12, 0.12, 25), np.linspace(-0.12, 0.12, 17) / extent)
+    )
+    scores = np.zeros(len(shears))
+    for edge_x, edge_y in ((lefts[starts], y[starts]), (rights[ends], y[ends])):
+        positions = (edge_x - shears * edge_y) / np.maximum(1 + convergences * edge_y, 0.5)
+        scores += _measure_sharpness(positions / (0.12 * text_height))
+    best, undistorted = scores.argmax(), len(scores) // 2
+    if scores[best] < 1.2 * scores[undistorted]:
+        return ColumnModel(0, 0)
+    return ColumnModel(shears[best].item(), convergences[best].item())
+
+
+def _combine_terms(terms: Vector, weights: Vector) -> Vector:
+    # Unlike `@`, einsum starts no BLAS threads, which would spin on the cores that the API needs.
+    return np.asarray(np.einsum("...i,i->...", terms, weights))
 
 
 def _find_initial_slope(x: Vector, y: Vector, text_height: float) -> float:
-    slopes: list[float] = np.linspace(-0.16, 0.16, 41).tolist()
-    return max(slopes, key=lambda slope: _measure_sharpness((y - slope * x) / (0.25 * text_height)))
+    slopes = np.linspace(-0.16, 0.16, 41)
+    scores = _measure_sharpness((y - slopes[:, np.newaxis] * x) / (0.25 * text_height))
+    return float(slopes[scores.argmax()])
 
 
-def _measure_sharpness(positions: Vector) -> int:
-    """Return a score that grows as `positions` gather into fewer unit-wide bins."""
-    counts = np.convolve(np.bincount((positions - positions.min()).astype(np.intp)), (1, 2, 1))
-    return int(counts @ counts)
+def _measure_sharpness(positions: Vector) -> Vector:
+    """Score each row of `positions`: the fewer unit-wide bins it gathers in, the higher."""
+    bins = (positions - positions.min(axis=1, keepdims=True)).astype(np.intp) + 2
+    row_count, bin_count = len(bins), int(bins.max()) + 3
+    bins += np.arange(row_count)[:, np.newaxis] * bin_count
+    counts = np.bincount(bins.ravel(), minlength=row_count * bin_count).reshape(row_count, -1)
+    smooth = counts[:, :-2] + 2 * counts[:, 1:-1] + counts[:, 2:]
+    return np.asarray(np.einsum("ij,ij->i", smooth, smooth), np.float64)
 
 
 def _find_run_starts(

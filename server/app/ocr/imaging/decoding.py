@@ -11,6 +11,7 @@ from PIL.PngImagePlugin import PngImageFile
 
 MAX_PIXEL_COUNT = 50_000_000
 WORKING_PIXEL_COUNT = 8_000_000
+STRIP_HEIGHT = 128
 JPEG_SIGNATURE = b"\xff\xd8\xff"
 PNG_SIGNATURE = b"\x89PNG\r\n\x1a\n"
 # Pillow reports malformed data with any of these, depending on the format and the chunk.
@@ -66,12 +67,16 @@ def decode_image(content: bytes) -> MatLike:
 
 
 def _convert_to_grayscale(image: Image.Image, size: tuple[int, int]) -> Image.Image:
-    """Composite on white. Each channel is reduced first, which bounds peak memory."""
-    if image.mode == "I;16":
-        image = image.point(lambda level: level / 256)
-    elif "transparency" in image.info:
-        image = image.resize(size).convert("LA")
-    alpha = image.getchannel("A").resize(size) if "A" in image.getbands() else None
-    grayscale = Image.new("L", size, 255)
-    grayscale.paste(image.convert("L").resize(size), mask=alpha)
-    return grayscale
+    """Convert and scale one strip at a time, so that no second full-size copy exists."""
+    width, height = size
+    result = Image.new("L", size, 255)
+    for top in range(0, height, STRIP_HEIGHT):
+        bottom = min(top + STRIP_HEIGHT, height)
+        source_top, source_bottom = (row * image.height // height for row in (top, bottom))
+        strip = image.crop((0, source_top, image.width, max(source_bottom, source_top + 1)))
+        if strip.mode == "I;16":
+            strip = strip.point(lambda level: level / 256)
+        strip = strip.convert("LA" if strip.has_transparency_data else "L")
+        strip = strip.resize((width, bottom - top))
+        result.paste(strip, (0, top), mask=strip if strip.mode == "LA" else None)
+    return result

@@ -44,7 +44,8 @@ def estimate_text_geometry(image: MatLike) -> TextGeometry | None:
     if len(outlines) < MIN_GLYPH_COUNT:
         return None
 
-    points = np.concatenate(outlines) @ np.array([1, 1j]) / scale
+    pixel_x, pixel_y = np.concatenate(outlines).T
+    points = (pixel_x + 1j * pixel_y) / scale
     starts = np.cumsum([0, *map(len, outlines[:-1])])
     centers = np.add.reduceat(points, starts) / [len(outline) for outline in outlines]
     origin, direction = complex(centers.mean()), _estimate_text_direction(centers)

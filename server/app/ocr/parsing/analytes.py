@@ -14,15 +14,18 @@ MIN_NAME_SIMILARITY = 84
 _NAMES = {
     Marker.E2: ("estradiol", "ostradiol"),
     Marker.P4: ("progesteron",),
-    Marker.LH: ("luteinizing", "luteinising", "luteinis", "luteiniz", "lutropin", "luteotropin"),
+    Marker.LH: (
+        "luteinizing",
+        "luteinising",
+        "luteinis",
+        "luteiniz",
+    ),
     Marker.FSH: (
         "folliclestim",
         "follikelstim",
         "folliculostim",
         "foliculoestim",
         "follicolostim",
-        "follitropin",
-        "folitropin",
     ),
     Marker.HCG: ("chorionic", "choriongonado", "choriogonado", "chorionique", "corionica"),
     Marker.AMH: ("mullerian", "antimuller", "antimueller", "antimiller", "antimiiller"),
@@ -32,8 +35,8 @@ _SHORT_NAMES = {
     Marker.E2: r"\b[e£]-?2(?:ii+)?\b|二醇|雌二|\bo?estrogen\b",
     Marker.P4: r"\b(?:p4|prog|prg|prge|pgn)\b|[孕孚季孛子]酮|孕激素|黄体酮"
     r"|^孕[^周期妇早中晚产次前检](?:\W|$)",
-    Marker.LH: r"\b[hs]?lh\b|促黄体|黄体生成|黄体.?激素",
-    Marker.FSH: r"\b[hs]?fsh\b|促卵泡|卵泡刺激|卵泡生成|促滤泡|卵泡.?激素",
+    Marker.LH: r"\b[hs]?lh\b|\blu(?:teo)?tropin|促黄体|黄体生成|黄体.?激素",
+    Marker.FSH: r"\b[hs]?fsh\b|\bfol+itropin|促卵泡|卵泡刺激|卵泡生成|促滤泡|卵泡.?激素",
     Marker.HCG: r"\b(?:beta|[bpt8]{0,2})h[c¢]{1,2}[g6]b?\b|绒毛|绒促|毛膜促",
     Marker.AMH: r"\bamh\b|勒.?管|抗.勒",
 }

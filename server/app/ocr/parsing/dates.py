@@ -29,11 +29,11 @@ _MONTH_NAMES = (
     r"de[cz](?:ember|embre|embro)?|dic(?:iembre|embre)?",
 )
 _MONTH = rf"(?P<month_name>{'|'.join(_MONTH_NAMES)})(?![a-z])\.?"
-_DAY = r"(?P<day>[0-3o]?\d)(?:st|nd|rd|th|er)?"
+_DAY = r"(?P<day>[0-3@o]?\d)(?:st|nd|rd|th|er)?"
 _FULL_YEAR = r"(?P<year>(?:19|20)\d\d)"
 # Recognition often drops the space between a date and its time.
 _END = r"(?:(?!\d)|(?=\d\d:\d\d))"
-_YEAR = r"(?P<year>(?:19|20)\d\d|\d\d(?![:\d]))"
+_YEAR = r"(?P<year>(?:19|20)\d\d|\d\d(?!:?\d))"
 
 DATE_PATTERNS = tuple(
     re.compile(rf"(?<!\d)(?<!\d[.,]){pattern}{_END}")

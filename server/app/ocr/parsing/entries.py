@@ -121,6 +121,7 @@ def _starts_unknown_entry(token: Token, header: Header, *, is_first: bool) -> bo
             vocabulary.PREVIOUS,
             vocabulary.PERSONAL_DETAIL,
             vocabulary.NOTE_HEADING,
+            vocabulary.UNIT_HEADING,
             vocabulary.VALUE_CAPTION,
         )
     ):

@@ -99,7 +99,9 @@ def _is_header(columns: Sequence[Column], line: Line, open_header: Header) -> bo
     if sum(map(_is_dated_result, columns)) >= 2 and not _has_captioned_dates(line):
         return True
     kinds = {column.kind for column in columns} & _TABLE_KINDS
-    if select_tokens(line.tokens, TokenKind.NUMBER, TokenKind.RANGE):
+    numbers = select_tokens(line.tokens, TokenKind.NUMBER, TokenKind.RANGE)
+    is_stray_mark = len(kinds) >= 3 and [len(number.text) for number in numbers] == [1]
+    if numbers and not is_stray_mark:
         # A cumulative report can put its other headings beside the specimen numbers.
         has_headings = {ColumnKind.UNIT, ColumnKind.REFERENCE} <= kinds
         return has_headings and any(map(_is_dated_result, open_header))

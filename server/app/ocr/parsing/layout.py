@@ -8,9 +8,11 @@ from app.ocr.parsing.columns import Header
 from app.ocr.parsing.date_roles import DateRole, classify_dates
 from app.ocr.parsing.entries import Entry, find_entries
 from app.ocr.parsing.headers import find_headers
-from app.ocr.parsing.lines import Line
-from app.ocr.parsing.tokens import Token
+from app.ocr.parsing.lines import Line, select_tokens
+from app.ocr.parsing.normalization import fold_text
+from app.ocr.parsing.tokens import Token, TokenKind
 from app.ocr.parsing.wrapped_labels import join_wrapped_labels
+from app.ocr.text import Cell
 
 MAX_LINE_GAP_IN_TEXT_HEIGHTS = 4
 
@@ -52,13 +54,26 @@ class Layout:
         siblings = [other for other in self.entries[entry.line] if other.marker or other.has_number]
         if any(sibling.has_number for sibling in siblings):
             return [token for token in line.tokens if _find_panel_owner(siblings, token) is entry]
+        headings = self._find_headings(entry)
         is_column_heading = len(siblings) > 1 or any(
-            vocabulary.DATE_HEADING.search(token.folded_text) and token.box.right < entry.box.left
-            for token in entry.line.tokens
+            vocabulary.DATE_HEADING.search(fold_text(cell.text)) and cell.box.right < entry.box.left
+            for cell in headings
         )
         if is_column_heading:
-            return [token for token in line.tokens if _is_nearest_heading(entry, token)]
+            return [token for token in line.tokens if _is_nearest_heading(entry, headings, token)]
         return list(line.tokens)
+
+    def _find_headings(self, entry: Entry) -> list[Cell]:
+        """Return the cells beside `entry`, including those centred between two header lines."""
+        index = self.lines.index(entry.line)
+        cells = [token.cell for token in entry.line.tokens]
+        return cells + [
+            token.cell
+            for line in self.lines[max(0, index - 1) : index + 2]
+            if line.box.get_vertical_overlap(entry.line.box) > -0.4 * entry.box.height
+            for token in select_tokens(line.tokens, TokenKind.TEXT)
+            if all(cell.box.get_horizontal_overlap(token.cell.box) < 0 for cell in cells)
+        ]
 
 
 def build_layout(lines: Sequence[Line]) -> Layout:
@@ -74,9 +89,6 @@ def _find_panel_owner(siblings: Sequence[Entry], token: Token) -> Entry:
     return owners[-1] if owners else siblings[0]
 
 
-def _is_nearest_heading(entry: Entry, token: Token) -> bool:
-    nearest = max(
-        (other.cell for other in entry.line.tokens),
-        key=lambda cell: cell.box.get_horizontal_overlap(token.cell.box),
-    )
+def _is_nearest_heading(entry: Entry, headings: Sequence[Cell], token: Token) -> bool:
+    nearest = max(headings, key=lambda cell: cell.box.get_horizontal_overlap(token.cell.box))
     return any(label.cell is nearest for label in entry.labels)

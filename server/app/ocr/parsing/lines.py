@@ -4,6 +4,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
 from app.ocr.box import Box, merge_boxes
+from app.ocr.parsing.dates import DATE_PATTERNS
 from app.ocr.parsing.normalization import fold_text
 from app.ocr.parsing.tokens import Token, TokenKind, tokenize_cell
 from app.ocr.text import Cell
@@ -45,7 +46,7 @@ def build_lines(cells: Iterable[Cell]) -> list[Line]:
         if (
             tokens := tuple(
                 token
-                for cell in _attach_comparators([cell for _, cell in group])
+                for cell in _rejoin_cells([cell for _, cell in group])
                 for token in tokenize_cell(cell)
             )
         )
@@ -53,15 +54,30 @@ def build_lines(cells: Iterable[Cell]) -> list[Line]:
     return sorted(lines, key=lambda line: line.box.center_y)
 
 
-def _attach_comparators(cells: Sequence[Cell]) -> list[Cell]:
-    """Join `<` or `>` to the number after it, from which padding can separate it."""
+def _rejoin_cells(cells: Sequence[Cell]) -> list[Cell]:
+    """Undo the splits that wide spacing causes after a comparator and inside a date."""
     joined: list[Cell] = []
     for cell in cells:
-        if joined and fold_text(joined[-1].words[-1].text) in ("<", ">", "<=", ">="):
+        if joined and (_ends_with_comparator(joined[-1]) or _splits_date(joined[-1], cell)):
             joined[-1] = Cell(joined[-1].words + cell.words)
         else:
             joined.append(cell)
     return joined
+
+
+def _ends_with_comparator(cell: Cell) -> bool:
+    return fold_text(cell.words[-1].text) in ("<", ">", "<=", ">=")
+
+
+def _splits_date(left: Cell, right: Cell) -> bool:
+    if right.box.left - left.box.right > 2 * left.box.height:
+        return False
+    text, boundary = fold_text(f"{left.text} {right.text}"), len(left.text)
+    return any(
+        match.start() < boundary < match.end()
+        for pattern in DATE_PATTERNS
+        for match in pattern.finditer(text)
+    )
 
 
 def _measure_continuity(previous: Box, box: Box) -> float:

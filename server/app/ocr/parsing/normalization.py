@@ -13,6 +13,7 @@ _REPLACEMENTS = {
     **dict.fromkeys("\u00b5\u03bc", "u"),
     **dict.fromkeys("\u00df\u03b2", "b"),
     "\u3002": ".",
+    "_": " ",
 }
 
 

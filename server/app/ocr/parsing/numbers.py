@@ -42,9 +42,9 @@ class PrintedNumber:
 
 
 def parse_number(text: str) -> PrintedNumber | None:
-    """Return None unless `text` is one well-formed number; `05` has lost its decimal point."""
+    """Return None unless `text` is one well-formed number; `05` and `3 5` have lost a point."""
     match = _NUMBER.fullmatch(fold_text(text).strip())
-    if match is None:
+    if match is None or re.search(r"\d \d{1,2}$", match["digits"]):
         return None
     digits = match["digits"].translate(_DIGIT_LOOKALIKES)
     if not (_PLAIN_DIGITS.fullmatch(digits) or _GROUPED_DIGITS.fullmatch(digits)):

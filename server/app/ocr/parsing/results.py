@@ -33,7 +33,8 @@ def parse_results(lines: Sequence[Line]) -> list[ParsedResult]:
     for line in lines:
         for entry in layout.entries[line]:
             for value in _choose_values(entry, layout, found):
-                found.setdefault(value.token, (entry, value))
+                if _has_required_unit(entry, value, layout):
+                    found.setdefault(value.token, (entry, value))
     pairs = list(found.values())
     results = [
         _build_result(entry, value, date, layout)
@@ -57,6 +58,14 @@ def _choose_values(
     return choose_nearby_values(entry, list(layout.iterate_block(entry)), layout, found)
 
 
+def _has_required_unit(entry: Entry, value: ValueChoice, layout: Layout) -> bool:
+    """A bare `P` can be a page number or phosphate, unless it has a unit of progesterone."""
+    if not is_progesterone_initial(entry.label) or len(entry.label) > 3:
+        return True
+    unit = _find_unit(entry, value, layout)
+    return unit is not None and match_unit(unit.text, Marker.P4) is not None
+
+
 def _repeats_label(entry: Entry, earlier: Entry) -> bool:
     """True for the second line of a label, such as `(AMH)` under `Anti-Mullerian hormone`."""
     return (
@@ -71,9 +80,6 @@ def _build_result(
 ) -> ParsedResult:
     marker = entry.marker or Marker.OTHER
     unit = _find_unit(entry, value, layout)
-    is_initial_only = is_progesterone_initial(entry.label) and len(entry.label) <= 3
-    if is_initial_only and not (unit and match_unit(unit.text, marker)):
-        marker = Marker.OTHER
     is_certain = (
         value.is_certain
         and not entry.has_conflicting_labels

@@ -50,20 +50,24 @@ _DESCRIPTIVE_DIGITS = re.compile(
     r"(?:(?:st|nd|rd|th|years?|yrs?|weeks?|wks?|days?)\b|[岁周天])"
 )
 _RANGE = re.compile(rf"(?<![a-z\d]){_DIGITS} ?(?:[-~]{{1,2}}|to|bis|a|\.\.+|至) ?{_DIGITS}")
+_GROUPED_NUMBER = r"[1-9]\d{0,2}(?:[ ']\d{3})+(?:[.,]\d+)?(?![\d.,])"
+# Some letters and signs are digits misread: o and @ for 0, l and i for 1, the section sign for 5.
+_NUMBER_START = r"(?:[o@\u00a7li|][.,]|[@\u00a7]|(?<![\w.])[.,])?\d"
+_NUMBER_REST = r"(?:[\d@\u00a7]|o(?![a-z])| ?[.,] ?(?=[\d@])|[.,]o\b)*"
 _NUMBER = re.compile(
-    rf"{_COMPARATOR}?(?<![a-z\d])(?<![a-z]-)"
-    r"(?:[1-9]\d{0,2}(?:[ ']\d{3})+(?:[.,]\d+)?(?![\d.,])"
-    r"|(?:[o@\u00a7li|](?=[.,]\d)|[@\u00a7](?=\d)|(?<![\w.])[.,])?"
-    r"\d(?:[\d@\u00a7]|o(?![a-z])| ?[.,] ?(?=[\d@])|[.,]o\b)*)"
+    # A cell of two digit groups is one number whose decimal mark was read as a space.
+    r"^\d+ \d{1,2}$|[<>] ?[il|](?!\w)"
+    rf"|{_COMPARATOR}?(?<![a-z\d])(?<![a-z]-)(?:{_GROUPED_NUMBER}|{_NUMBER_START}{_NUMBER_REST})"
     r"(?![a-z]{3}|\d)"
 )
+_MISREAD_ARROW = re.compile(r"(?<=[.,]\d) [147]$|(?<=[.,]\d\d) [147]$|(?<=[<>]\d) [147]$")
 _MASK = "\0"
 
 
 def tokenize_cell(cell: Cell) -> list[Token]:
     """Return the tokens of `cell` from left to right."""
     text, owners = _join_words(cell.words)
-    remaining = fold_text(text)
+    remaining = _MISREAD_ARROW.sub("  ", fold_text(text))
     spans: list[tuple[int, int, TokenKind]] = []
     for kind, pattern in _iterate_patterns():
         for match in pattern.finditer(remaining):

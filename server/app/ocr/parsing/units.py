@@ -8,14 +8,14 @@ from app.ocr.markers import PLAUSIBLE_RANGES, Marker
 from app.ocr.parsing.normalization import fold_text
 
 _ALTERNATIVE_SPELLINGS = {
-    "pg/mL": (),
-    "ng/mL": (),
+    "pg/mL": ("pgml",),
+    "ng/mL": ("ngml",),
     "ng/L": (),
-    "pmol/L": (),
-    "nmol/L": (),
+    "pmol/L": ("pmol",),
+    "nmol/L": ("nmol",),
     # The English model has no µ, and reads it as p, y or H.
     "µg/L": ("mcg/L", "pg/L", "yg/L", "Hg/L", "pug/L"),
-    "mIU/mL": ("mUI/mL", "mU/mL", "mIE/mL"),
+    "mIU/mL": ("mUI/mL", "mU/mL", "mIE/mL", "mIUmL"),
     "IU/L": ("UI/L", "IE/L"),
     "U/L": (),
     "mIU/L": ("mUI/L", "mU/L", "mIE/L"),
@@ -35,7 +35,7 @@ _ALTERNATIVE_SPELLINGS = {
 _LOOKALIKES = str.maketrans("i1|!/tjf[]09qv", "lllllllllloggu", " .,:;'()-_")
 # A slash also merges with its neighbour: l/ reads as V, and /l as A.
 _LIGATURES = (
-    (re.compile("rn"), "m"),
+    (re.compile("rn|in(?=l)"), "m"),
     (re.compile("ov"), "ol/"),
     (re.compile("(?<=[ugl])a$"), "/l"),
 )

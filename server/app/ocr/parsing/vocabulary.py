@@ -58,6 +58,7 @@ UNRELATED_DATE = _compile(
     r"report|print|rece[ip]|regist|resulted|result date|releas|authori|verif"
     r"|approv|valid|issue|sign",
     r"order|request|enter|updat|generat|complet|final|review|export|\b(?:next|lmp|due|start|sent)\b",
+    r"\b(?:recd|rcvd|back|again|return|fax)\b",
     r"period|appoint|transfer|retriev|expir|eingang|ausgang|befund|druck|\bedit|\brecu|rendu",
     r"informe|emisi|impres|refert|报告|打印|审核|接收|签收|收样|申请|核收|末次|告[时日]",
 )
@@ -75,7 +76,7 @@ INTERPRETATION = _compile(
 )
 DOSE = _compile(
     r"\b(?:doses?|dosage|trigger|inject\w*|tablets?|pessar\w+|patch\w*|valerate|daily|mg|mcg|oil)\b",
-    r"^\W*(?:iu|units)\W*$|\(iu\)|剂量|注射",
+    r"^\W*(?:[il1]u|units)\b|\(iu\)|剂量|注射",
 )
 NO_RESULT = _compile(
     r"pending|progress|to follow|cancel|not (?:done|performed|available)|insufficient|\btnp\b",
@@ -98,7 +99,11 @@ COMPOUND_HEADING = _compile(
     r"^(?:prev\w*\.?|prior|last|ref\w*\.?|normal|expected|in|out|of|de|and|your|bio\w*\.?) ",
     r" (?:of|de|and|&|normales?|usuelles|anterio\w+|name|date|time)$|[^\x00-\x7f]",
 )
-REFERENCE_HEADING = _compile(REFERENCE.pattern, r"^\W*(?:min|max|low|high|lower|upper)\W*$")
+REFERENCE_HEADING = _compile(
+    REFERENCE.pattern,
+    r"follicular|luteal|mid.?cyc|ovulat|menopaus|卵泡期|黄体期|排卵期",
+    r"^\W*(?:min|max|low|high|lower|upper)\W*$",
+)
 UNRELATED_DATE_HEADING = _compile(
     r"\b(?:reported|printed|received|registered|resulted|released|authori[sz]ed|verified)\b",
     r"\b(?:ordered|requested|issued|updated|(?:report|result|order|print) date|eingang)\b",

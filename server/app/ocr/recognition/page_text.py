@@ -2,6 +2,8 @@
 
 import re
 from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import product
 from statistics import fmean
 
 from app.ocr.box import Box
@@ -24,31 +26,45 @@ CHINESE_RETRIES = (
 MAX_SEGMENT_COUNT = 600
 PROBE_COUNT = 5
 LEGIBLE_SCORE = 0.6
+DECISIVE_SCORE = 0.75
 
 
-def orient_page(page: Page) -> tuple[Page, bool]:
-    """Return the page the right way up, and whether it is in Chinese."""
-    best = (0.0, page, False)
-    turned_page = page.rotate_half_turn()
-    for rendering in (ENGLISH, CHINESE):
-        for candidate in (page, turned_page):
-            cells = [
-                read_region(candidate.image, box, rendering) for box in _select_probes(candidate)
-            ]
-            score = fmean(map(_score_cell, cells))
-            if score > best[0]:
-                best = (score, candidate, sum(map(_count_chinese_characters, cells)) >= 6)
-            if score >= 0.8:
-                return best[1:]
-    return best[1:]
+@dataclass(frozen=True)
+class Probe:
+    """A few segments of `page`, read with one model to judge its orientation and language."""
+
+    page: Page
+    rendering: Rendering
+    readings: dict[Box, Cell | None]
+
+    @property
+    def score(self) -> float:
+        return fmean(map(_score_cell, self.readings.values()))
 
 
-def read_page(page: Page, *, is_chinese: bool) -> list[Cell]:
+def read_page(page: Page) -> tuple[Page, list[Cell]]:
+    """Return the page the right way up, and its text."""
+    probe = _find_best_probe(page)
+    page = probe.page
+    readings = dict(probe.readings) if probe.rendering is ENGLISH else {}
     boxes = sorted(page.segments, key=lambda box: -box.width)[:MAX_SEGMENT_COUNT]
-    readings = {box: read_region(page.image, box, ENGLISH) for box in boxes}
-    is_chinese = is_chinese or _has_chinese_text(page, readings)
+    readings |= {box: read_region(page.image, box, ENGLISH) for box in boxes if box not in readings}
+    character_count = sum(map(_count_chinese_characters, probe.readings.values()))
+    is_chinese = character_count >= 6 or _has_chinese_text(page, readings)
     improve_reading = _reread_as_chinese if is_chinese else _reread_as_english
-    return [cell for box in boxes if (cell := improve_reading(page, box, readings[box]))]
+    return page, [cell for box in boxes if (cell := improve_reading(page, box, readings[box]))]
+
+
+def _find_best_probe(page: Page) -> Probe:
+    probes = []
+    for rendering, is_turned in product((ENGLISH, CHINESE), (False, True)):
+        candidate = page.rotate_half_turn() if is_turned else page
+        boxes = _select_probe_boxes(candidate)
+        readings = {box: read_region(candidate.image, box, rendering) for box in boxes}
+        probes.append(Probe(candidate, rendering, readings))
+        if probes[-1].score >= DECISIVE_SCORE:
+            break
+    return max(probes, key=lambda probe: probe.score)
 
 
 def _reread_as_english(page: Page, box: Box, cell: Cell | None) -> Cell | None:
@@ -93,7 +109,7 @@ def _count_chinese_characters(cell: Cell | None) -> int:
     return len(CHINESE_CHARACTER.findall(re.sub("[一十丨上下人]", "", text)))
 
 
-def _select_probes(page: Page) -> Sequence[Box]:
+def _select_probe_boxes(page: Page) -> Sequence[Box]:
     """Return a few segments of about ten characters: enough to judge, and quick to read."""
     return sorted(
         page.segments,
@@ -106,7 +122,9 @@ def _has_chinese_text(page: Page, cells: dict[Box, Cell | None]) -> bool:
     illegible = [
         box
         for box, cell in cells.items()
-        if _score_cell(cell) < 0.55 and 1.8 * box.height < box.width < 15 * box.height
+        if _score_cell(cell) < 0.55
+        and 1.8 * box.height < box.width < 15 * box.height
+        and not (cell and resembles_unit(cell.words[-1].text))
     ]
     readings = (read_region(page.image, box, CHINESE) for box in illegible[:3])
     return any(

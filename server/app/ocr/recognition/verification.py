@@ -19,7 +19,7 @@ from app.ocr.recognition.tesseract import Language, SegmentationMode
 
 Value = TypeVar("Value", bound=Hashable)
 
-MAX_WHOLE_CELL_ASPECT_RATIO = 16
+MAX_WHOLE_CELL_ASPECT_RATIO = 12
 MIN_TOTAL_WEIGHT = 2.5
 """A token that few renderings can read at all gets low agreement."""
 OMISSION_WEIGHT = 0.35

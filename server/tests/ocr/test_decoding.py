@@ -1,0 +1,39 @@
+import pytest
+from PIL import ExifTags, Image
+
+from app.ocr.imaging.decoding import CorruptImageError, decode_image
+from tests.ocr.images import build_blank_image, encode_image
+
+
+@pytest.mark.parametrize(
+    ("mode", "color", "image_format", "expected_level"),
+    [
+        ("RGBA", (0, 0, 0, 0), "PNG", 255),
+        ("RGBA", (0, 0, 0, 255), "PNG", 0),
+        ("I;16", 0x8000, "PNG", 128),
+        ("P", (40, 40, 40), "PNG", 40),
+        ("CMYK", (0, 0, 0, 0), "JPEG", 255),
+    ],
+)
+def test_converts_each_pixel_format_to_grayscale(mode, color, image_format, expected_level):
+    content = encode_image(Image.new(mode, (8, 8), color), image_format)
+
+    assert decode_image(content)[0, 0] == expected_level
+
+
+def test_applies_the_exif_orientation():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+
+    assert decode_image(encode_image(Image.new("L", (30, 10)), "JPEG", exif=exif)).shape == (30, 10)
+
+
+def test_reduces_a_large_image_to_eight_megapixels():
+    assert decode_image(build_blank_image((8000, 4000))).shape == (2000, 4000)
+
+
+def test_rejects_a_truncated_png():
+    content = encode_image(Image.effect_noise((64, 64), 50))
+
+    with pytest.raises(CorruptImageError):
+        decode_image(content[: len(content) // 2])

@@ -1,0 +1,135 @@
+from tests.ocr.text_layout import describe_results
+
+
+def test_date_in_a_sentence_covers_the_results_after_it():
+    report = """
+        Dear patient,
+        Your blood test on 14 March 2026 showed an oestradiol of 2,450 pmol/L,
+        LH 3.2 IU/L and progesterone 1.1 nmol/L.
+    """
+
+    assert describe_results(report) == [
+        "E2 2,450 pmol/L 2026-03-14",
+        "LH 3.2 IU/L 2026-03-14",
+        "P4 1.1 nmol/L 2026-03-14",
+    ]
+
+
+def test_collection_date_under_each_card():
+    report = """
+        Estradiol
+        250 pg/mL       High
+        Collected 14/03/2026
+        Previous: 180 pg/mL on 01/02/2026
+        Progesterone
+        0.8 ng/mL
+        Collected 16/03/2026
+        Previous: 0.4 ng/mL on 01/02/2026
+    """
+
+    assert describe_results(report) == ["E2 250 pg/mL 2026-03-14", "P4 0.8 ng/mL 2026-03-16"]
+
+
+def test_dates_across_the_header():
+    report = """
+        Component        14/03/2026       11/03/2026
+        Ref Range & Units
+        Estradiol        250              180
+        12 - 166 pg/mL
+        LH               4.2              3.1
+        2 - 12 mIU/mL
+    """
+
+    assert describe_results(report) == [
+        "E2 250 pg/mL 2026-03-14",
+        "E2 180 pg/mL 2026-03-11",
+        "LH 4.2 mIU/mL 2026-03-14",
+        "LH 3.1 mIU/mL 2026-03-11",
+    ]
+
+
+def test_header_dates_without_a_year():
+    report = """
+        Cycle started 10/03/2026
+                         Mon 16/03      Wed 18/03
+        Cycle day        7              9
+        E2 pmol/L        250            980
+    """
+
+    assert describe_results(report) == ["E2 250 pmol/L 2026-03-16", "E2 980 pmol/L 2026-03-18"]
+
+
+def test_dates_down_the_side_with_gaps():
+    report = """
+        Day      Date           E2        LH       P4
+                                pmol/L    IU/L     nmol/L
+        3        14/03/2026     250       4.2      0.8
+        5        16/03/2026               3.1      0.9
+        7        18/03/2026     980       -        1.2
+    """
+
+    assert describe_results(report) == [
+        "E2 250 pmol/L 2026-03-14",
+        "E2 980 pmol/L 2026-03-18",
+        "LH 4.2 IU/L 2026-03-14",
+        "LH 3.1 IU/L 2026-03-16",
+        "P4 0.8 nmol/L 2026-03-14",
+        "P4 0.9 nmol/L 2026-03-16",
+        "P4 1.2 nmol/L 2026-03-18",
+    ]
+
+
+def test_print_and_birth_dates_are_never_used():
+    report = """
+        Printed 15/03/2026   DOB 02/04/1990
+        Oestradiol      250 pmol/L
+    """
+
+    assert describe_results(report) == ["E2 250 pmol/L"]
+
+
+def test_collection_column_beside_a_report_column():
+    report = """
+        Test         Result   Units    Collected     Reported
+        Oestradiol   250      pmol/L   14/03/2026    15/03/2026
+        LH           4.2      IU/L     16/03/2026    17/03/2026
+    """
+
+    assert describe_results(report) == ["E2 250 pmol/L 2026-03-14", "LH 4.2 IU/L 2026-03-16"]
+
+
+def test_date_printed_once_for_several_rows():
+    report = """
+        Date          Test          Result
+        14/03/2026    Oestradiol    250 pmol/L
+                      LH            4.2 IU/L
+        16/03/2026    Oestradiol    980 pmol/L
+                      LH            3.1 IU/L
+    """
+
+    assert describe_results(report) == [
+        "E2 250 pmol/L 2026-03-14",
+        "LH 4.2 IU/L 2026-03-14",
+        "E2 980 pmol/L 2026-03-16",
+        "LH 3.1 IU/L 2026-03-16",
+    ]
+
+
+def test_reported_row_under_a_collected_row():
+    report = """
+        Collected     14/03/2026    16/03/2026
+        Reported      15/03/2026    17/03/2026
+        Oestradiol    250           980           pmol/L
+    """
+
+    assert describe_results(report) == ["E2 250 pmol/L 2026-03-14", "E2 980 pmol/L 2026-03-16"]
+
+
+def test_captions_above_their_dates():
+    report = """
+        Collection date     Report date
+        14/03/2026          15/03/2026
+        Oestradiol    250 pmol/L
+    """
+
+    assert describe_results(report) == ["E2 250 pmol/L 2026-03-14"]
