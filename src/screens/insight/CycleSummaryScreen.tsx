@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
   viewport: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   content: { flexDirection: 'column', paddingHorizontal: SPACING.lg, paddingVertical: 1 },
   page: { width: '100%' },
-  close: { width: PAGE_WIDTH * 1.25 },
+  close: { width: PAGE_WIDTH * 1.1 },
 });

@@ -153,7 +153,7 @@ describe('milestone cards', () => {
     await typeText('Message', message);
     await press('Share');
 
-    expect(screen.getByText(expectedError)).toBeOnTheScreen();
+    expect(screen.getAllByText(expectedError)).not.toHaveLength(0);
     expect(services.viewCapture.capturedViews).toEqual([]);
   });
 

@@ -35,6 +35,7 @@ export function ComparisonRow({ label, values, cycleNames }: ComparisonRowProps)
           <Text
             key={index}
             variant="bodyStrong"
+            maxFontSizeMultiplier={1.5}
             color={getSeriesStyle(index).color}
             style={[styles.value, index > 0 && styles.secondValue]}
           >

@@ -26,6 +26,7 @@ import { useEntitlement } from '@/hooks/queries/useEntitlement';
 import { useSaveMilestoneCard } from '@/hooks/queries/useMilestoneCard';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useImageSharing } from '@/hooks/useImageSharing';
+import { showToast } from '@/store/toastStore';
 
 import { CARD_WIDTH } from './cardDesigns';
 import { CardImage } from './CardImage';
@@ -93,13 +94,17 @@ export function CardEditor({ cycleId, milestone, card, profile }: CardEditorProp
   // The message cannot change between its check and the capture.
   const isBusy = saveCard.isPending || isSharing;
 
-  const submitForm = handleSubmit((values) => {
-    Keyboard.dismiss();
-    saveCard.mutate(
-      { cycleId, kind: milestone.kind, cardStyle, message: values.message || null },
-      { onSuccess: shareImage },
-    );
-  });
+  const submitForm = handleSubmit(
+    (values) => {
+      Keyboard.dismiss();
+      saveCard.mutate(
+        { cycleId, kind: milestone.kind, cardStyle, message: values.message || null },
+        { onSuccess: shareImage },
+      );
+    },
+    // The error under the field can lie behind the footer on a small phone.
+    (errors) => showToast({ message: errors.message?.message ?? '', isError: true }),
+  );
 
   return (
     <StackScreen

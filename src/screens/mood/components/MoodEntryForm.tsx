@@ -97,8 +97,12 @@ export function MoodEntryForm({ title, date, storedEntry }: MoodEntryFormProps) 
   const submitForm = handleSubmit(
     ({ mood, tags, note }) =>
       submit({ date, mood, tags, note: note || null }, () => leaveWithToast(t('mood.entry.saved'))),
-    // The picker cannot take focus, and may be scrolled out of view while the note is typed.
-    ({ mood }) => mood && showToast({ message: t('mood.entry.notSaved'), isError: true }),
+    // Either error can be out of view, behind the keyboard or above the note.
+    ({ note }) =>
+      showToast({
+        message: t(note ? 'mood.entry.shortenToSave' : 'mood.entry.chooseToSave'),
+        isError: true,
+      }),
   );
 
   return (
