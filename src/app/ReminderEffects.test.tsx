@@ -1,24 +1,16 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { FakeServices } from '@dev/fakes';
 import { seedTriggerShot } from '@dev/seeds/cycle';
-import {
-  advanceTime,
-  foregroundApp,
-  launchApp,
-  openTab,
-  press,
-  renderApp,
-} from '@dev/testing/renderApp';
+import { advanceTime, foregroundApp, launchApp, press, renderApp } from '@dev/testing/renderApp';
 import { confirmTwice, listPendingOn, pressNotification, renderToday } from '@dev/testing/today';
 import { seedProfile } from '@dev/seeds/profile';
 import { endCycle, listCycles } from '@/db/cycleRepository';
 import type { Connection } from '@/db/database';
 import { deleteMedication, medicationTable, stopMedications } from '@/db/medicationRepository';
-import { saveTask } from '@/db/taskRepository';
+import { updateProfile } from '@/db/profileRepository';
 import { readClock } from '@/hooks/useClock';
 import type { NotificationStatus } from '@/services/notificationScheduler';
-import { APP_LOCK_SETTING } from '@/store/privacySettings';
 
 const TODAY = '2027-01-14';
 const TABLET = { name: 'Estradiol', route: 'oral', doseAmount: 2, unit: 'mg' } as const;
@@ -149,6 +141,20 @@ describe('reconciliation', () => {
     ]);
   });
 
+  it('removes a delivered trigger reminder once the shot has another time', async () => {
+    const services = await renderToday({
+      seedMore: (connection, clock, cycleId) =>
+        seedTriggerShot(connection, clock, { cycleId, dueAt: '2027-01-14T21:00:00Z' }),
+    });
+    await foregroundApp(services, { now: '2027-01-14T20:05:00Z' });
+
+    await writeAndRelaunch(services, (connection) =>
+      connection.execute("UPDATE triggerShot SET dueAt = '2027-01-14T23:00:00Z'"),
+    );
+
+    expect(services.notificationScheduler.getDisplayed()).toEqual([]);
+  });
+
   it('keeps the same reminders through ten refreshes before a clock change', async () => {
     const services = await renderToday({
       now: '2027-03-27T12:00:00Z',
@@ -201,76 +207,38 @@ describe('reconciliation', () => {
   );
 });
 
-describe('presses', () => {
-  it('opens the pressed dose from another tab, and leaves the next dose to notify', async () => {
-    const services = await renderToday({
-      now: '2027-01-14T08:00:00Z',
-      medications: [{ ...TABLET, times: ['08:30', '12:30'] }],
+describe('between a lead-time reminder and its dose', () => {
+  function renderWithLeadTime() {
+    return renderToday({
+      medications: [TABLET],
+      seedMore: (connection) => updateProfile(connection, { reminderLeadMin: 30 }),
     });
-    await openTab('Cycle');
-    await foregroundApp(services, { now: '2027-01-14T11:19:00Z' });
+  }
 
-    await pressNotification(services);
-    await confirmTwice();
+  it('plans no second reminder while the first is in the tray', async () => {
+    const services = await renderWithLeadTime();
 
-    expect(screen.getByText(/^08:30 · Taken/)).toBeOnTheScreen();
-    expect(listPendingOn(services, TODAY)).toEqual(['12:30 1 item due at 12:30']);
+    await foregroundApp(services, { now: '2027-01-14T19:40:00Z' });
+
+    expect(listPendingOn(services, TODAY)).toEqual([]);
   });
 
-  it('opens step 1 from a cold start', async () => {
-    const services = await renderToday({ medications: [TABLET] });
-    screen.unmount();
-    services.clock.setNow('2027-01-14T20:01:00Z');
+  it('plans no second reminder after a press on the first', async () => {
+    const services = await renderWithLeadTime();
+    services.clock.setNow('2027-01-14T19:40:00Z');
 
     await pressNotification(services);
-    await launchApp(services);
+    await foregroundApp(services);
 
-    expect(screen.getByText('Step 1 of 2')).toBeOnTheScreen();
-    expect(screen.getByRole('heading', { name: 'Estradiol 2 mg' })).toBeOnTheScreen();
+    expect(listPendingOn(services, TODAY)).toEqual([]);
   });
 
-  it('continues to the dose after unlocking', async () => {
-    const services = await renderToday({ medications: [TABLET] });
-    screen.unmount();
-    await services.settingsStorage.write(APP_LOCK_SETTING.key, 'true');
-    let unlock = () => {};
-    services.appLock.setResult(new Promise((resolve) => (unlock = () => resolve('authenticated'))));
-    services.clock.setNow('2027-01-14T20:01:00Z');
-    await pressNotification(services);
-    await launchApp(services);
-    expect(screen.queryByText('Step 1 of 2')).toBeNull();
+  it('reminds at the due time when the first never arrived', async () => {
+    const services = await renderWithLeadTime();
+    services.notificationScheduler.disarmAlarms();
 
-    act(unlock);
-    await advanceTime();
+    await foregroundApp(services, { now: '2027-01-14T19:40:00Z' });
 
-    expect(screen.getByText('Step 1 of 2')).toBeOnTheScreen();
-  });
-
-  it('opens the trigger shot', async () => {
-    const services = await renderToday({
-      seedMore: (connection, clock, cycleId) =>
-        seedTriggerShot(connection, clock, { cycleId, dueAt: '2027-01-14T21:00:00Z' }),
-    });
-    await foregroundApp(services, { now: '2027-01-14T20:00:00Z' });
-
-    await pressNotification(services);
-
-    expect(screen.getByRole('heading', { name: 'Ovitrelle 250 mcg' })).toBeOnTheScreen();
-  });
-
-  it('opens a task', async () => {
-    const services = await renderToday({
-      seedMore: (connection, clock, cycleId) =>
-        saveTask(
-          connection,
-          { cycleId, title: 'Pharmacy', type: 'other', dueDate: TODAY, dueTime: '10:00' },
-          clock,
-        ),
-    });
-    await foregroundApp(services, { now: '2027-01-14T10:00:00Z' });
-
-    await pressNotification(services);
-
-    expect(screen.getByDisplayValue('Pharmacy')).toBeOnTheScreen();
+    expect(listPendingOn(services, TODAY)).toContain('20:00 1 item due at 20:00');
   });
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent } from 'react';
 
 import { AppCoveredContext } from '@/components/ui';
-import { decodePayload } from '@/domain/reminder/payload';
+import { decodeSubjectKeys } from '@/domain/reminder/payload';
 import {
   useNotificationPermission,
   useNotificationStatus,
@@ -38,10 +38,13 @@ function usePressRouting(): void {
   useEffect(
     () =>
       notificationScheduler.subscribeToPresses((payload) => {
-        const pressedSubjectKeys = decodePayload(payload)?.subjectKeys;
-        if (pressedSubjectKeys) {
+        const pressedSubjectKeys = decodeSubjectKeys(payload);
+        if (pressedSubjectKeys.length > 0) {
           navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
-          useReminderStore.setState({ pressedSubjectKeys });
+          useReminderStore.setState(({ pressedPayloads }) => ({
+            pressedPayloads: [...pressedPayloads, payload],
+            pressedSubjectKeys,
+          }));
         }
       }),
     [navigation, notificationScheduler],

@@ -146,14 +146,17 @@ export function undoStageCompletion(connection: Connection, cycleId: string, clo
   return updateCycle(connection, cycleId, clock, reopenStage);
 }
 
-export function recordOutcome(
+export async function recordOutcome(
   connection: Connection,
-  { cycleId, outcome }: { cycleId: string; outcome: Outcome },
+  input: { cycleId: string; outcome: Outcome; removesTriggerShot?: boolean },
   clock: ClockReading,
-): Promise<CycleDetail> {
-  return updateCycle(connection, cycleId, clock, (cycle, today) =>
-    applyOutcome(cycle, outcome, today),
+): Promise<void> {
+  const { triggerShot } = await updateCycle(connection, input.cycleId, clock, (cycle, today) =>
+    applyOutcome(cycle, input.outcome, today),
   );
+  if (triggerShot && input.removesTriggerShot) {
+    await triggerShotTable.deleteById(connection, triggerShot.id);
+  }
 }
 
 export function endCycle(connection: Connection, cycleId: string, clock: ClockReading) {

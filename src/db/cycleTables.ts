@@ -2,6 +2,9 @@ import type { Cycle, Stage, Task, TriggerShot } from '@/domain/cycle/types';
 
 import { defineTable } from './table';
 
+/** An SQL condition on a table with a `cycleId` column. */
+export const IS_IN_ACTIVE_CYCLE = "cycleId IN (SELECT id FROM cycle WHERE status = 'active')";
+
 export const cycleTable = defineTable<Cycle>('cycle', {
   id: 'scalar',
   protocol: 'scalar',

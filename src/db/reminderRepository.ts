@@ -2,11 +2,11 @@ import { getReminderRange } from '@/domain/reminder/planReminders';
 import type { ReminderSource } from '@/domain/reminder/types';
 import type { LocalDate } from '@/domain/time/types';
 
-import { listActiveCycles } from './cycleRepository';
 import type { Connection } from './database';
 import { listActiveCycleMedications } from './medicationRepository';
 import { findProfile } from './profileRepository';
 import { listActiveTasks } from './taskRepository';
+import { listActiveTriggerShots } from './triggerShotRepository';
 
 const MAX_DATE = '9999-12-31';
 
@@ -16,7 +16,6 @@ export async function readReminderSource(
 ): Promise<ReminderSource> {
   const range = getReminderRange(today);
   const profile = await findProfile(connection);
-  const cycles = await listActiveCycles(connection);
   return {
     timing: {
       reminderLeadMin: profile?.reminderLeadMin ?? 0,
@@ -26,6 +25,6 @@ export async function readReminderSource(
     showsNames: profile?.showsNamesInReminders ?? false,
     medications: await listActiveCycleMedications(connection, range),
     tasks: await listActiveTasks(connection, range.start, MAX_DATE),
-    triggerShots: cycles.flatMap(({ triggerShot }) => triggerShot ?? []),
+    triggerShots: await listActiveTriggerShots(connection),
   };
 }

@@ -5,11 +5,10 @@ import { toLocalDateTime } from '@/domain/time/zone';
 import { i18n } from '@/i18n';
 
 import { createId } from './createId';
-import { cycleTable, stageTable, taskTable } from './cycleTables';
+import { cycleTable, IS_IN_ACTIVE_CYCLE, stageTable, taskTable } from './cycleTables';
 import type { Connection } from './database';
 
 const TASK_ORDER = 'ORDER BY dueDate, dueTime, type DESC, title';
-const IS_IN_ACTIVE_CYCLE = "cycleId IN (SELECT id FROM cycle WHERE status = 'active')";
 const INITIAL_STATE = { done: false, doneAt: null, isEdited: false, isDeleted: false };
 
 interface TaskInput extends Pick<Task, 'cycleId' | 'title' | 'type' | 'dueDate' | 'dueTime'> {

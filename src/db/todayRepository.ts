@@ -1,3 +1,4 @@
+import type { MedicationRecord } from '@/domain/medication/types';
 import { addDays } from '@/domain/time/calendar';
 import type { ClockReading, LocalDate } from '@/domain/time/types';
 import { countUnlistedMissedDoses, type DaySource } from '@/domain/today/agenda';
@@ -10,38 +11,18 @@ import { listActiveTasks, listOverdueTasks } from './taskRepository';
 
 /** Reaches both ends of the week that holds a date, whichever weekday starts it. */
 const WEEK_RADIUS_DAYS = 6;
-/** Earlier missed doses are left to the dose history. */
+/** The banner's text names this span. Earlier missed doses are left to the dose history. */
 const MISSED_DOSE_SUMMARY_DAYS = 14;
 
-export async function readDaySource(
+/** Returns each cycle's number of missed doses that are too old for today's list. */
+async function countOlderMissedDoses(
   connection: Connection,
-  date: LocalDate,
-  today: LocalDate,
-): Promise<DaySource> {
-  const logRange = { start: addDays(date, -1), end: date };
-  const weekStart = addDays(date, -WEEK_RADIUS_DAYS);
-  return {
-    date,
-    cycles: await listActiveCycles(connection),
-    medications: await listActiveCycleMedications(connection, logRange),
-    weekTasks: await listActiveTasks(connection, weekStart, addDays(date, WEEK_RADIUS_DAYS)),
-    overdueTasks: date === today ? await listOverdueTasks(connection, today) : [],
-  };
-}
-
-/** Returns each active cycle's number of missed doses that are too old for today's list. */
-export async function countOlderMissedDoses(
-  connection: Connection,
+  records: MedicationRecord[],
   clock: ClockReading,
-): Promise<{ cycleId: string; count: number }[]> {
-  const yesterday = addDays(clock.today, -1);
-  const records = await listActiveCycleMedications(connection, {
-    start: yesterday,
-    end: yesterday,
-  });
+): Promise<DaySource['olderMissedDoses']> {
   const range = {
     start: addDays(clock.today, -MISSED_DOSE_SUMMARY_DAYS),
-    end: addDays(yesterday, -1),
+    end: addDays(clock.today, -2),
   };
   const countByCycleId = await countMissedDosesByCycle(connection, records, range, clock.zone);
   return Object.entries(countByCycleId)
@@ -50,4 +31,23 @@ export async function countOlderMissedDoses(
       return { cycleId, count: earlierCount + countUnlistedMissedDoses(cycleRecords, clock) };
     })
     .filter(({ count }) => count > 0);
+}
+
+export async function readDaySource(
+  connection: Connection,
+  date: LocalDate,
+  clock: ClockReading,
+): Promise<DaySource> {
+  const isToday = date === clock.today;
+  const logRange = { start: addDays(date, -1), end: date };
+  const weekStart = addDays(date, -WEEK_RADIUS_DAYS);
+  const medications = await listActiveCycleMedications(connection, logRange);
+  return {
+    date,
+    medications,
+    cycles: await listActiveCycles(connection),
+    weekTasks: await listActiveTasks(connection, weekStart, addDays(date, WEEK_RADIUS_DAYS)),
+    overdueTasks: isToday ? await listOverdueTasks(connection, date) : [],
+    olderMissedDoses: isToday ? await countOlderMissedDoses(connection, medications, clock) : [],
+  };
 }

@@ -4,8 +4,12 @@ import type { ClockReading, Instant } from '@/domain/time/types';
 
 import { createId } from './createId';
 import { updateCycle } from './cycleRepository';
-import { triggerShotTable } from './cycleTables';
+import { IS_IN_ACTIVE_CYCLE, triggerShotTable } from './cycleTables';
 import type { Connection } from './database';
+
+export function listActiveTriggerShots(connection: Connection): Promise<TriggerShot[]> {
+  return triggerShotTable.select(connection, `WHERE ${IS_IN_ACTIVE_CYCLE}`);
+}
 
 /** Creates or replaces the cycle's trigger shot. A new time also moves the stages that follow it. */
 export async function saveTriggerShot(

@@ -4,6 +4,8 @@ interface ReminderState {
   /** Counts the requests to create every pending reminder again. */
   refreshCount: number;
   hasSchedulingFailed: boolean;
+  /** The payload of each notification that was pressed since the launch, oldest first. */
+  pressedPayloads: string[];
   /** The subjects of a pressed notification, until Today has opened one of them. */
   pressedSubjectKeys: string[] | null;
 }
@@ -11,6 +13,7 @@ interface ReminderState {
 export const useReminderStore = createStore<ReminderState>({
   refreshCount: 0,
   hasSchedulingFailed: false,
+  pressedPayloads: [],
   pressedSubjectKeys: null,
 });
 

@@ -19,7 +19,7 @@ function createHarness() {
     getPendingIds: () => scheduler.getPending().map(({ id }) => id),
     getDisplayedIds: () => scheduler.getDisplayed().map(({ id }) => id),
     reconcile: (requests: NotificationRequest[], openKeys: string[] = [], refreshCount = 0) =>
-      reconcile({ requests, openSubjectKeys: new Set(openKeys), now, refreshCount }),
+      reconcile(() => ({ requests, openSubjectKeys: new Set(openKeys), now, refreshCount })),
   };
 }
 
@@ -74,6 +74,18 @@ it.each([
   await reconcile([], openKeys);
 
   expect(getPendingIds()).toEqual(expectedIds);
+});
+
+it('keeps an inexact alarm that is running late', async () => {
+  const { reconcile, scheduler, setTime, getPendingIds } = createHarness();
+  scheduler.setStatus({ canScheduleExactAlarms: false });
+  await reconcile([buildRequest('20:00')]);
+  scheduler.disarmAlarms();
+  setTime('20:45:00');
+
+  await reconcile([], ['20:00']);
+
+  expect(getPendingIds()).toEqual(['20:00']);
 });
 
 it.each([

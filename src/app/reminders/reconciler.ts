@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { decodePayload } from '@/domain/reminder/payload';
+import { decodePayload, decodeSubjectKeys } from '@/domain/reminder/payload';
 import { getMinutesBetween } from '@/domain/time/instant';
 import type { Instant } from '@/domain/time/types';
 import {
@@ -10,13 +10,14 @@ import {
   type StoredNotification,
 } from '@/services/notificationScheduler';
 
-/** An alarm that is due this recently may be about to fire, and cancelling it would lose it. */
-const DELIVERY_GRACE_MINUTES = 1;
+/** An alarm can fire this long after its time, and cancelling it before then would lose it. */
+const EXACT_ALARM_GRACE_MINUTES = 1;
+const INEXACT_ALARM_GRACE_MINUTES = 60;
 
 /** Shared by all reconcilers, because a run can outlive the component that started it. */
 const mutex = new Mutex();
 
-export interface Reconciliation {
+interface Reconciliation {
   requests: NotificationRequest[];
   openSubjectKeys: Set<string>;
   now: Instant;
@@ -24,19 +25,26 @@ export interface Reconciliation {
   refreshCount: number;
 }
 
-/** Rejects when the system refuses a request, after all the others have been scheduled. */
-type Reconcile = (reconciliation: Reconciliation) => Promise<void>;
+/**
+ * Calls `plan` with the payloads in the tray once earlier runs have finished. Rejects when the
+ * system refuses a request, after all the others have been scheduled.
+ */
+type Reconcile = (plan: (displayedPayloads: string[]) => Reconciliation) => Promise<void>;
 
 function hasOpenSubject({ payload }: StoredNotification, { openSubjectKeys }: Reconciliation) {
-  return decodePayload(payload)?.subjectKeys.some((key) => openSubjectKeys.has(key)) ?? false;
+  return decodeSubjectKeys(payload).some((key) => openSubjectKeys.has(key));
 }
 
-function isBeingDelivered(notification: StoredNotification, reconciliation: Reconciliation) {
+function isBeingDelivered(
+  notification: StoredNotification,
+  reconciliation: Reconciliation,
+  graceMinutes: number,
+) {
   const fireAt = decodePayload(notification.payload)?.fireAt;
   const overdueMinutes = fireAt ? getMinutesBetween(fireAt, reconciliation.now) : -1;
   return (
     overdueMinutes >= 0 &&
-    overdueMinutes < DELIVERY_GRACE_MINUTES &&
+    overdueMinutes < graceMinutes &&
     hasOpenSubject(notification, reconciliation)
   );
 }
@@ -47,8 +55,17 @@ export function createReconciler(scheduler: NotificationScheduler): Reconcile {
 
   async function cancelObsolete(reconciliation: Reconciliation): Promise<void> {
     const keptIds = new Set([TEST_NOTIFICATION_ID, ...reconciliation.requests.map(({ id }) => id)]);
-    const obsolete = (await scheduler.listPending()).filter(
-      (pending) => !keptIds.has(pending.id) && !isBeingDelivered(pending, reconciliation),
+    const unplanned = (await scheduler.listPending()).filter(({ id }) => !keptIds.has(id));
+    if (unplanned.length === 0) {
+      return;
+    }
+    const status = await scheduler.getStatus().catch(() => null);
+    const graceMinutes =
+      status?.canScheduleExactAlarms === false
+        ? INEXACT_ALARM_GRACE_MINUTES
+        : EXACT_ALARM_GRACE_MINUTES;
+    const obsolete = unplanned.filter(
+      (pending) => !isBeingDelivered(pending, reconciliation, graceMinutes),
     );
     if (obsolete.length > 0) {
       await scheduler.cancelPending(obsolete.map(({ id }) => id));
@@ -81,8 +98,11 @@ export function createReconciler(scheduler: NotificationScheduler): Reconcile {
     }
   }
 
-  return (reconciliation) =>
+  return (plan) =>
     mutex.runExclusive(async () => {
+      // An unreadable tray must not stop the scheduling. `cleanTray` reports it.
+      const displayed = await scheduler.listDisplayed().catch(() => []);
+      const reconciliation = plan(displayed.map(({ payload }) => payload));
       const errors: unknown[] = [];
       // Cancelling comes first, so that old and new together never pass the limit of iOS. It names
       // only ids outside the plan, so Android's delayed deletion cannot remove a new reminder.

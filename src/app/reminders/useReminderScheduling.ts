@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatTriggerDrugs } from '@/components/cycle/cycleLabels';
 import { useDoseText } from '@/components/dose/useDoseText';
-import { getSubjectKey } from '@/domain/reminder/payload';
+import { decodeSubjectKeys, getSubjectKey } from '@/domain/reminder/payload';
 import { planReminders } from '@/domain/reminder/planReminders';
 import type { ReminderSource, ReminderSubject } from '@/domain/reminder/types';
 import { useReminderSource } from '@/hooks/queries/useReminders';
@@ -25,6 +25,7 @@ export function useReminderScheduling(): void {
   const { formatTitle } = useDoseText();
   const { data: source, isError, refetch } = useReminderSource();
   const refreshCount = useReminderStore((state) => state.refreshCount);
+  const pressedPayloads = useReminderStore((state) => state.pressedPayloads);
   const [reconcile] = useState(() => createReconciler(notificationScheduler));
 
   function formatName(subject: ReminderSubject): string {
@@ -40,21 +41,25 @@ export function useReminderScheduling(): void {
     }
   }
 
-  const scheduleReminders = useEffectEvent(async (currentSource: ReminderSource) => {
-    try {
-      const reading = readClock(clock);
-      const { reminders, openSubjects } = planReminders(currentSource, reading);
-      const options = {
+  function planRequests(currentSource: ReminderSource, displayedPayloads: string[]) {
+    const reading = readClock(clock);
+    const deliveredKeys = [...displayedPayloads, ...pressedPayloads].flatMap(decodeSubjectKeys);
+    const plan = planReminders(currentSource, reading, new Set(deliveredKeys));
+    return {
+      requests: createNotificationRequests(plan.reminders, {
         zone: reading.zone,
         formatter,
         formatName: currentSource.showsNames ? formatName : null,
-      };
-      await reconcile({
-        requests: createNotificationRequests(reminders, options),
-        openSubjectKeys: new Set(openSubjects.map(getSubjectKey)),
-        now: reading.now,
-        refreshCount,
-      });
+      }),
+      openSubjectKeys: new Set(plan.openSubjects.map(getSubjectKey)),
+      now: reading.now,
+      refreshCount,
+    };
+  }
+
+  const scheduleReminders = useEffectEvent(async (currentSource: ReminderSource) => {
+    try {
+      await reconcile((displayedPayloads) => planRequests(currentSource, displayedPayloads));
       useReminderStore.setState({ hasSchedulingFailed: false });
     } catch (error) {
       useReminderStore.setState({ hasSchedulingFailed: true });
@@ -72,5 +77,5 @@ export function useReminderScheduling(): void {
     } else if (source) {
       void scheduleReminders(source);
     }
-  }, [source, isError, zone, formatter, refreshCount]);
+  }, [source, isError, zone, formatter, refreshCount, pressedPayloads]);
 }

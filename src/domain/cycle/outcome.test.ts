@@ -78,6 +78,14 @@ describe('applyOutcome', () => {
       ).toEqual(cycle);
     },
   );
+
+  it('restores the test date when a result recorded early is changed and then taken back', () => {
+    const cycle = buildCycle({ currentStage: 'luteal' });
+    const positiveCycle = applyOutcome(cycle, 'positive', '2027-01-24');
+    const negativeCycle = applyOutcome(positiveCycle, 'negative', '2027-01-24');
+
+    expect(applyOutcome(negativeCycle, 'pending', '2027-01-24')).toEqual(cycle);
+  });
 });
 
 describe('listAvailableOutcomes', () => {

@@ -113,7 +113,7 @@ export function advanceStage(
     nextStage ? moveStage(clampedCycle, nextStage, nextStart, today) : clampedCycle,
     {
       currentStageIndex: cycle.currentStageIndex + 1,
-      previousStageDates: cycle.stages.map(({ plannedStart }) => plannedStart),
+      previousStageDates: listStageDates(cycle),
     },
     today,
   );
@@ -125,16 +125,24 @@ export function findReopenableStage(cycle: CycleDetail): Stage | undefined {
   return cycle.status === 'active' && isPlanOpen ? findLastDoneStage(cycle) : undefined;
 }
 
+function listStageDates({ stages }: CycleDetail): LocalDate[] {
+  return stages.map(({ plannedStart }) => plannedStart);
+}
+
+function restoreStageDates({ stages, previousStageDates }: CycleDetail): Stage[] {
+  return stages.map((stage, index) => ({
+    ...stage,
+    plannedStart: previousStageDates?.[index] ?? stage.plannedStart,
+  }));
+}
+
 /** Undoes Stage done, with the dates from before it unless the plan has changed since. */
 export function reopenStage(cycle: CycleDetail, today: LocalDate): CycleDetail {
   const reopenedStage = findReopenableStage(cycle);
   if (!reopenedStage) {
     return cycle;
   }
-  const stages = cycle.stages.map((stage, index) => ({
-    ...stage,
-    plannedStart: cycle.previousStageDates?.[index] ?? stage.plannedStart,
-  }));
+  const stages = restoreStageDates(cycle);
   return applyCycleChanges(cycle, { stages, currentStageIndex: reopenedStage.order }, today);
 }
 
@@ -170,15 +178,22 @@ function getEndedStatus(outcome: Outcome): CycleDetail['status'] {
   return outcome === 'cancelled' ? 'cancelled' : 'completed';
 }
 
-/** Does not end the cycle: support medication continues for weeks after a positive test. */
+/**
+ * Does not end the cycle: support medication continues for weeks after a positive test. A test
+ * result moves future stages to today, and taking it back restores their dates.
+ */
 export function applyOutcome(cycle: CycleDetail, outcome: Outcome, today: LocalDate): CycleDetail {
-  const stages = cycle.stages.map((stage) =>
-    isTestOutcome(outcome) && stage.plannedStart > today
-      ? { ...stage, plannedStart: today }
-      : stage,
-  );
   const status = cycle.status === 'active' ? cycle.status : getEndedStatus(outcome);
-  return applyCycleChanges(cycle, { outcome, stages, status }, today);
+  const hadTestOutcome = isTestOutcome(cycle.outcome);
+  if (!isTestOutcome(outcome)) {
+    const stages = hadTestOutcome ? restoreStageDates(cycle) : cycle.stages;
+    return applyCycleChanges(cycle, { outcome, status, stages }, today);
+  }
+  const stages = cycle.stages.map((stage) =>
+    stage.plannedStart > today ? { ...stage, plannedStart: today } : stage,
+  );
+  const previousStageDates = hadTestOutcome ? cycle.previousStageDates : listStageDates(cycle);
+  return applyCycleChanges(cycle, { outcome, status, stages, previousStageDates }, today);
 }
 
 export function archiveCycle(cycle: CycleDetail, { now, today }: ClockReading): CycleDetail {

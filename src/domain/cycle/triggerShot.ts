@@ -1,4 +1,4 @@
-import { addMinutes } from '@/domain/time/instant';
+import { addMinutes, getMinutesBetween } from '@/domain/time/instant';
 import type { Instant, LocalDateTime, TimeOfDay, TimeZone } from '@/domain/time/types';
 import { toInstant, toLocalDateTime } from '@/domain/time/zone';
 
@@ -8,6 +8,9 @@ import type { CycleDetail, TriggerShot } from './types';
 type TriggerTime = Pick<TriggerShot, 'dueAt' | 'zone'>;
 
 const TRIGGER_TO_RETRIEVAL_MINUTES = 36 * 60;
+const TRIGGER_COUNTDOWN_MINUTES = 24 * 60;
+/** Within this many minutes of its time, the shot is neither early nor late. */
+export const TRIGGER_TOLERANCE_MINUTES = 10;
 const NIGHT_END_TIME = '05:00';
 
 /** Common trigger drugs. The unit is null where prescriptions use several. */
@@ -35,6 +38,21 @@ export function estimateRetrievalTime(shot: Pick<TriggerShot, 'dueAt'>): Instant
   return addMinutes(shot.dueAt, TRIGGER_TO_RETRIEVAL_MINUTES);
 }
 
+export type TriggerPhase = 'countdown' | 'due' | 'late';
+
+/** Null more than a day ahead, once taken, and from the estimated retrieval on. */
+export function getTriggerPhase(shot: TriggerShot, now: Instant): TriggerPhase | null {
+  const remainingMinutes = getMinutesBetween(now, shot.dueAt);
+  const isOver = shot.takenAt !== null || now >= estimateRetrievalTime(shot);
+  if (isOver || remainingMinutes > TRIGGER_COUNTDOWN_MINUTES) {
+    return null;
+  }
+  if (remainingMinutes > 0) {
+    return 'countdown';
+  }
+  return -remainingMinutes < TRIGGER_TOLERANCE_MINUTES ? 'due' : 'late';
+}
+
 export function needsTriggerTime(cycle: CycleDetail): boolean {
   const stage = findStage(cycle, 'trigger');
   return cycle.triggerShot === null && stage !== undefined && isStagePending(stage);
@@ -50,4 +68,9 @@ export function resolveTriggerTime(
   return storedShot && storedTime?.date === date && storedTime.time === time
     ? { dueAt: storedShot.dueAt, zone: storedShot.zone }
     : { dueAt: toInstant(date, time, zone), zone };
+}
+
+/** A logged shot sends no reminder, so moving it to the future would leave the user without one. */
+export function canMoveTriggerShot(shot: TriggerShot, dueAt: Instant, now: Instant): boolean {
+  return shot.takenAt === null || dueAt === shot.dueAt || dueAt <= now;
 }

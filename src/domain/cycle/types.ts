@@ -42,7 +42,7 @@ export const cycleSchema = z.object({
   endedAt: instantSchema.nullable(),
   /** The local date of `endedAt`, which must not change with the zone. */
   endedOn: localDateSchema.nullable(),
-  /** Each stage's start before the last Stage done, for its undo. Any other plan change clears it. */
+  /** Each stage's start before the last Stage done or test result. Any other change clears it. */
   previousStageDates: z.array(localDateSchema).max(STAGE_TYPES.length).nullable(),
 });
 

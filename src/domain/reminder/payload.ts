@@ -10,14 +10,15 @@ const payloadSchema = z.object({ fireAt: instantSchema, subjectKeys: z.array(z.s
 
 type ReminderPayload = z.infer<typeof payloadSchema>;
 
+/** Includes the due time, so that a notification which names an earlier time no longer matches. */
 export function getSubjectKey(subject: ReminderSubject): string {
   switch (subject.type) {
     case 'dose':
       return getDoseKey(subject.dose);
     case 'task':
-      return subject.task.id;
+      return [subject.task.id, subject.task.dueDate, subject.task.dueTime].join('/');
     case 'trigger':
-      return subject.shot.id;
+      return `${subject.shot.id}/${subject.shot.dueAt}`;
   }
 }
 
@@ -33,6 +34,10 @@ export function decodePayload(text: string): ReminderPayload | null {
   } catch {
     return null;
   }
+}
+
+export function decodeSubjectKeys(payload: string): string[] {
+  return decodePayload(payload)?.subjectKeys ?? [];
 }
 
 /** Returns the first of `subjectKeys` that is still open. */

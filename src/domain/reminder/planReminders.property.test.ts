@@ -63,10 +63,10 @@ function isQuiet(instant: string, { timing }: ReminderSource, zone: string): boo
   return quietStart < quietEnd ? time > start && time < end : time > start || time < end;
 }
 
-it('plans at most 50 notifications, with distinct ids and in the future', () => {
+it('plans at most 49 notifications, with distinct ids and in the future', () => {
   fc.assert(
     fc.property(planArbitrary, ({ reminders, clock }) => {
-      expect(reminders.length).toBeLessThanOrEqual(50);
+      expect(reminders.length).toBeLessThanOrEqual(49);
       expect(new Set(reminders.map(({ id }) => id)).size).toBe(reminders.length);
       expect(reminders.filter(({ fireAt }) => fireAt <= clock.now)).toEqual([]);
     }),

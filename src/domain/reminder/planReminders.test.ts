@@ -156,7 +156,7 @@ describe('trigger shot', () => {
 });
 
 describe('limits', () => {
-  it('fills 50 with the trigger shot beyond day 7, the imminent dose and the soonest others', () => {
+  it('fills 49 with the trigger shot beyond day 7, the imminent dose and the soonest others', () => {
     const medications = [
       ['08:00', '09:00', '10:00', '11:00'],
       ['12:00', '13:00', '14:00', '15:00'],
@@ -167,10 +167,10 @@ describe('limits', () => {
 
     const reminders = planFrom({ medications, triggerShots, timing }, '2027-01-14T07:50:00Z');
 
-    expect(reminders).toHaveLength(50);
+    expect(reminders).toHaveLength(49);
     expect(reminders[2]).toMatchObject({ kind: 'trigger', fireAt: '2027-01-23T21:00:00Z' });
     expect(reminders[4]).toMatchObject({ kind: 'routine', fireAt: '2027-01-14T08:00:00Z' });
-    expect(reminders[49]).toMatchObject({ kind: 'renewal', fireAt: '2027-01-18T12:30:00Z' });
+    expect(reminders[48]).toMatchObject({ kind: 'renewal', fireAt: '2027-01-18T11:30:00Z' });
   });
 
   it('ends 7 days with a renewal notice at the time of the first dose beyond them', () => {

@@ -1,12 +1,13 @@
 import { listNextDoses } from '@/domain/medication/course';
 import { listDoses } from '@/domain/medication/doses';
-import type { DateRange, MedicationRecord, ScheduledDose } from '@/domain/medication/types';
+import type { DateRange, MedicationRecord } from '@/domain/medication/types';
 import { addDays } from '@/domain/time/calendar';
 import { addMinutes, getMinutesBetween } from '@/domain/time/instant';
 import type { ClockReading, Instant, LocalDate } from '@/domain/time/types';
 import { toInstant } from '@/domain/time/zone';
 
-import { findReminderInstant, type ReminderTiming } from './quietHours';
+import { getSubjectKey } from './payload';
+import { findFallbackInstant, getReminderInstant, type ReminderTiming } from './quietHours';
 import type {
   Reminder,
   ReminderEntry,
@@ -15,8 +16,10 @@ import type {
   ReminderSubject,
 } from './types';
 
-/** iOS silently drops pending notifications beyond 64. */
-const MAX_PENDING_NOTIFICATION_COUNT = 50;
+/** With the test reminder, 50 are pending at most. iOS silently drops those beyond 64. */
+const MAX_REMINDER_COUNT = 49;
+/** Exceeds the longest lead time plus half of the longest quiet period. */
+const MAX_ADVANCE_MINUTES = 14 * 60;
 const HORIZON_DAYS = 7;
 const MINUTES_PER_DAY = 24 * 60;
 const FOLLOW_UP_DELAY_MINUTES = 30;
@@ -44,46 +47,78 @@ function listOpenDoses(medications: MedicationRecord[], { today, zone }: ClockRe
   );
 }
 
-type Firing = Pick<ReminderEntry, 'fireAt' | 'isFollowUp'>;
-
-function listFirstFiring(dueAt: Instant, timing: ReminderTiming, clock: ClockReading): Firing[] {
-  const fireAt = findReminderInstant(dueAt, timing, clock);
-  return fireAt ? [{ fireAt, isFollowUp: false }] : [];
+interface PlanContext extends ClockReading {
+  timing: ReminderTiming;
+  deliveredKeys: ReadonlySet<string>;
 }
 
-function listDoseFirings(dose: ScheduledDose, timing: ReminderTiming, clock: ClockReading) {
-  if (dose.medication.route !== 'injection') {
-    return listFirstFiring(dose.dueAt, timing, clock);
-  }
-  const firings = listFirstFiring(
-    dose.dueAt,
-    { ...timing, quietStart: null, quietEnd: null },
-    clock,
-  );
-  return getMinutesBetween(clock.now, dose.dueAt) <= FOLLOW_UP_HORIZON_MINUTES
-    ? [...firings, { fireAt: addMinutes(dose.dueAt, FOLLOW_UP_DELAY_MINUTES), isFollowUp: true }]
-    : firings;
-}
-
-function listFirings(
+function listFirstEntry(
   subject: ReminderSubject,
+  dueAt: Instant,
   timing: ReminderTiming,
-  clock: ClockReading,
-): Firing[] {
+  context: PlanContext,
+): ReminderEntry[] {
+  const instant = getReminderInstant(dueAt, timing, context.zone);
+  const needsFallback =
+    instant <= context.now && !context.deliveredKeys.has(getSubjectKey(subject));
+  const fireAt = needsFallback ? findFallbackInstant(dueAt, timing, context) : instant;
+  return fireAt ? [{ fireAt, subject, isFollowUp: false }] : [];
+}
+
+function listInjectionEntries(subject: ReminderSubject, dueAt: Instant, context: PlanContext) {
+  const timing = { ...context.timing, quietStart: null, quietEnd: null };
+  const entries = listFirstEntry(subject, dueAt, timing, context);
+  if (getMinutesBetween(context.now, dueAt) <= FOLLOW_UP_HORIZON_MINUTES) {
+    entries.push({ fireAt: addMinutes(dueAt, FOLLOW_UP_DELAY_MINUTES), subject, isFollowUp: true });
+  }
+  return entries;
+}
+
+function listEntries(subject: ReminderSubject, context: PlanContext): ReminderEntry[] {
+  const { timing, zone } = context;
   switch (subject.type) {
-    case 'dose':
-      return listDoseFirings(subject.dose, timing, clock);
+    case 'dose': {
+      const { dueAt, medication } = subject.dose;
+      return medication.route === 'injection'
+        ? listInjectionEntries(subject, dueAt, context)
+        : listFirstEntry(subject, dueAt, timing, context);
+    }
     case 'task': {
       const { dueDate, dueTime } = subject.task;
-      const dueAt = toInstant(dueDate, dueTime ?? UNTIMED_TASK_TIME, clock.zone);
-      return listFirstFiring(dueAt, dueTime ? timing : { ...timing, reminderLeadMin: 0 }, clock);
+      const dueAt = toInstant(dueDate, dueTime ?? UNTIMED_TASK_TIME, zone);
+      const taskTiming = dueTime ? timing : { ...timing, reminderLeadMin: 0 };
+      return listFirstEntry(subject, dueAt, taskTiming, context);
     }
     case 'trigger':
       return TRIGGER_OFFSETS_MINUTES.map((offset) => ({
         fireAt: addMinutes(subject.shot.dueAt, offset),
+        subject,
         isFollowUp: offset > 0,
       }));
   }
+}
+
+/** Once it has more instants than fit, it skips each dose that is too late to displace one. */
+function listFutureEntries(subjects: ReminderSubject[], context: PlanContext): ReminderEntry[] {
+  const futureEntries: ReminderEntry[] = [];
+  const fireTimes = new Set<Instant>();
+  let maxDueAt: Instant | undefined;
+  for (const subject of subjects) {
+    if (subject.type === 'dose' && maxDueAt !== undefined && subject.dose.dueAt > maxDueAt) {
+      continue;
+    }
+    for (const entry of listEntries(subject, context)) {
+      if (entry.fireAt > context.now) {
+        futureEntries.push(entry);
+        fireTimes.add(entry.fireAt);
+      }
+    }
+    if (maxDueAt === undefined && fireTimes.size > MAX_REMINDER_COUNT) {
+      const lastFireAt = [...fireTimes].reduce((left, right) => (left > right ? left : right));
+      maxDueAt = addMinutes(lastFireAt, MAX_ADVANCE_MINUTES);
+    }
+  }
+  return futureEntries;
 }
 
 /** Returns one reminder per minute, soonest first. Within one, follow-ups come last. */
@@ -129,23 +164,23 @@ export function listOpenSubjects(source: ReminderSource, clock: ClockReading): R
   ];
 }
 
-export function planReminders(source: ReminderSource, clock: ClockReading): ReminderPlan {
+/** A subject in `deliveredKeys` has had its first reminder, and gets no fallback for it. */
+export function planReminders(
+  source: ReminderSource,
+  clock: ClockReading,
+  deliveredKeys: ReadonlySet<string> = new Set(),
+): ReminderPlan {
+  const context = { ...clock, timing: source.timing, deliveredKeys };
   const openSubjects = listOpenSubjects(source, clock);
-  const entries = openSubjects.flatMap((subject) =>
-    listFirings(subject, source.timing, clock)
-      .filter(({ fireAt }) => fireAt > clock.now)
-      .map((firing) => ({ ...firing, subject })),
-  );
+  const triggerSubjects = openSubjects.filter(({ type }) => type === 'trigger');
+  const routineSubjects = openSubjects.filter(({ type }) => type !== 'trigger');
   const triggerReminders = mergeEntries(
     'trigger',
-    entries.filter(({ subject }) => subject.type === 'trigger'),
-  ).slice(0, MAX_PENDING_NOTIFICATION_COUNT - 1);
+    listFutureEntries(triggerSubjects, context),
+  ).slice(0, MAX_REMINDER_COUNT - 1);
   const routineReminders = limitReminders(
-    mergeEntries(
-      'routine',
-      entries.filter(({ subject }) => subject.type !== 'trigger'),
-    ),
-    MAX_PENDING_NOTIFICATION_COUNT - triggerReminders.length,
+    mergeEntries('routine', listFutureEntries(routineSubjects, context)),
+    MAX_REMINDER_COUNT - triggerReminders.length,
     addMinutes(clock.now, HORIZON_DAYS * MINUTES_PER_DAY),
   );
   return { reminders: [...triggerReminders, ...routineReminders], openSubjects };

@@ -35,25 +35,34 @@ function getNearerEdge(instant: Instant, { start, end }: QuietPeriod): Instant {
   return getMinutesBetween(start, instant) <= getMinutesBetween(instant, end) ? start : end;
 }
 
+function moveOutOfQuietHours(instant: Instant, timing: ReminderTiming, zone: TimeZone): Instant {
+  const quietPeriod = findQuietPeriod(instant, timing, zone);
+  return quietPeriod ? getNearerEdge(instant, quietPeriod) : instant;
+}
+
+/** Returns `dueAt` less the lead time, or the nearer edge of the quiet hours that contain that. */
+export function getReminderInstant(
+  dueAt: Instant,
+  timing: ReminderTiming,
+  zone: TimeZone,
+): Instant {
+  return moveOutOfQuietHours(addMinutes(dueAt, -timing.reminderLeadMin), timing, zone);
+}
+
 /**
- * Returns the first possible reminder after `now` for something due at `dueAt`: the lead time, then
- * the due time, then the end of the quiet hours that cover it. A time inside quiet hours moves to
- * their nearer edge. Returns null when all have passed.
+ * For a reminder whose own instant has passed, returns the due time, or else the end of the quiet
+ * hours that contain it. Returns null when those have passed too.
  */
-export function findReminderInstant(
+export function findFallbackInstant(
   dueAt: Instant,
   timing: ReminderTiming,
   { now, zone }: { now: Instant; zone: TimeZone },
 ): Instant | null {
-  let quietPeriod: QuietPeriod | null = null;
-  for (const instant of [addMinutes(dueAt, -timing.reminderLeadMin), dueAt]) {
-    quietPeriod = findQuietPeriod(instant, timing, zone);
-    const fireAt = quietPeriod ? getNearerEdge(instant, quietPeriod) : instant;
-    if (fireAt > now) {
-      return fireAt;
-    }
-  }
-  return quietPeriod && quietPeriod.end > now ? quietPeriod.end : null;
+  const instants = [
+    moveOutOfQuietHours(dueAt, timing, zone),
+    findQuietPeriod(dueAt, timing, zone)?.end ?? dueAt,
+  ];
+  return instants.find((instant) => instant > now) ?? null;
 }
 
 /** Returns the time that quiet hours move the reminder for `time` to, or null if they do not. */

@@ -1,4 +1,4 @@
-import { estimateRetrievalTime } from '@/domain/cycle/triggerShot';
+import { getTriggerPhase } from '@/domain/cycle/triggerShot';
 import type { CycleDetail, Task, TriggerShot } from '@/domain/cycle/types';
 import { getDoseStatus, listDoses } from '@/domain/medication/doses';
 import type { MedicationRecord, ScheduledDose } from '@/domain/medication/types';
@@ -10,9 +10,6 @@ import { toInstant, toLocalDateTime } from '@/domain/time/zone';
 
 import { getDayPart } from './dayPart';
 
-const TRIGGER_COUNTDOWN_MINUTES = 24 * 60;
-const TRIGGER_LATE_MINUTES = 10;
-
 /** What Today shows for `date`, across all active cycles. */
 export interface DaySource {
   date: LocalDate;
@@ -21,25 +18,12 @@ export interface DaySource {
   medications: MedicationRecord[];
   /** The tasks of the week around `date`. */
   weekTasks: Task[];
+  /** Empty unless `date` is today, like `olderMissedDoses`. */
   overdueTasks: Task[];
+  olderMissedDoses: { cycleId: string; count: number }[];
 }
 
 export type AgendaItem = ReminderSubject;
-
-export type TriggerPhase = 'countdown' | 'due' | 'late';
-
-/** Null more than a day ahead, once taken, and from the estimated retrieval on. */
-export function getTriggerPhase(shot: TriggerShot, now: Instant): TriggerPhase | null {
-  const remainingMinutes = getMinutesBetween(now, shot.dueAt);
-  const isOver = shot.takenAt !== null || now >= estimateRetrievalTime(shot);
-  if (isOver || remainingMinutes > TRIGGER_COUNTDOWN_MINUTES) {
-    return null;
-  }
-  if (remainingMinutes > 0) {
-    return 'countdown';
-  }
-  return -remainingMinutes < TRIGGER_LATE_MINUTES ? 'due' : 'late';
-}
 
 function listTriggerShots(cycles: readonly CycleDetail[]): TriggerShot[] {
   return cycles.flatMap(({ triggerShot }) => triggerShot ?? []);

@@ -117,6 +117,9 @@ export const cycle = {
     change: 'Change outcome',
     changeShort: 'Change',
     remindersContinue: 'Your medication reminders carry on until you end the cycle.',
+    keepTrigger: 'Keep the trigger shot',
+    keepTriggerDetail:
+      'Only if your clinic said to take it. Otherwise it and its reminders are removed.',
     triggerSetTitle: 'Your trigger shot is still set',
     triggerSetMessage: 'Ask your clinic whether to take it. If not, remove it here.',
     recordDetail: 'Whenever you are ready',
@@ -239,6 +242,8 @@ export const cycle = {
     date: 'Date',
     time: 'Exact time',
     timeError: 'Choose the exact time your clinic gave you.',
+    takenError:
+      'This shot is logged as taken, so it wouldn’t remind you. Undo that entry first, or add a second shot in Meds.',
     zoneHint: 'In {{zone}} time, as on this phone.',
     nightTitle: 'That is after midnight',
     nightMessage:

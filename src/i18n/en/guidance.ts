@@ -211,7 +211,8 @@ export const guidance = {
     ohss: {
       title: 'Overstimulated ovaries (OHSS)',
       call: 'Growing swelling or pain in your belly, vomiting, or quick weight gain.',
-      emergency: 'Breathlessness, chest pain, very little or dark urine, or a hot, swollen leg.',
+      emergency:
+        'Breathlessness, chest pain, extreme thirst, very little or dark urine, or a hot, swollen leg.',
     },
     torsion: {
       title: 'A twisted ovary (rare)',
@@ -227,7 +228,8 @@ export const guidance = {
     ectopic: {
       title: 'Ectopic pregnancy, even without a positive test',
       call: 'Low pain on one side, bleeding or brown watery discharge, or pain when you use the toilet.',
-      emergency: 'Sudden, intense pain, pain at the tip of your shoulder, or feeling faint.',
+      emergency:
+        'Sudden, intense pain, pain at the tip of your shoulder, heavy bleeding, or feeling faint.',
     },
   },
 };

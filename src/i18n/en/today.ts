@@ -113,8 +113,8 @@ export const today = {
     completed: '{{title}} marked as done.',
   },
   missed: {
-    title_one: '{{count}} recent dose wasn’t logged',
-    title_other: '{{count}} recent doses weren’t logged',
+    title_one: '{{count}} dose not logged in the last two weeks',
+    title_other: '{{count}} doses not logged in the last two weeks',
     message: 'You can log late. If you missed one, ask your clinic and never double up.',
   },
   zone: {

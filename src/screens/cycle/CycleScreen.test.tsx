@@ -111,15 +111,34 @@ describe('stages', () => {
   });
 });
 
-it('warns that the trigger shot is still set after a cycle is cancelled', async () => {
-  await openCycle({
-    seedMore: (connection, clock, cycleId) =>
-      seedTriggerShot(connection, clock, { cycleId, dueAt: '2027-01-17T21:30:00Z' }),
+describe('cancelling a cycle before its trigger shot', () => {
+  async function chooseCancellation() {
+    const services = await openCycle({
+      seedMore: (connection, clock, cycleId) =>
+        seedTriggerShot(connection, clock, { cycleId, dueAt: '2027-01-17T21:30:00Z' }),
+    });
+    await chooseMenuAction('Record outcome');
+    await press(/^Cycle cancelled/, 'radio');
+    return services;
+  }
+
+  it('removes the shot’s reminders', async () => {
+    const { notificationScheduler } = await chooseCancellation();
+
+    await press('Save');
+
+    expect(notificationScheduler.getPending()).toEqual([]);
   });
 
-  await recordOutcome(/^Cycle cancelled/);
+  it('keeps them when the user says so', async () => {
+    const { notificationScheduler } = await chooseCancellation();
 
-  expect(screen.getByText('Your trigger shot is still set')).toBeOnTheScreen();
+    await press(/^Keep the trigger shot/, 'switch');
+    await press('Save');
+
+    expect(notificationScheduler.getPending()).toHaveLength(4);
+    expect(screen.getByText('Your trigger shot is still set')).toBeOnTheScreen();
+  });
 });
 
 describe('ending a cycle', () => {

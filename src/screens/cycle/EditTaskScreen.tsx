@@ -13,7 +13,7 @@ import {
   FormTextField,
   ListCard,
   ListRow,
-  QueryState,
+  QueryScreen,
   StackScreen,
 } from '@/components/ui';
 import { isSuggestedTask } from '@/domain/cycle/progress';
@@ -136,12 +136,12 @@ function TaskForm({ navigation, route, tasks }: ScreenProps<'EditTask'> & { task
 }
 
 export function EditTaskScreen(props: ScreenProps<'EditTask'>) {
-  const tasks = useCycleTasks(props.route.params.cycleId);
-  return tasks.data ? (
-    <TaskForm {...props} tasks={tasks.data} />
-  ) : (
-    <StackScreen>
-      <QueryState query={tasks}>{() => null}</QueryState>
-    </StackScreen>
+  const { t } = useTranslation();
+  const { cycleId, taskId } = props.route.params;
+  const title = t(taskId ? 'cycle.task.editTitle' : 'cycle.task.addTitle');
+  return (
+    <QueryScreen query={useCycleTasks(cycleId)} title={title}>
+      {(tasks) => <TaskForm {...props} tasks={tasks} />}
+    </QueryScreen>
   );
 }

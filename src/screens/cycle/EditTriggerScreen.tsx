@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, FieldError, QueryState, StackScreen, Text } from '@/components/ui';
+import { Banner, Button, FieldError, QueryScreen, StackScreen, Text } from '@/components/ui';
 import { resolveTriggerTime } from '@/domain/cycle/triggerShot';
 import type { CycleDetail } from '@/domain/cycle/types';
 import { useCycle } from '@/hooks/queries/useCycles';
@@ -31,7 +31,7 @@ function TriggerForm({ cycle }: { cycle: CycleDetail }) {
   // Held in state, so that the screen does not change while it leaves after a save or a delete.
   const [shot] = useState(cycle.triggerShot);
   const form = useForm({
-    resolver: zodResolver(createTriggerSchema(t, formatter, cycle)),
+    resolver: zodResolver(createTriggerSchema(t, formatter, cycle, clock)),
     defaultValues: getTriggerDefaults(cycle, formatter, clock),
   });
   const { isDirty, errors } = form.formState;
@@ -92,13 +92,11 @@ function TriggerForm({ cycle }: { cycle: CycleDetail }) {
 export function EditTriggerScreen({ route }: ScreenProps<'EditTrigger'>) {
   const { t } = useTranslation();
   const { zone } = useClock();
-  const cycle = useCycle(route.params.cycleId);
+  const query = useCycle(route.params.cycleId);
   // The fields hold wall-clock values, which a zone change would turn into another instant.
-  return cycle.data ? (
-    <TriggerForm key={zone} cycle={cycle.data} />
-  ) : (
-    <StackScreen title={t('cycle.trigger.title')}>
-      <QueryState query={cycle}>{() => null}</QueryState>
-    </StackScreen>
+  return (
+    <QueryScreen query={query} title={t('cycle.trigger.title')}>
+      {(cycle) => <TriggerForm key={zone} cycle={cycle} />}
+    </QueryScreen>
   );
 }

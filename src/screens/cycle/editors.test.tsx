@@ -73,6 +73,32 @@ describe('trigger shot', () => {
     expect(screen.getByText('Choose the unit on your prescription.')).toBeOnTheScreen();
   });
 
+  it('refuses a future time for a shot that is logged, since it would never remind', async () => {
+    await openCycle({
+      now: '2027-01-18T09:00:00Z',
+      async seedMore(connection, clock, cycleId) {
+        await seedTriggerShot(connection, clock, { cycleId, dueAt: '2027-01-17T21:30:00Z' });
+        await connection.execute('UPDATE triggerShot SET takenAt = dueAt, confirmedTwice = 1');
+      },
+    });
+    await press('Edit trigger');
+    await pickValue(/^Date/, '2027-01-18');
+
+    await press('Save');
+
+    expect(screen.getByText(/^This shot is logged as taken/)).toBeOnTheScreen();
+  });
+
+  it('does not call a shot late in its first minutes', async () => {
+    await openCycle({
+      now: '2027-01-17T21:32:00Z',
+      seedMore: (connection, clock, cycleId) =>
+        seedTriggerShot(connection, clock, { cycleId, dueAt: '2027-01-17T21:30:00Z' }),
+    });
+
+    expect(screen.queryByText(/call your clinic now\.$/)).toBeNull();
+  });
+
   it('names the night of a time after midnight', async () => {
     await openCycle();
     await press(/^Set your trigger time/);

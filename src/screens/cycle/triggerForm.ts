@@ -5,6 +5,7 @@ import { formatStageDateError } from '@/components/cycle/cycleLabels';
 import { createDoseAmountSchema } from '@/components/dose/amountSchemas';
 import { findStage } from '@/domain/cycle/progress';
 import { validateTriggerDate } from '@/domain/cycle/transitions';
+import { canMoveTriggerShot, resolveTriggerTime } from '@/domain/cycle/triggerShot';
 import {
   MAX_TRIGGER_DRUG_NAME_LENGTH,
   TRIGGER_UNITS,
@@ -16,7 +17,13 @@ import type { Formatter } from '@/i18n/formatter';
 
 export const EMPTY_DRUG = { name: '', amount: '', unit: null };
 
-export function createTriggerSchema(t: TFunction, formatter: Formatter, cycle: CycleDetail) {
+export function createTriggerSchema(
+  t: TFunction,
+  formatter: Formatter,
+  cycle: CycleDetail,
+  { now, zone }: ClockReading,
+) {
+  const shot = cycle.triggerShot;
   const drugSchema = z.object({
     name: z
       .string()
@@ -32,22 +39,28 @@ export function createTriggerSchema(t: TFunction, formatter: Formatter, cycle: C
       .nullable()
       .pipe(z.enum(TRIGGER_UNITS, t('cycle.trigger.unitError'))),
   });
-  return z.object({
-    date: z.string().superRefine((date, context) => {
-      const error = validateTriggerDate(cycle, date);
-      if (error) {
-        context.addIssue({
-          code: 'custom',
-          message: formatStageDateError(error, cycle.protocol, formatter),
-        });
-      }
-    }),
-    time: z
-      .string()
-      .nullable()
-      .pipe(z.string(t('cycle.trigger.timeError'))),
-    drugs: z.array(drugSchema),
-  });
+  return z
+    .object({
+      date: z.string().superRefine((date, context) => {
+        const error = validateTriggerDate(cycle, date);
+        if (error) {
+          context.addIssue({
+            code: 'custom',
+            message: formatStageDateError(error, cycle.protocol, formatter),
+          });
+        }
+      }),
+      time: z
+        .string()
+        .nullable()
+        .pipe(z.string(t('cycle.trigger.timeError'))),
+      drugs: z.array(drugSchema),
+    })
+    .refine(
+      (values) =>
+        !shot || canMoveTriggerShot(shot, resolveTriggerTime(values, zone, shot).dueAt, now),
+      { path: ['time'], message: t('cycle.trigger.takenError') },
+    );
 }
 
 export type TriggerValues = z.input<ReturnType<typeof createTriggerSchema>>;

@@ -126,7 +126,7 @@ describe('earlier doses', () => {
 
     await foregroundApp(services, { now: '2027-04-11T07:00:00Z' });
 
-    expect(screen.getByText('19 recent doses weren’t logged')).toBeOnTheScreen();
+    expect(screen.getByText('19 doses not logged in the last two weeks')).toBeOnTheScreen();
     expect(screen.getByText('Yesterday, 20:00 · Missed')).toBeOnTheScreen();
   });
 });

@@ -175,6 +175,16 @@ describe('presses', () => {
     expect(await collectPresses(scheduler)).toEqual(['pressed']);
   });
 
+  it('does not replay Android’s launch intent to a later subscriber', async () => {
+    const { scheduler, state, emitForegroundEvent } = createHarness();
+    state.initialNotification = { notification: PRESSED_NOTIFICATION };
+    await collectPresses(scheduler);
+    emitForegroundEvent({ ...PRESS_EVENT, detail: { notification: { id: 'later' } } });
+    state.initialNotification = { notification: PRESSED_NOTIFICATION };
+
+    expect(await collectPresses(scheduler)).toEqual([]);
+  });
+
   it('reports the press that started the app once, although it arrives twice', async () => {
     const { scheduler, state, emitForegroundEvent } = createHarness('ios');
     state.initialNotification = { notification: PRESSED_NOTIFICATION };

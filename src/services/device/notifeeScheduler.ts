@@ -25,14 +25,15 @@ export function createNotifeeScheduler(library: typeof NotifeeLibrary): Notifica
   const { default: notifee, AlarmType, AndroidImportance, AndroidNotificationSetting } = library;
   let pressListener: ((payload: string) => void) | null = null;
   let undeliveredPayload: string | null = null;
-  let lastPressedId: string | undefined;
+  const pressedIds = new Set<string | undefined>();
 
   function reportPress(notification: NotifeeLibrary.Notification | undefined): void {
-    // A press that starts the app arrives twice: as an event and as the initial notification.
-    if (!notification || notification.id === lastPressedId) {
+    // A press that starts the app arrives as an event and as the initial notification, which
+    // Android returns again on every call, since it stays in the activity's intent.
+    if (!notification || pressedIds.has(notification.id)) {
       return;
     }
-    lastPressedId = notification.id;
+    pressedIds.add(notification.id);
     const { payload } = toStoredNotification(notification);
     undeliveredPayload = pressListener ? null : payload;
     pressListener?.(payload);

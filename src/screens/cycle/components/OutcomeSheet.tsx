@@ -1,7 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ButtonRow, Column, Footnote, OptionCard, Sheet, Text } from '@/components/ui';
+import {
+  Button,
+  ButtonRow,
+  Column,
+  Footnote,
+  OptionCard,
+  Sheet,
+  SwitchRow,
+  Text,
+} from '@/components/ui';
 import { isTestOutcome, listAvailableOutcomes } from '@/domain/cycle/outcome';
 import type { CycleDetail, Outcome } from '@/domain/cycle/types';
 import { useRecordOutcome } from '@/hooks/queries/useCycles';
@@ -18,24 +27,52 @@ export function OutcomeSheet({ cycle, isVisible, onClose }: OutcomeSheetProps) {
   const recordOutcome = useRecordOutcome();
   const [chosenOutcome, setChosenOutcome] = useState<Outcome | null>(null);
   const outcome = chosenOutcome ?? cycle.outcome;
+  const [keepsTriggerShot, setKeepsTriggerShot] = useState(false);
+  // A clinic that cancels a cycle usually withholds the shot, but not for a change to insemination.
+  const isTriggerShotInQuestion =
+    cycle.status === 'active' &&
+    chosenOutcome === 'cancelled' &&
+    cycle.triggerShot?.takenAt === null;
+  const removesTriggerShot = isTriggerShotInQuestion && !keepsTriggerShot;
   const outcomes = listAvailableOutcomes(cycle, useToday());
+
+  function resetChoices(): void {
+    setChosenOutcome(null);
+    setKeepsTriggerShot(false);
+  }
+
   return (
     <Sheet
       isVisible={isVisible}
       title={t('cycle.outcome.title')}
       onClose={onClose}
-      onHidden={() => setChosenOutcome(null)}
+      onHidden={resetChoices}
       footer={
-        <ButtonRow>
-          <Button variant="neutral" label={t('common.cancel')} onPress={onClose} />
-          <Button
-            label={t('common.save')}
-            isBusy={recordOutcome.isPending}
-            onPress={() =>
-              recordOutcome.mutate({ cycleId: cycle.id, outcome }, { onSuccess: onClose })
-            }
-          />
-        </ButtonRow>
+        <>
+          {isTriggerShotInQuestion && (
+            <SwitchRow
+              icon="alarm"
+              tone="accent"
+              title={t('cycle.outcome.keepTrigger')}
+              subtitle={t('cycle.outcome.keepTriggerDetail')}
+              value={keepsTriggerShot}
+              onChange={setKeepsTriggerShot}
+            />
+          )}
+          <ButtonRow>
+            <Button variant="neutral" label={t('common.cancel')} onPress={onClose} />
+            <Button
+              label={t('common.save')}
+              isBusy={recordOutcome.isPending}
+              onPress={() =>
+                recordOutcome.mutate(
+                  { cycleId: cycle.id, outcome, removesTriggerShot },
+                  { onSuccess: onClose },
+                )
+              }
+            />
+          </ButtonRow>
+        </>
       }
     >
       {cycle.status === 'active' && <Text tone="neutral">{t('cycle.outcome.message')}</Text>}

@@ -16,7 +16,11 @@ import {
   Row,
   Text,
 } from '@/components/ui';
-import { estimateRetrievalTime, needsTriggerTime } from '@/domain/cycle/triggerShot';
+import {
+  estimateRetrievalTime,
+  getTriggerPhase,
+  needsTriggerTime,
+} from '@/domain/cycle/triggerShot';
 import type { CycleDetail } from '@/domain/cycle/types';
 import { toLocalDateTime } from '@/domain/time/zone';
 import { useCallClinic } from '@/hooks/useCallClinic';
@@ -79,7 +83,7 @@ export function TriggerCard({ cycle }: { cycle: CycleDetail }) {
           </Text>
         ))}
       </Column>
-      {isRetrievalAhead && !shot.takenAt && now > shot.dueAt && (
+      {isRetrievalAhead && getTriggerPhase(shot, now) === 'late' && (
         <Banner
           icon="phone-alert-outline"
           tone="danger"

@@ -1,14 +1,10 @@
 import { SupplyBanner } from '@/components/dose/SupplyBanner';
 import { AfterTransferCard } from '@/components/embryo/AfterTransferCard';
 import { ReminderProblemBanner } from '@/components/reminder/ReminderProblemBanner';
+import { getTriggerPhase } from '@/domain/cycle/triggerShot';
 import type { CycleDetail } from '@/domain/cycle/types';
 import type { LocalDate } from '@/domain/time/types';
-import {
-  getTriggerPhase,
-  listMarkedDates,
-  type AgendaItem,
-  type DaySource,
-} from '@/domain/today/agenda';
+import { listMarkedDates, type AgendaItem, type DaySource } from '@/domain/today/agenda';
 import { useClock } from '@/hooks/useClock';
 
 import type { ZoneChange } from '../useZoneChange';
@@ -68,7 +64,7 @@ export function DayContent(props: DayContentProps) {
         <CyclePrompts key={cycle.id} cycle={cycle} onOpenItem={onOpenItem} />
       ))}
       <SupplyBanner />
-      <MissedDosesBanners />
+      <MissedDosesBanners counts={source.olderMissedDoses} />
       <OverdueTasks tasks={source.overdueTasks} onOpenItem={onOpenItem} />
       {cycles.filter((cycle) => cycle !== leadingCycle).map(renderCard)}
     </>

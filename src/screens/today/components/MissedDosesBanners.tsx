@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui';
-import { useOlderMissedDoses } from '@/hooks/queries/useAgenda';
+import type { DaySource } from '@/domain/today/agenda';
 
-export function MissedDosesBanners() {
+export function MissedDosesBanners({ counts }: { counts: DaySource['olderMissedDoses'] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return useOlderMissedDoses().data?.map(({ cycleId, count }) => (
+  return counts.map(({ cycleId, count }) => (
     <Banner
       key={cycleId}
       icon="history"

@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatTriggerDrugs } from '@/components/cycle/cycleLabels';
 import { Button, ButtonRow, Column, Icon, Row, Text, Touchable } from '@/components/ui';
-import { estimateRetrievalTime } from '@/domain/cycle/triggerShot';
+import { estimateRetrievalTime, type TriggerPhase } from '@/domain/cycle/triggerShot';
 import type { TriggerShot } from '@/domain/cycle/types';
 import { getMinutesBetween } from '@/domain/time/instant';
 import type { LocalDate, LocalDateTime } from '@/domain/time/types';
 import { toLocalDateTime } from '@/domain/time/zone';
-import type { TriggerPhase } from '@/domain/today/agenda';
 import { getDayPart } from '@/domain/today/dayPart';
 import { useCallClinic } from '@/hooks/useCallClinic';
 import { useClock } from '@/hooks/useClock';

@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useDoseText } from '@/components/dose/useDoseText';
 import { CheckMark, ListRow } from '@/components/ui';
-import { getZoneCity } from '@/domain/cycle/triggerShot';
+import { getTriggerPhase, getZoneCity } from '@/domain/cycle/triggerShot';
 import type { TriggerShot } from '@/domain/cycle/types';
 import type { LocalDate } from '@/domain/time/types';
 import { toLocalDateTime } from '@/domain/time/zone';
-import { getTriggerPhase } from '@/domain/today/agenda';
 import { useClock } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
 
