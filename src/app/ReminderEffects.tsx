@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect, useEffectEvent, useState } from 'react';
 
-import { AppCoveredContext } from '@/components/ui';
+import { AppCoveredContext, closeAllSheets } from '@/components/ui';
 import { decodeSubjectKeys } from '@/domain/reminder/payload';
 import {
   useNotificationPermission,
@@ -31,24 +31,36 @@ function useFirstPermissionRequest(): void {
   }, [shouldRequest]);
 }
 
-/** Brings Today to the front. It opens the subject once it has focus and the app is unlocked. */
+/** Once the app is unlocked and no sheet is open, brings Today to the front to open the subject. */
 function usePressRouting(): void {
   const { notificationScheduler } = useServices();
   const navigation = useNavigation();
+  const isAppCovered = useContext(AppCoveredContext);
+  const [unroutedKeys, setUnroutedKeys] = useState<string[]>([]);
+
   useEffect(
     () =>
       notificationScheduler.subscribeToPresses((payload) => {
-        const pressedSubjectKeys = decodeSubjectKeys(payload);
-        if (pressedSubjectKeys.length > 0) {
-          navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
-          useReminderStore.setState(({ pressedPayloads }) => ({
-            pressedPayloads: [...pressedPayloads, payload],
-            pressedSubjectKeys,
-          }));
-        }
+        setUnroutedKeys(decodeSubjectKeys(payload));
+        useReminderStore.setState(({ pressedPayloads }) => ({
+          pressedPayloads: [...pressedPayloads, payload],
+        }));
       }),
-    [navigation, notificationScheduler],
+    [notificationScheduler],
   );
+
+  const routePress = useEffectEvent(async (pressedSubjectKeys: string[]) => {
+    setUnroutedKeys([]);
+    await closeAllSheets();
+    navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
+    useReminderStore.setState({ pressedSubjectKeys });
+  });
+
+  useEffect(() => {
+    if (unroutedKeys.length > 0 && !isAppCovered) {
+      void routePress(unroutedKeys);
+    }
+  }, [unroutedKeys, isAppCovered]);
 }
 
 export function ReminderEffects() {

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, RADII, SPACING, useTheme } from '@/theme';
 
+import { SheetRegistration } from './SheetRegistration';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
@@ -85,6 +86,7 @@ export function Sheet(props: SheetProps) {
         </View>
       </KeyboardAvoidingView>
       {isVisible && <ToastHost />}
+      <SheetRegistration onClose={onClose} />
     </Modal>
   );
 }

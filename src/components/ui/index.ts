@@ -19,3 +19,4 @@ export { FormTextField, TextField } from './TextField';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
 export { useActionAfterHide } from './useActionAfterHide';
+export { closeAllSheets } from './SheetRegistration';
