@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -100,10 +100,12 @@ interface QueryStateProps<Data> {
 
 /** Renders the loading and error states of `query`, and `children` once it has data. */
 export function QueryState<Data>({ query, children }: QueryStateProps<Data>) {
+  // Deferred, so that React mounts the content in slices and touches are answered meanwhile.
+  const canMountContent = useDeferredValue(!query.isPending, false);
   if (query.isError) {
     return <ErrorState onRetry={query.refetch} />;
   }
-  return query.isPending ? <LoadingState /> : children(query.data);
+  return query.isPending || !canMountContent ? <LoadingState /> : children(query.data);
 }
 
 const useStyles = createStyles(({ colors }) => ({
