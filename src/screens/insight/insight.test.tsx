@@ -96,7 +96,7 @@ describe('Cycle summary', () => {
         '2,150',
         '21  19',
         '10.5',
-        'Ovitrelle 250 mcg',
+        'Ovitrelle 250\u00a0mcg',
         '17 Jan at 21:30',
       ]),
     );
