@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { Dimensions } from 'react-native';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 
 import { App } from '@/App';
@@ -26,6 +27,13 @@ declare global {
 const parameters = new URLSearchParams(window.location.search);
 const scenario = SCENARIOS[parameters.get('scenario') ?? ''];
 const localeName = parameters.get('locale') ?? '';
+
+// react-native-web always reports 1, which would hide the layouts for large text.
+function applyFontScale() {
+  Dimensions.get('window').fontScale = Number(parameters.get('fontScale') ?? 1);
+}
+applyFontScale();
+Dimensions.addEventListener('change', applyFontScale);
 
 // A scenario lives in memory. Without one, the data is kept in localStorage across reloads.
 const fakes = createFakeServices({

@@ -1,21 +1,9 @@
-import type { Page } from '@playwright/test';
-
-import { openTab, pickValue, press, setSqlFault, typeText } from '../browser/actions';
+import { openTab, pickValue, setSqlFault, typeText } from '../browser/actions';
 import type { Screenshot } from './screenshot';
-
-type Step = string | RegExp | ((page: Page) => Promise<unknown>);
+import { chooseOption, runSteps, scrollToText, type Step } from './steps';
 
 const TRIGGER_DAY = '2027-01-17T12:00:00Z';
 const TEST_DAY = '2027-02-02T12:00:00Z';
-
-/** A step that is not a function is the name of a button to press. */
-function runSteps(...steps: Step[]) {
-  return async (page: Page) => {
-    for (const step of steps) {
-      await (typeof step === 'function' ? step(page) : press(page, step));
-    }
-  };
-}
 
 function defineCycleScreenshot(name: string, steps: Step[], now?: string): Screenshot {
   const prepare = runSteps((page) => openTab(page, 'Cycle'), ...steps);
@@ -27,20 +15,8 @@ function defineNewCycleScreenshot(name: string, steps: Step[]): Screenshot {
   return { name, scenario: 'noCycle', prepare };
 }
 
-function chooseOption(name: RegExp): Step {
-  return (page) => press(page, name, 'radio');
-}
-
 function pickField(name: RegExp, value: string): Step {
   return (page) => pickValue(page, name, value);
-}
-
-function scrollToText(text: string): Step {
-  return (page) =>
-    page
-      .getByText(text)
-      .last()
-      .evaluate((element) => element.scrollIntoView());
 }
 
 const openDatesStep = [chooseOption(/^Antagonist/), 'Continue'];

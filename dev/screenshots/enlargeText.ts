@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-const FONT_SCALE = 2;
+export const FONT_SCALE = 2;
 
 interface Fiber {
   memoizedProps: { maxFontSizeMultiplier?: number } | null;

@@ -2,30 +2,40 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import AxeBuilder from '@axe-core/playwright';
 import { chromium, type Browser, type Page } from '@playwright/test';
 
 import { getChromiumLaunchOptions } from '../browser/chromium';
 import { startPreviewServer } from '../browser/previewServer';
-import { enlargeText } from './enlargeText';
+import { listAxeViolations, listBreakableQuantities, listSmallTargets } from './checks';
+import { enlargeText, FONT_SCALE } from './enlargeText';
 import type { Screenshot } from './screenshot';
 
-const VARIANTS = {
-  light: { colorScheme: 'light', viewport: { width: 390, height: 844 } },
-  dark: { colorScheme: 'dark', viewport: { width: 390, height: 844 } },
-  small: { colorScheme: 'light', viewport: { width: 360, height: 640 } },
-  smallDark: { colorScheme: 'dark', viewport: { width: 360, height: 640 } },
-  largeText: { colorScheme: 'light', viewport: { width: 390, height: 844 } },
-} as const;
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 360, height: 640 };
+const VARIANTS = [
+  { name: 'light', colorScheme: 'light', viewport: REGULAR_VIEWPORT, fontScale: 1 },
+  { name: 'dark', colorScheme: 'dark', viewport: REGULAR_VIEWPORT, fontScale: 1 },
+  { name: 'smallDark', colorScheme: 'dark', viewport: SMALL_VIEWPORT, fontScale: 1 },
+  { name: 'small', colorScheme: 'light', viewport: SMALL_VIEWPORT, fontScale: 1 },
+  { name: 'largeText', colorScheme: 'light', viewport: REGULAR_VIEWPORT, fontScale: FONT_SCALE },
+] as const;
+const PAGE_COUNT = 4;
 const SETTLE_DURATION_MS = 450;
 const ACTION_TIMEOUT_MS = 30_000;
 
-type VariantName = keyof typeof VARIANTS;
+type Variant = (typeof VARIANTS)[number];
+
+/** Variants with the same font scale share one page load, which is the slowest step. */
+interface CaptureJob {
+  screenshot: Screenshot;
+  variants: [Variant, ...Variant[]];
+}
 
 const { values: options, positionals: nameFilters } = parseArgs({
   allowPositionals: true,
   options: {
-    variants: { type: 'string', default: Object.keys(VARIANTS).join() },
+    variants: { type: 'string', default: VARIANTS.map(({ name }) => name).join() },
+    scale: { type: 'string', default: '1.5' },
     axe: { type: 'boolean', default: false },
   },
 });
@@ -44,37 +54,13 @@ async function loadScreenshots(): Promise<Screenshot[]> {
   );
 }
 
-async function assertAccessible(page: Page): Promise<void> {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const descriptions = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `axe ${id}: ${nodes[0]?.html.slice(0, 200)}`);
-  if (descriptions.length > 0) {
-    throw new Error(descriptions.join('\n'));
-  }
-}
-
-async function captureScreenshot(
-  page: Page,
-  appUrl: string,
-  { name, prepare, ...urlParameters }: Screenshot,
-  variant: VariantName,
-): Promise<void> {
-  try {
-    await page.goto(`${appUrl}?${new URLSearchParams(urlParameters)}`);
-    await page.getByRole('heading').first().waitFor();
-    await prepare?.(page);
-    await page.waitForTimeout(SETTLE_DURATION_MS);
-    if (variant === 'largeText') {
-      await enlargeText(page);
-    } else if (options.axe) {
-      await assertAccessible(page);
-    }
-  } catch (error) {
-    reportFailure(`${name} (${variant})`, error);
-  }
-  await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
-  await page.evaluate(() => localStorage.clear());
+function listJobs(screenshots: Screenshot[], variants: Variant[]): CaptureJob[] {
+  return screenshots.flatMap((screenshot) =>
+    [1, FONT_SCALE].flatMap((scale): CaptureJob[] => {
+      const [first, ...rest] = variants.filter(({ fontScale }) => fontScale === scale);
+      return first ? [{ screenshot, variants: [first, ...rest] }] : [];
+    }),
+  );
 }
 
 function reportFailure(name: string, error: unknown): void {
@@ -82,8 +68,45 @@ function reportFailure(name: string, error: unknown): void {
   process.exitCode = 1;
 }
 
-async function openPage(browser: Browser, variant: VariantName): Promise<Page> {
-  const context = await browser.newContext({ ...VARIANTS[variant], deviceScaleFactor: 1.5 });
+async function applyVariant(page: Page, { colorScheme, viewport }: Variant): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize(viewport);
+}
+
+async function captureVariant(page: Page, name: string, variant: Variant): Promise<void> {
+  await applyVariant(page, variant);
+  await page.waitForTimeout(SETTLE_DURATION_MS);
+  if (variant.fontScale > 1) {
+    await enlargeText(page);
+  }
+  await page.screenshot({ path: `screenshots/${variant.name}/${name}.png` });
+  const violations = [
+    ...(await listSmallTargets(page)),
+    ...(await listBreakableQuantities(page)),
+    ...(options.axe && variant.name === 'light' ? await listAxeViolations(page) : []),
+  ];
+  violations.forEach((violation) => reportFailure(`${name} (${variant.name})`, violation));
+}
+
+async function runJob(page: Page, appUrl: string, { screenshot, variants }: CaptureJob) {
+  const { name, prepare, ...urlParameters } = screenshot;
+  const fontScale = String(variants[0].fontScale);
+  try {
+    await applyVariant(page, variants[0]);
+    await page.goto(`${appUrl}?${new URLSearchParams({ ...urlParameters, fontScale })}`);
+    await page.getByRole('heading').first().waitFor();
+    await prepare?.(page);
+  } catch (error) {
+    reportFailure(name, error);
+  }
+  for (const variant of variants) {
+    await captureVariant(page, name, variant);
+  }
+  await page.evaluate(() => localStorage.clear());
+}
+
+async function openPage(browser: Browser): Promise<Page> {
+  const context = await browser.newContext({ deviceScaleFactor: Number(options.scale) });
   const page = await context.newPage();
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   page.on('pageerror', (error) => reportFailure(page.url(), error));
@@ -92,14 +115,16 @@ async function openPage(browser: Browser, variant: VariantName): Promise<Page> {
 
 async function main(): Promise<void> {
   const screenshots = await loadScreenshots();
-  const variants = options.variants.split(',') as VariantName[];
+  const variants = VARIANTS.filter(({ name }) => options.variants.split(',').includes(name));
+  const jobs = listJobs(screenshots, variants).values();
   const server = await startPreviewServer();
   const browser = await chromium.launch(getChromiumLaunchOptions());
   await Promise.all(
-    variants.map(async (variant) => {
-      const page = await openPage(browser, variant);
-      for (const screenshot of screenshots) {
-        await captureScreenshot(page, server.appUrl, screenshot, variant);
+    Array.from({ length: PAGE_COUNT }, async () => {
+      const page = await openPage(browser);
+      // The pages share one iterator, so each job runs once.
+      for (const job of jobs) {
+        await runJob(page, server.appUrl, job);
       }
     }),
   );
