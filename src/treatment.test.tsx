@@ -75,7 +75,7 @@ async function stimulateWithTwoDoseChanges(services) {
 async function takeDualTrigger(services) {
   await completeStage(services, '2027-01-17');
   await enterTriggerShot('21:30');
-  await press('Add a second medicine');
+  await press('Add a second medication');
   await press('Buserelin');
   await typeText('Dose', '0.5');
   await press('mL', 'radio');

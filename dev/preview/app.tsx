@@ -1,5 +1,4 @@
 import { createRoot } from 'react-dom/client';
-import { Dimensions } from 'react-native';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 
 import { App } from '@/App';
@@ -9,6 +8,7 @@ import type { AppServices } from '@/services/appServices';
 import { createFakeServices, type FakeServices } from '../fakes';
 import { LOCALES, type LocaleName } from '../fakes/locales';
 import { applySeed } from '../scenarios/scenario';
+import { setFontScale } from './fontScale';
 import { SCENARIOS } from './scenarios';
 import { createBrowserAccountServices } from './services/account';
 import { createBrowserCaptureServices } from './services/capture';
@@ -20,6 +20,7 @@ declare global {
   interface Window {
     /** For the dev panel, the screenshots and the end-to-end tests. */
     fakeServices: FakeServices;
+    setFontScale(scale: number): void;
     waitBeforeLaunch?(): Promise<void>;
   }
 }
@@ -27,13 +28,6 @@ declare global {
 const parameters = new URLSearchParams(window.location.search);
 const scenario = SCENARIOS[parameters.get('scenario') ?? ''];
 const localeName = parameters.get('locale') ?? '';
-
-// react-native-web always reports 1, which would hide the layouts for large text.
-function applyFontScale() {
-  Dimensions.get('window').fontScale = Number(parameters.get('fontScale') ?? 1);
-}
-applyFontScale();
-Dimensions.addEventListener('change', applyFontScale);
 
 // A scenario lives in memory. Without one, the data is kept in localStorage across reloads.
 const fakes = createFakeServices({
@@ -61,6 +55,7 @@ const services: AppServices = {
 };
 
 window.fakeServices = fakes;
+window.setFontScale = setFontScale;
 // The benchmark times start-up from here, after the seeding.
 await window.waitBeforeLaunch?.();
 createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />);

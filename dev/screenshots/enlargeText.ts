@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-export const FONT_SCALE = 2;
+const FONT_SCALE = 2;
+const RENDER_DURATION_MS = 200;
 
 interface Fiber {
   memoizedProps: { maxFontSizeMultiplier?: number } | null;
@@ -12,6 +13,8 @@ interface Fiber {
  * element's cap is read from its React fiber. Text without a cap, such as an icon, keeps its size.
  */
 export async function enlargeText(page: Page): Promise<void> {
+  await page.evaluate((fontScale) => window.setFontScale(fontScale), FONT_SCALE);
+  await page.waitForTimeout(RENDER_DURATION_MS);
   await page.evaluate((fontScale) => {
     const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')];
     const sizes = elements.map((element) => {

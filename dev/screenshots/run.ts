@@ -7,29 +7,24 @@ import { chromium, type Browser, type Page } from '@playwright/test';
 import { getChromiumLaunchOptions } from '../browser/chromium';
 import { startPreviewServer } from '../browser/previewServer';
 import { listAxeViolations, listBreakableQuantities, listSmallTargets } from './checks';
-import { enlargeText, FONT_SCALE } from './enlargeText';
+import { enlargeText } from './enlargeText';
 import type { Screenshot } from './screenshot';
 
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 360, height: 640 };
+// One page load serves every variant. `largeText` is last, since it rewrites the page's styles.
 const VARIANTS = [
-  { name: 'light', colorScheme: 'light', viewport: REGULAR_VIEWPORT, fontScale: 1 },
-  { name: 'dark', colorScheme: 'dark', viewport: REGULAR_VIEWPORT, fontScale: 1 },
-  { name: 'smallDark', colorScheme: 'dark', viewport: SMALL_VIEWPORT, fontScale: 1 },
-  { name: 'small', colorScheme: 'light', viewport: SMALL_VIEWPORT, fontScale: 1 },
-  { name: 'largeText', colorScheme: 'light', viewport: REGULAR_VIEWPORT, fontScale: FONT_SCALE },
+  { name: 'light', colorScheme: 'light', viewport: REGULAR_VIEWPORT },
+  { name: 'dark', colorScheme: 'dark', viewport: REGULAR_VIEWPORT },
+  { name: 'smallDark', colorScheme: 'dark', viewport: SMALL_VIEWPORT },
+  { name: 'small', colorScheme: 'light', viewport: SMALL_VIEWPORT },
+  { name: 'largeText', colorScheme: 'light', viewport: REGULAR_VIEWPORT },
 ] as const;
 const PAGE_COUNT = 4;
 const SETTLE_DURATION_MS = 450;
 const ACTION_TIMEOUT_MS = 30_000;
 
 type Variant = (typeof VARIANTS)[number];
-
-/** Variants with the same font scale share one page load, which is the slowest step. */
-interface CaptureJob {
-  screenshot: Screenshot;
-  variants: [Variant, ...Variant[]];
-}
 
 const { values: options, positionals: nameFilters } = parseArgs({
   allowPositionals: true,
@@ -54,15 +49,6 @@ async function loadScreenshots(): Promise<Screenshot[]> {
   );
 }
 
-function listJobs(screenshots: Screenshot[], variants: Variant[]): CaptureJob[] {
-  return screenshots.flatMap((screenshot) =>
-    [1, FONT_SCALE].flatMap((scale): CaptureJob[] => {
-      const [first, ...rest] = variants.filter(({ fontScale }) => fontScale === scale);
-      return first ? [{ screenshot, variants: [first, ...rest] }] : [];
-    }),
-  );
-}
-
 function reportFailure(name: string, error: unknown): void {
   console.error(`${name}: ${String(error)}`);
   process.exitCode = 1;
@@ -76,7 +62,7 @@ async function applyVariant(page: Page, { colorScheme, viewport }: Variant): Pro
 async function captureVariant(page: Page, name: string, variant: Variant): Promise<void> {
   await applyVariant(page, variant);
   await page.waitForTimeout(SETTLE_DURATION_MS);
-  if (variant.fontScale > 1) {
+  if (variant.name === 'largeText') {
     await enlargeText(page);
   }
   await page.screenshot({ path: `screenshots/${variant.name}/${name}.png` });
@@ -88,12 +74,15 @@ async function captureVariant(page: Page, name: string, variant: Variant): Promi
   violations.forEach((violation) => reportFailure(`${name} (${variant.name})`, violation));
 }
 
-async function runJob(page: Page, appUrl: string, { screenshot, variants }: CaptureJob) {
-  const { name, prepare, ...urlParameters } = screenshot;
-  const fontScale = String(variants[0].fontScale);
+async function captureScreenshot(
+  page: Page,
+  appUrl: string,
+  { name, prepare, ...urlParameters }: Screenshot,
+  variants: Variant[],
+): Promise<void> {
   try {
-    await applyVariant(page, variants[0]);
-    await page.goto(`${appUrl}?${new URLSearchParams({ ...urlParameters, fontScale })}`);
+    await applyVariant(page, variants[0] ?? VARIANTS[0]);
+    await page.goto(`${appUrl}?${new URLSearchParams(urlParameters)}`);
     await page.getByRole('heading').first().waitFor();
     await prepare?.(page);
   } catch (error) {
@@ -116,15 +105,15 @@ async function openPage(browser: Browser): Promise<Page> {
 async function main(): Promise<void> {
   const screenshots = await loadScreenshots();
   const variants = VARIANTS.filter(({ name }) => options.variants.split(',').includes(name));
-  const jobs = listJobs(screenshots, variants).values();
+  const queue = screenshots.values();
   const server = await startPreviewServer();
-  const browser = await chromium.launch(getChromiumLaunchOptions());
+  const browser = await chromium.launch({ ...getChromiumLaunchOptions(), args: ['--disable-gpu'] });
   await Promise.all(
     Array.from({ length: PAGE_COUNT }, async () => {
       const page = await openPage(browser);
-      // The pages share one iterator, so each job runs once.
-      for (const job of jobs) {
-        await runJob(page, server.appUrl, job);
+      // The pages share one iterator, so each screenshot is captured once.
+      for (const screenshot of queue) {
+        await captureScreenshot(page, server.appUrl, screenshot, variants);
       }
     }),
   );

@@ -11,16 +11,16 @@ it.each([
 });
 
 it.each([
-  ['en-US', 'Jan 14'],
-  ['en-GB', '14 Jan'],
+  ['en-US', 'Jan\u00a014'],
+  ['en-GB', '14\u00a0Jan'],
 ])('formatDate follows the field order of %s', (languageTag, expected) => {
   expect(createFormatter(LOCALES[languageTag]).formatDate('2027-01-14')).toBe(expected);
 });
 
 it.each([
-  [25, '25 min'],
-  [59.6, '1 h'],
-  [130, '2 h 10 min'],
+  [25, '25\u00a0min'],
+  [59.6, '1\u00a0h'],
+  [130, '2\u00a0h 10\u00a0min'],
 ])('formatDuration shows %d minutes as %s', (minuteCount, expected) => {
   expect(createFormatter(LOCALES['en-GB']).formatDuration(minuteCount)).toBe(expected);
 });

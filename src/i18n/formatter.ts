@@ -64,7 +64,9 @@ export function createFormatter(locale: LocaleSettings): Formatter {
       ...DATE_STYLES[style],
       timeZone: 'UTC',
     }));
-    return dateFormat.format(Date.parse(date));
+    const text = dateFormat.format(Date.parse(date));
+    // A short date often ends a line of text, where its two words must wrap together.
+    return style === 'short' ? text.replace(' ', '\u00a0') : text;
   }
 
   return {

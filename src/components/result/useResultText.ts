@@ -25,9 +25,9 @@ export function useResultText() {
     return {
       formatValue,
       formatQuantity: (quantity: BoundedQuantity) =>
-        `${formatValue(quantity)} ${quantity.unit}`.trim(),
+        `${formatValue(quantity)}\u00a0${quantity.unit}`.trim(),
       formatConvertedQuantity: ({ comparator, value, unit }: BoundedQuantity) =>
-        `${comparator ?? ''}${formatNumber(value, getConvertedFractionDigits(value))} ${unit}`,
+        `${comparator ?? ''}${formatNumber(value, getConvertedFractionDigits(value))}\u00a0${unit}`,
       formatMillimetres: (sizeMm: number) =>
         t('result.follicles.millimetres', { size: formatNumber(sizeMm) }),
       getTestName: (

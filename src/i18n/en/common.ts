@@ -22,9 +22,9 @@ export const common = {
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
   duration: {
-    minutes: '{{minutes}} min',
-    hours: '{{hours}} h',
-    hoursAndMinutes: '{{hours}} h {{minutes}} min',
+    minutes: '{{minutes}}\u00a0min',
+    hours: '{{hours}}\u00a0h',
+    hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
   },
   number: {
     invalid: 'Enter a number, such as 75 or {{example}}.',

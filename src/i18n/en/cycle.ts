@@ -65,9 +65,9 @@ export const cycle = {
     button: 'Stage done',
     title: '{{stage}} done?',
     next: 'Check the date of the next stage. Your day counts and later dates follow it.',
-    last: 'That is the last stage. Keep taking your medicines until your clinic says otherwise.',
+    last: 'That’s the last stage. Keep taking your medication until your clinic says otherwise.',
     recorded:
-      'It is recorded as {{date}}. If it was another day, first edit its date on the Cycle tab.',
+      'It’s recorded as {{date}}. If it was another day, first edit its date on the Cycle tab.',
     early: 'It was planned for {{date}}, and will be recorded as today.',
     field: 'Next: {{stage}}',
     noTransfer: 'No transfer this cycle? Carry on, then choose Record outcome on the Cycle tab.',
@@ -86,7 +86,7 @@ export const cycle = {
     countdown_one: 'Tomorrow',
     countdown_other: 'In {{count}} days',
     editDates: 'Edit dates',
-    reopen: 'Undo Stage done',
+    reopen: 'Reopen this stage',
     noTransfer: 'No transfer this cycle?',
   },
   tasks: {
@@ -122,7 +122,7 @@ export const cycle = {
       'Only if your clinic said to take it. Otherwise it and its reminders are removed.',
     triggerSetTitle: 'Your trigger shot is still set',
     triggerSetMessage: 'Ask your clinic whether to take it. If not, remove it here.',
-    recordDetail: 'Whenever you are ready',
+    recordDetail: 'Whenever you’re ready',
     title: 'Outcome',
     message: 'Recording it doesn’t end your cycle or stop your medication reminders.',
     testHint: 'A test result can be recorded from the day of your transfer.',
@@ -135,16 +135,16 @@ export const cycle = {
       cancelled: 'Stopped early, or nothing to transfer',
     },
     messages: {
-      pending: 'You have been through every stage. Record the outcome whenever you are ready.',
+      pending: 'You’ve been through every stage. Record the outcome whenever you’re ready.',
       positive:
-        'It’s fine to feel hopeful and anxious at once. Keep taking your support medicines until your clinic says to stop. Your reminders carry on.',
+        'It’s fine to feel hopeful and anxious at once. Keep taking your support medication until your clinic says to stop. Your reminders carry on.',
       negative:
-        'We’re so sorry. Take the time you need. Ask your clinic before you stop any medicine, and about a follow-up or counselling when you feel ready.',
-      loss: 'We’re so sorry for your loss. Your clinic can tell you what to expect, which medicines to stop, and where to find support.',
+        'We’re so sorry. Take the time you need. Ask your clinic before you stop any medication, and about a follow-up or counselling when you feel ready.',
+      loss: 'We’re so sorry for your loss. Your clinic can tell you what to expect, which medications to stop, and where to find support.',
       freeze_all:
-        'There is no transfer in this cycle, so your plan finishes with the retrieval. Start a frozen transfer cycle whenever you and your clinic are ready.',
+        'There’s no transfer in this cycle, so your plan finishes with the retrieval. Start a frozen transfer cycle whenever you and your clinic are ready.',
       cancelled:
-        'We’re sorry this cycle stopped. It is a lot to go through. Ask your clinic which medicines to stop, and what they have learnt for next time.',
+        'We’re sorry this cycle stopped. It’s a lot to go through. Ask your clinic which medications to stop, and what they have learnt for next time.',
     },
   },
   end: {
@@ -154,8 +154,8 @@ export const cycle = {
     message: 'It moves to your archive with all its records. Its tasks leave Today.',
     stopping: 'Reminders will stop for:',
     noneStopping: 'No medication reminders are running.',
-    positiveWarning: 'Support medicines usually continue for weeks after a positive test.',
-    askClinic: 'Check with your clinic before you stop any medicine.',
+    positiveWarning: 'Support medication usually continues for weeks after a positive test.',
+    askClinic: 'Check with your clinic before you stop any medication.',
     toast: 'Cycle ended',
     archivedTitle: 'This cycle ended on {{date}}',
     archivedMessage: 'Its records are kept, and it sends no reminders.',
@@ -171,7 +171,7 @@ export const cycle = {
   create: {
     step: 'Step {{step}} of {{count}}',
     protocolTitle: 'Which protocol did your clinic choose?',
-    protocolMessage: 'It is on your treatment plan. You can move any date later.',
+    protocolMessage: 'It’s on your treatment plan. You can move any date later.',
     protocolError: 'Choose a protocol to continue.',
     protocolDetails: {
       long: 'Down-regulation first · about 6 weeks',
@@ -216,7 +216,7 @@ export const cycle = {
     date: 'Date',
     time: 'Time',
     anyTime: 'Any time',
-    timeHint: 'Without a time, you are reminded in the morning.',
+    timeHint: 'Without a time, you’re reminded in the morning.',
     suggestedTitle: 'Suggested from your plan',
     suggestedMessage:
       'Set the time once your clinic books it. After an edit, it no longer moves with your stages.',
@@ -237,7 +237,7 @@ export const cycle = {
     lateMessage: 'If you haven’t had your trigger shot, call your clinic now.',
     edit: 'Edit trigger',
     confirm: 'Log shot',
-    correct: 'Change log',
+    correct: 'Correct entry',
     intro: 'Enter exactly what your clinic told you. Your retrieval is timed from this shot.',
     date: 'Date',
     time: 'Exact time',
@@ -245,20 +245,20 @@ export const cycle = {
     takenError:
       'This shot is logged as taken, so it wouldn’t remind you. Undo that entry first, or add a second shot in Meds.',
     zoneHint: 'In {{zone}} time, as on this phone.',
-    nightTitle: 'That is after midnight',
+    nightTitle: 'That’s after midnight',
     nightMessage:
       'It falls in the night from {{evening}} to {{morning}}. Check the date with your clinic.',
     pastTitle: 'This time has already passed',
     pastMessage: 'There will be no reminder before it. Check the date and time.',
-    firstDrug: 'Medicine',
-    secondDrug: 'Second medicine',
+    firstDrug: 'Medication',
+    secondDrug: 'Second medication',
     drugName: 'Name',
     drugNameError: 'Enter the name on the box.',
     amount: 'Dose',
     unit: 'Unit',
     unitError: 'Choose the unit on your prescription.',
-    addDrug: 'Add a second medicine',
-    removeDrug: 'Remove second medicine',
+    addDrug: 'Add a second medication',
+    removeDrug: 'Remove second medication',
     formError: 'Check the fields marked above.',
     alarmTitle: 'Set a second alarm in your clock app',
     alarmMessage:
@@ -274,6 +274,6 @@ export const cycle = {
     button: 'Call clinic',
     addPhone: 'Add your clinic’s number',
     noPhone: 'Add your clinic’s number to call with one tap.',
-    failed: 'This device couldn’t start the call. Your clinic’s number is {{phone}}.',
+    failed: 'This phone couldn’t start the call. Your clinic’s number is {{phone}}.',
   },
 };

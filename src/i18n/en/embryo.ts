@@ -10,7 +10,7 @@ export const embryo = {
       'The lab reports these over about a week. Fill in what you know, and leave the rest empty.',
     notReported: 'Not yet',
     spoken: '{{step}}: {{value}}',
-    narrowingNote: 'It is usual for the number to fall at each step.',
+    narrowingNote: 'It’s usual for the number to fall at each step.',
     steps: {
       retrieved: 'Eggs retrieved',
       mature: 'Mature',

@@ -1,18 +1,18 @@
 const STEADY_INJECTIONS = 'Inject at the same time each day, changing the spot';
 const MONITORING = 'Expect scans and blood tests about every two days';
 const GENTLE_EXERCISE = 'Keep exercise gentle';
-const KEEP_SUPPORT = 'Keep taking every support medicine';
+const KEEP_SUPPORT = 'Keep taking every support medication';
 const MISSED_DOSE = 'You miss a dose or take the wrong amount. Never double up.';
 const HEAVY_BLEEDING = 'You bleed heavily, or have pain that is getting worse.';
 const SUPPORT_EFFECTS =
-  'Cramps, spotting and nausea can come from the medicines, whatever the result';
+  'Cramps, spotting and nausea can come from the medications, whatever the result';
 
 const stimulation = {
   summary:
     'Daily injections help several follicles grow together. Your clinic may adjust the dose after each scan.',
   do: [
     STEADY_INJECTIONS,
-    'Carry on with your down-regulation medicine as prescribed',
+    'Carry on with your down-regulation medication as prescribed',
     MONITORING,
     GENTLE_EXERCISE,
   ],
@@ -20,7 +20,7 @@ const stimulation = {
   call: [
     MISSED_DOSE,
     'An injection site turns red, warm or painful.',
-    'A medicine is running out.',
+    'A medication is running out.',
   ],
 };
 
@@ -29,8 +29,8 @@ const trigger = {
     'One precisely timed injection readies the eggs. Retrieval follows about 36 hours later.',
   do: [
     'Ask your clinic for the exact time, and set it here',
-    'Have the medicine ready, and set a second alarm',
-    'Ask which of your other medicines stop',
+    'Have the medication ready, and set a second alarm',
+    'Ask which of your other medications stop',
   ],
   watch: ['Feeling full or bloated is common by now'],
   call: ['At once, at any hour, if the shot was early, late, spilled or missed.'],
@@ -77,13 +77,13 @@ export const guidance = {
       summary: 'A scan and a blood test check that your ovaries are resting and ready to begin.',
       do: [
         'Tell your clinic when your period starts',
-        'Check your medicines against the prescription, and how to store them',
+        'Check your medications against the prescription, and how to store them',
         'Save your clinic’s out-of-hours number',
       ],
       watch: ['Your start can move by a few days, depending on the scan'],
       call: [
         'Your period starts, or is later than expected.',
-        'A medicine is missing or looks wrong.',
+        'A medication is missing or looks wrong.',
       ],
     },
     naturalBaseline: {
@@ -136,7 +136,7 @@ export const guidance = {
       ...stimulation,
       do: [
         STEADY_INJECTIONS,
-        'Take your agonist (flare) medicine alongside, as prescribed',
+        'Take your agonist (flare) medication alongside, as prescribed',
         MONITORING,
         GENTLE_EXERCISE,
       ],
@@ -157,7 +157,7 @@ export const guidance = {
       summary:
         'Tablets, lower-dose injections or both encourage a small number of follicles to grow.',
       do: [
-        'Take each medicine at the same time each day',
+        'Take each medication at the same time each day',
         'You may need only one or two of the suggested scans',
         GENTLE_EXERCISE,
       ],
@@ -195,7 +195,7 @@ export const guidance = {
         'A test for the hormone hCG shows whether a pregnancy has begun. It is often repeated two days later.',
       do: [
         'Test on the day your clinic gave you, even if you have bled',
-        'Keep taking your medicines until you are told to stop',
+        'Keep taking your medications until you are told to stop',
         'Think about who you would like with you for the result',
       ],
       watch: ['One number says little. Your clinic looks at how it changes'],

@@ -93,7 +93,7 @@ export const medication = {
   },
   errors: {
     nameRequired: 'Enter the medication’s name.',
-    tooLong: 'Use at most {{count}} characters.',
+    tooLong: 'Use {{count}} characters or fewer.',
     amountRequired: 'Enter an amount.',
     amountNotPositive: 'Enter a dose above 0.',
     amountTooLarge: 'Enter at most {{max}}.',

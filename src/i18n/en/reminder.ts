@@ -73,7 +73,7 @@ export const reminder = {
       title: 'Show names',
       subtitle: 'Anyone who sees your lock screen could read them',
       example: 'Example',
-      exampleName: 'Folic acid 400 mcg',
+      exampleName: 'Folic acid 400\u00a0mcg',
     },
     delivery: 'Delivery',
     test: {

@@ -5,7 +5,7 @@ export const result = {
   add: {
     title: 'Add results',
     manual: 'Enter blood results',
-    manualDetail: 'Type in one blood draw',
+    manualDetail: 'Type in the values from one test',
     photo: 'Scan report',
     photoDetail: 'Read the values from a photo',
     photoDetailLocked: 'Read the values from a photo, with VIP',
@@ -25,7 +25,7 @@ export const result = {
   hormones: {
     empty: {
       title: 'No blood results yet',
-      message: 'Add the values from a blood draw, and each hormone gets its own chart.',
+      message: 'Add the values from a blood test, and each hormone gets its own chart.',
     },
     fromPhoto: 'from a photo',
     change: {
@@ -96,7 +96,12 @@ export const result = {
       message: 'After an ultrasound, add the follicle sizes and lining to follow them over time.',
     },
     chartTitle: 'Follicles by size',
-    band: { under10: '<10 mm', from10: '10–13 mm', from14: '14–17 mm', from18: '≥18 mm' },
+    band: {
+      under10: '<10\u00a0mm',
+      from10: '10–13\u00a0mm',
+      from14: '14–17\u00a0mm',
+      from18: '≥18\u00a0mm',
+    },
     bandCount: '{{band}}: {{count}}',
     summary_one: 'Follicles by size: one scan. On {{date}}, {{bands}}.',
     summary_other: 'Follicles by size: {{count}} scans. On {{date}}, {{bands}}.',
@@ -105,7 +110,7 @@ export const result = {
     side: { left: 'Left', right: 'Right' },
     smallCount: '{{count}} small',
     lining: 'Lining {{size}}',
-    millimetres: '{{size}} mm',
+    millimetres: '{{size}}\u00a0mm',
   },
   follicleForm: {
     addTitle: 'Follicle scan',
@@ -124,10 +129,10 @@ export const result = {
     problem: {
       notSize: '“{{text}}” isn’t a size. Enter one such as 14 or {{example}}.',
       tooManyDecimals: 'A size takes one decimal. If “{{text}}” is several, add them one by one.',
-      outOfRange: 'Sizes go from {{min}} to {{max}} mm, so “{{text}}” can’t be added.',
+      outOfRange: 'Sizes go from {{min}} to {{max}}\u00a0mm, so “{{text}}” can’t be added.',
       tooMany: 'Each side takes up to {{max}} follicles.',
       notCount: 'Enter how many small ones as a whole number.',
-      lining: 'Enter a thickness above 0 and up to {{max}} mm.',
+      lining: 'Enter a thickness above 0 and up to {{max}}\u00a0mm.',
       blank: 'Add a size, a count or the lining.',
     },
     saved: 'Scan saved',

@@ -78,7 +78,7 @@ export const today = {
     countdown: 'In {{duration}} · {{drugs}}',
     overdue: 'Due {{duration}} ago · {{drugs}}',
     originalTime: 'Entered as {{time}} {{city}} time',
-    retrieval: 'Retrieval estimate, 36 h later: {{day}}\u00a0{{time}}',
+    retrieval: 'Retrieval estimate, 36\u00a0h later: {{day}}\u00a0{{time}}',
     lateAdvice: 'If you haven’t taken it, call your clinic now, even out of hours.',
     log: 'Log the shot',
     status: {
@@ -132,7 +132,7 @@ export const today = {
     medication: 'Medication',
     task: 'Task or visit',
     trigger: 'Trigger shot time',
-    bloodTest: 'Blood test result',
+    bloodTest: 'Blood results',
     follicleScan: 'Follicle scan',
   },
   reminderExpired: 'That reminder is out of date. Here is today.',

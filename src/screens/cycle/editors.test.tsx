@@ -52,7 +52,7 @@ describe('trigger shot', () => {
     await openCycle();
     await press(/^Set your trigger time/);
     await enterTriggerShot('21:30');
-    await press('Add a second medicine');
+    await press('Add a second medication');
     await press('Buserelin');
     await typeText('Dose', '0,5');
     await press('mL', 'radio');

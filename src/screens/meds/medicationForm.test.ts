@@ -45,7 +45,7 @@ it.each([
 
 it.each([
   ['name', '  ', 'Enter the medication’s name.'],
-  ['name', 'a'.repeat(41), 'Use at most 40 characters.'],
+  ['name', 'a'.repeat(41), 'Use 40 characters or fewer.'],
   ['route', null, 'Choose how you take it.'],
 ])('refuses %s %j', (field, value, message) => {
   expect(parseForm({ [field]: value }).error.issues).toMatchObject([{ path: [field], message }]);
