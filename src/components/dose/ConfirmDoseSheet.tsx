@@ -15,13 +15,13 @@ interface ConfirmDoseSheetProps {
   /** Null hides the sheet. Another dose returns it to step 1. */
   dose: DoseReference | null;
   onClose(): void;
-  onHidden?(): void;
 }
 
 interface LoadedSheetProps extends Omit<ConfirmDoseSheetProps, 'dose'> {
   reference: DoseReference;
   isVisible: boolean;
   openCount: number;
+  onHidden(): void;
 }
 
 function DoseSheet({ reference, isVisible, openCount, onClose, onHidden }: LoadedSheetProps) {
@@ -49,11 +49,17 @@ function DoseSheet({ reference, isVisible, openCount, onClose, onHidden }: Loade
 }
 
 /** Logs a dose in two steps, and skips, corrects or undoes one. */
-export function ConfirmDoseSheet({ dose, ...props }: ConfirmDoseSheetProps) {
-  const { subject, openCount } = useSheetSubject(dose, dose && getDoseKey(dose));
+export function ConfirmDoseSheet({ dose, onClose }: ConfirmDoseSheetProps) {
+  const { subject, openCount, clearSubject } = useSheetSubject(dose, dose && getDoseKey(dose));
   return (
     subject && (
-      <DoseSheet reference={subject} isVisible={dose !== null} openCount={openCount} {...props} />
+      <DoseSheet
+        reference={subject}
+        isVisible={dose !== null}
+        openCount={openCount}
+        onClose={onClose}
+        onHidden={clearSubject}
+      />
     )
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatTriggerDrugs } from '@/components/cycle/cycleLabels';
 import { Footnote, SheetHeading } from '@/components/ui';
+import { canLogTriggerShot, TRIGGER_TOLERANCE_MINUTES } from '@/domain/cycle/triggerShot';
 import type { TriggerShot } from '@/domain/cycle/types';
 import { getCourseStatus } from '@/domain/medication/course';
 import { getMinutesBetween } from '@/domain/time/instant';
@@ -25,22 +26,17 @@ import { useSheetSubject } from './useSheetSubject';
 import { useStopMedicationsContent } from './useStopMedicationsContent';
 import { useTwoStepContent, type TwoStepSubject } from './useTwoStepContent';
 
-/** Within this many minutes of its time, the shot is neither early nor late. */
-const ON_TIME_TOLERANCE_MINUTES = 10;
-/** A shot just after midnight can be logged on the evening before. */
-const MAX_EARLY_MINUTES = 60;
-
 interface ConfirmTriggerSheetProps {
   /** Null hides the sheet. */
   cycleId: string | null;
   onClose(): void;
-  onHidden?(): void;
 }
 
 interface TriggerSheetProps extends ConfirmTriggerSheetProps {
   cycleId: string;
   isVisible: boolean;
   openCount: number;
+  onHidden(): void;
 }
 
 function useTriggerSubject(
@@ -51,7 +47,8 @@ function useTriggerSubject(
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { formatDayAndTime } = useDoseText();
-  const { now, today, zone } = useClock();
+  const clock = useClock();
+  const { now, today, zone } = clock;
   const confirmShot = useConfirmTriggerShot();
   const undoShot = useUndoTriggerShot();
   const markReviewed = useMarkMedicationsReviewed();
@@ -62,7 +59,7 @@ function useTriggerSubject(
   const title = formatTriggerDrugs(shot, formatter);
   const due = toLocalDateTime(dueAt, zone);
   const delayMinutes = getMinutesBetween(dueAt, now);
-  const canBeLogged = takenAt !== null || due.date <= today || delayMinutes >= -MAX_EARLY_MINUTES;
+  const canBeLogged = canLogTriggerShot(shot, clock);
   const lines = [t('dose.trigger.planned', { when: formatDayAndTime(due, today) })];
   if (takenAt) {
     const when = formatDayAndTime(toLocalDateTime(takenAt, zone), today);
@@ -73,13 +70,13 @@ function useTriggerSubject(
     if (!canBeLogged) {
       return <Footnote icon="calendar-blank-outline" text={t('dose.sheet.futureDose')} />;
     }
-    return delayMinutes >= ON_TIME_TOLERANCE_MINUTES ? (
+    return delayMinutes >= TRIGGER_TOLERANCE_MINUTES ? (
       <AskClinicNotice
         title={t('dose.trigger.late.title')}
         message={t('dose.trigger.late.message')}
       />
     ) : (
-      <EarlyNotice dueAt={dueAt} toleranceMinutes={ON_TIME_TOLERANCE_MINUTES} />
+      <EarlyNotice dueAt={dueAt} toleranceMinutes={TRIGGER_TOLERANCE_MINUTES} />
     );
   }
 
@@ -154,9 +151,15 @@ function TriggerSheet({ cycleId, isVisible, openCount, onClose, onHidden }: Trig
 }
 
 /** Logs a cycle's trigger shot in two steps, then asks which medications the clinic said to stop. */
-export function ConfirmTriggerSheet({ cycleId, ...props }: ConfirmTriggerSheetProps) {
-  const { subject, openCount } = useSheetSubject(cycleId, cycleId);
+export function ConfirmTriggerSheet({ cycleId, onClose }: ConfirmTriggerSheetProps) {
+  const { subject, openCount, clearSubject } = useSheetSubject(cycleId, cycleId);
   return subject === null ? null : (
-    <TriggerSheet cycleId={subject} isVisible={cycleId !== null} openCount={openCount} {...props} />
+    <TriggerSheet
+      cycleId={subject}
+      isVisible={cycleId !== null}
+      openCount={openCount}
+      onClose={onClose}
+      onHidden={clearSubject}
+    />
   );
 }

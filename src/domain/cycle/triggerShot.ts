@@ -1,5 +1,11 @@
 import { addMinutes, getMinutesBetween } from '@/domain/time/instant';
-import type { Instant, LocalDateTime, TimeOfDay, TimeZone } from '@/domain/time/types';
+import type {
+  ClockReading,
+  Instant,
+  LocalDateTime,
+  TimeOfDay,
+  TimeZone,
+} from '@/domain/time/types';
 import { toInstant, toLocalDateTime } from '@/domain/time/zone';
 
 import { findStage, isStagePending } from './progress';
@@ -11,6 +17,7 @@ const TRIGGER_TO_RETRIEVAL_MINUTES = 36 * 60;
 const TRIGGER_COUNTDOWN_MINUTES = 24 * 60;
 /** Within this many minutes of its time, the shot is neither early nor late. */
 export const TRIGGER_TOLERANCE_MINUTES = 10;
+const MAX_EARLY_LOG_MINUTES = 60;
 const NIGHT_END_TIME = '05:00';
 
 /** Common trigger drugs. The unit is null where prescriptions use several. */
@@ -73,4 +80,13 @@ export function resolveTriggerTime(
 /** A logged shot sends no reminder, so moving it to the future would leave the user without one. */
 export function canMoveTriggerShot(shot: TriggerShot, dueAt: Instant, now: Instant): boolean {
   return shot.takenAt === null || dueAt === shot.dueAt || dueAt <= now;
+}
+
+/** True from the shot's day on. One just after midnight can also be logged on the evening before. */
+export function canLogTriggerShot(shot: TriggerShot, { now, today, zone }: ClockReading): boolean {
+  return (
+    shot.takenAt !== null ||
+    toLocalDateTime(shot.dueAt, zone).date <= today ||
+    getMinutesBetween(now, shot.dueAt) <= MAX_EARLY_LOG_MINUTES
+  );
 }

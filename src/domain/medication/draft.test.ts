@@ -1,4 +1,9 @@
-import { buildClock, buildDoseLog, buildMedication, buildPrescription } from '@dev/testing/medication';
+import {
+  buildClock,
+  buildDoseLog,
+  buildMedication,
+  buildPrescription,
+} from '@dev/testing/medication';
 
 import { listDoses } from './doses';
 import { draftRevision } from './draft';
@@ -28,7 +33,11 @@ describe('a change', () => {
   it('applies from today and leaves earlier days as they were', () => {
     const draft = draftAt('15:00', buildMedication(), { doseAmount: 150, times: ['19:00'] });
 
-    expect(describeDoses(draft, '2027-01-13')).toEqual(['13 20:00 225', '14 19:00 150', '15 19:00 150']);
+    expect(describeDoses(draft, '2027-01-13')).toEqual([
+      '13 20:00 225',
+      '14 19:00 150',
+      '15 19:00 150',
+    ]);
   });
 
   it('applies to a dose that is due but not yet taken', () => {
@@ -38,7 +47,9 @@ describe('a change', () => {
   });
 
   it('starts tomorrow when today’s only dose is taken', () => {
-    const draft = draftAt('09:00', buildLoggedMedication({ times: ['08:00'] }, ['08:00']), { times: ['20:00'] });
+    const draft = draftAt('09:00', buildLoggedMedication({ times: ['08:00'] }, ['08:00']), {
+      times: ['20:00'],
+    });
 
     expect(draft.effectiveDate).toBe(TOMORROW);
     expect(describeDoses(draft)).toEqual(['14 08:00 225', '15 20:00 225']);
@@ -57,7 +68,12 @@ describe('a change', () => {
 
     const draft = draftAt('12:00', record, { doseAmount: 150, times: ['09:00', '21:00'] });
 
-    expect(describeDoses(draft)).toEqual(['14 08:00 225', '14 21:00 150', '15 09:00 150', '15 21:00 150']);
+    expect(describeDoses(draft)).toEqual([
+      '14 08:00 225',
+      '14 21:00 150',
+      '15 09:00 150',
+      '15 21:00 150',
+    ]);
   });
 
   it.each([
@@ -71,6 +87,12 @@ describe('a change', () => {
     });
   });
 
+  it('starts tomorrow when it would move a missed dose to later today', () => {
+    const draft = draftAt('15:00', buildMedication({ times: ['08:00'] }), { times: ['20:00'] });
+
+    expect(describeDoses(draft)).toEqual(['14 08:00 225', '15 20:00 225']);
+  });
+
   it('adds a dose today when the user chooses today', () => {
     const draft = draftAt('12:00', buildMedication(), { times: ['14:00', '20:00'] }, TODAY);
 
@@ -80,7 +102,10 @@ describe('a change', () => {
   it('keeps the alternation when the amount changes on a day without a dose', () => {
     const prescription = { frequency: 'every_other_day', startDate: '2027-01-11' };
 
-    const draft = draftAt('12:00', buildMedication(prescription), { ...prescription, doseAmount: 150 });
+    const draft = draftAt('12:00', buildMedication(prescription), {
+      ...prescription,
+      doseAmount: 150,
+    });
 
     expect(describeDoses(draft, TODAY, '2027-01-18')).toEqual(['15 20:00 150', '17 20:00 150']);
   });
@@ -98,7 +123,12 @@ describe('a change', () => {
     ['effectiveDatePassed', {}, '2027-01-13'],
     ['endBeforeChange', { endDate: TODAY }, TOMORROW],
   ])('reports %s', (error, prescription, chosenDate) => {
-    const draft = draftAt('12:00', buildMedication(), { ...prescription, doseAmount: 150 }, chosenDate);
+    const draft = draftAt(
+      '12:00',
+      buildMedication(),
+      { ...prescription, doseAmount: 150 },
+      chosenDate,
+    );
 
     expect(draft.error).toBe(error);
   });
@@ -120,17 +150,25 @@ describe('a planned change', () => {
   it('can be followed by a later one', () => {
     const draft = draftAt('13:00', record, { doseAmount: 75 }, '2027-01-17');
 
-    expect(describeDoses(draft, TOMORROW, '2027-01-17')).toEqual(['15 20:00 225', '16 20:00 150', '17 20:00 75']);
+    expect(describeDoses(draft, TOMORROW, '2027-01-17')).toEqual([
+      '15 20:00 225',
+      '16 20:00 150',
+      '17 20:00 75',
+    ]);
   });
 
   it('is named when an earlier change replaces it', () => {
-    expect(draftAt('13:00', record, { doseAmount: 75 }, TODAY).replacedStartDate).toBe('2027-01-16');
+    expect(draftAt('13:00', record, { doseAmount: 75 }, TODAY).replacedStartDate).toBe(
+      '2027-01-16',
+    );
   });
 });
 
 describe('a date edit', () => {
   it('includes today when the end date is today', () => {
-    expect(describeDoses(draftAt('12:00', buildMedication(), { endDate: TODAY }))).toEqual(['14 20:00 225']);
+    expect(describeDoses(draftAt('12:00', buildMedication(), { endDate: TODAY }))).toEqual([
+      '14 20:00 225',
+    ]);
   });
 
   it('extends a course that ends today', () => {
@@ -143,6 +181,19 @@ describe('a date edit', () => {
     const draft = draftAt('12:00', buildMedication(), { startDate: TOMORROW });
 
     expect(describeDoses(draft, '2027-01-10')).toEqual(['15 20:00 225']);
+  });
+
+  it('moves a planned change along with the start', () => {
+    const medication = buildMedication({ doseAmount: 300, startDate: TODAY });
+    const { record } = draftAt('12:00', medication, { startDate: TODAY }, '2027-01-16');
+
+    const draft = draftAt('12:00', record, { startDate: TOMORROW });
+
+    expect(describeDoses(draft, TODAY, '2027-01-17')).toEqual([
+      '15 20:00 300',
+      '16 20:00 300',
+      '17 20:00 225',
+    ]);
   });
 });
 
@@ -157,7 +208,11 @@ describe('a restart', () => {
 
     const draft = draftAt('07:00', record, prescription);
 
-    expect(describeDoses(draft, '2027-01-11', TODAY)).toEqual(['11 08:00 225', '14 08:00 225', '14 20:00 225']);
+    expect(describeDoses(draft, '2027-01-11', TODAY)).toEqual([
+      '11 08:00 225',
+      '14 08:00 225',
+      '14 20:00 225',
+    ]);
   });
 
   it('leaves the days after a finished course empty', () => {

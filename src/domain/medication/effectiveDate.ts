@@ -23,11 +23,12 @@ export function getEffectOnToday(
   const { today, zone, now } = clock;
   const currentDoses = listDosesOn(record, today, zone);
   const revisedDoses = listDosesOn(reviseSchedule(record, prescription, today, clock), today, zone);
-  if (revisedDoses.length > currentDoses.length) {
-    return 'addsDose';
-  }
   const currentPendingCount = currentDoses.filter((dose) => isDosePending(dose, now)).length;
   const revisedPendingCount = revisedDoses.filter((dose) => isDosePending(dose, now)).length;
+  // A missed dose may have been taken without a log, so asking for it again adds a dose too.
+  if (revisedDoses.length > currentDoses.length || revisedPendingCount > currentPendingCount) {
+    return 'addsDose';
+  }
   return revisedPendingCount < currentPendingCount ? 'dropsDose' : null;
 }
 

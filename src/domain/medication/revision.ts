@@ -1,4 +1,4 @@
-import { addDays } from '@/domain/time/calendar';
+import { addDays, getDaysBetween } from '@/domain/time/calendar';
 import type { ClockReading, LocalDate, TimeOfDay, TimeZone } from '@/domain/time/types';
 import { toLocalDateTime } from '@/domain/time/zone';
 
@@ -7,7 +7,7 @@ import { findPeriod, getCutoff, listDosesOn } from './doses';
 import type { MedicationRecord, Prescription, SchedulePeriod } from './types';
 
 /**
- * - `replace`: the start date of a medication without logs moved, so it is scheduled afresh.
+ * - `replace`: the start date of a medication without logs moved, and its changes move with it.
  * - `change`: amount, times or frequency differ from an effective date on.
  * - `restart`: a stopped or finished medication resumes on an effective date.
  * - `planned`: a change that has not begun stays as it is, or starts earlier.
@@ -125,6 +125,33 @@ function moveEndDate(periods: readonly SchedulePeriod[], endDate: LocalDate | nu
   return endDate === null ? openPeriods : truncatePeriods(openPeriods, endDate);
 }
 
+/** Shifts every period to the prescription's start date. The prescription replaces the last one. */
+function moveStartDate(periods: readonly SchedulePeriod[], prescription: Prescription) {
+  const dayCount = getDaysBetween(
+    periods[0]?.startDate ?? prescription.startDate,
+    prescription.startDate,
+  );
+  const shiftedPeriods = periods.map((period) => ({
+    ...period,
+    startDate: addDays(period.startDate, dayCount),
+    endDate: period.endDate && addDays(period.endDate, dayCount),
+    anchorDate: addDays(period.anchorDate, dayCount),
+  }));
+  const lastPeriod = shiftedPeriods.pop();
+  const newPeriod = createPeriod({
+    ...prescription,
+    startDate: lastPeriod?.startDate ?? prescription.startDate,
+  });
+  if (
+    lastPeriod?.frequency === 'every_other_day' &&
+    newPeriod.frequency === 'every_other_day' &&
+    shiftedPeriods.length > 0
+  ) {
+    newPeriod.anchorDate = lastPeriod.anchorDate;
+  }
+  return moveEndDate([...shiftedPeriods, newPeriod], prescription.endDate);
+}
+
 /** Returns `record` after an edit. A change or restart alters no day before `effectiveDate`. */
 export function reviseSchedule(
   record: MedicationRecord,
@@ -134,7 +161,7 @@ export function reviseSchedule(
 ): MedicationRecord {
   const kind = getRevisionKind(record, prescription, today);
   if (kind === 'replace') {
-    return { ...record, periods: [createPeriod(prescription)] };
+    return { ...record, periods: moveStartDate(record.periods, prescription) };
   }
   if (kind === 'endDate') {
     const isOnce = prescription.frequency === 'once';

@@ -1,9 +1,7 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDoseSheet } from '@/components/dose/ConfirmDoseSheet';
-import { ConfirmTriggerSheet } from '@/components/dose/ConfirmTriggerSheet';
-import { IconButton, QueryState, TabScreen } from '@/components/ui';
+import { QueryState, TabScreen } from '@/components/ui';
 import { isUnsuccessfulOutcome } from '@/domain/cycle/progress';
 import type { LocalDate } from '@/domain/time/types';
 import { toLocalDateTime } from '@/domain/time/zone';
@@ -13,29 +11,27 @@ import { useProfile } from '@/hooks/queries/useProfile';
 import { useClock } from '@/hooks/useClock';
 import { useSelectedCycleStore } from '@/store/selectedCycleStore';
 
-import { AddSheet } from './components/AddSheet';
+import { AddButton } from './components/AddButton';
+import { AgendaSheets } from './components/AgendaSheets';
 import { DatePickerButton } from './components/DatePickerButton';
 import { DayContent } from './components/DayContent';
 import { NoActiveCycleState } from './components/NoActiveCycleState';
 import { Shortcuts } from './components/Shortcuts';
-import { useItemOpener } from './useItemOpener';
+import { useOpenItem } from './useOpenItem';
 import { useZoneChange } from './useZoneChange';
 
 /** The selection lasts until the date changes, so that a new day always opens on itself. */
 function useSelectedDate(today: LocalDate): [LocalDate, (date: LocalDate) => void] {
   const [selection, setSelection] = useState({ date: today, today });
-  return [
-    selection.today === today ? selection.date : today,
-    (date) => setSelection({ date, today }),
-  ];
+  const selectDate = useCallback((date: LocalDate) => setSelection({ date, today }), [today]);
+  return [selection.today === today ? selection.date : today, selectDate];
 }
 
 export function TodayScreen() {
   const { t } = useTranslation();
   const { now, zone, today } = useClock();
   const [selectedDate, selectDate] = useSelectedDate(today);
-  const [isAddSheetVisible, setIsAddSheetVisible] = useState(false);
-  const { dose, triggerCycleId, openItem, closeSheet } = useItemOpener(() => selectDate(today));
+  const openItem = useOpenItem();
   const name = useProfile().data?.nickname;
   const daySource = useDaySource(selectedDate);
   const selectedCycleId = useSelectedCycleStore((state) => state.cycleId);
@@ -57,16 +53,7 @@ export function TodayScreen() {
           onChange={selectDate}
         />
       }
-      headerAction={
-        targetCycle && (
-          <IconButton
-            icon="plus"
-            label={t('common.add')}
-            isTinted
-            onPress={() => setIsAddSheetVisible(true)}
-          />
-        )
-      }
+      headerAction={targetCycle && <AddButton cycle={targetCycle} date={selectedDate} />}
     >
       <QueryState query={daySource}>
         {(source) =>
@@ -80,20 +67,13 @@ export function TodayScreen() {
                 onOpenItem={openItem}
               />
               <Shortcuts cycleId={targetCycle.id} />
-              <AddSheet
-                isVisible={isAddSheetVisible}
-                cycle={targetCycle}
-                date={selectedDate}
-                onClose={() => setIsAddSheetVisible(false)}
-              />
             </>
           ) : (
             <NoActiveCycleState />
           )
         }
       </QueryState>
-      <ConfirmDoseSheet dose={dose} onClose={closeSheet} />
-      <ConfirmTriggerSheet cycleId={triggerCycleId} onClose={closeSheet} />
+      <AgendaSheets onNotificationPress={() => selectDate(today)} />
     </TabScreen>
   );
 }

@@ -17,12 +17,12 @@ import {
   Text,
 } from '@/components/ui';
 import {
+  canLogTriggerShot,
   estimateRetrievalTime,
   getTriggerPhase,
   needsTriggerTime,
 } from '@/domain/cycle/triggerShot';
 import type { CycleDetail } from '@/domain/cycle/types';
-import { toLocalDateTime } from '@/domain/time/zone';
 import { useCallClinic } from '@/hooks/useCallClinic';
 import { useClock } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -33,7 +33,8 @@ export function TriggerCard({ cycle }: { cycle: CycleDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const { now, zone, today } = useClock();
+  const clock = useClock();
+  const { now } = clock;
   const { callClinic } = useCallClinic();
   const { formatInstant, formatOriginalTime } = useTriggerTimeText();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -57,7 +58,6 @@ export function TriggerCard({ cycle }: { cycle: CycleDetail }) {
 
   const retrievalAt = estimateRetrievalTime(shot);
   const isRetrievalAhead = isActive && cycle.outcome !== 'cancelled' && now < retrievalAt;
-  const canLog = toLocalDateTime(shot.dueAt, zone).date <= today || shot.takenAt !== null;
   const details = [
     formatOriginalTime(shot),
     shot.takenAt && t('cycle.trigger.taken', { when: formatInstant(shot.takenAt) }),
@@ -94,7 +94,7 @@ export function TriggerCard({ cycle }: { cycle: CycleDetail }) {
       )}
       <ButtonRow>
         <Button variant="neutral" label={t('cycle.trigger.edit')} onPress={openEditor} />
-        {canLog && (
+        {canLogTriggerShot(shot, clock) && (
           <Button
             variant={shot.takenAt ? 'neutral' : 'primary'}
             label={t(shot.takenAt ? 'cycle.trigger.correct' : 'cycle.trigger.confirm')}

@@ -1,3 +1,5 @@
+import { memo, useMemo } from 'react';
+
 import { SupplyBanner } from '@/components/dose/SupplyBanner';
 import { AfterTransferCard } from '@/components/embryo/AfterTransferCard';
 import { ReminderProblemBanner } from '@/components/reminder/ReminderProblemBanner';
@@ -16,6 +18,10 @@ import { TriggerCard } from './TriggerCard';
 import { WeekStrip } from './WeekStrip';
 import { ZoneChangeBanner } from './ZoneChangeBanner';
 
+// The day re-renders each minute, which changes neither of these.
+const MemoizedWeekStrip = memo(WeekStrip);
+const MemoizedStageCard = memo(StageCard);
+
 interface DayContentProps {
   source: DaySource;
   selectedDate: LocalDate;
@@ -29,6 +35,7 @@ export function DayContent(props: DayContentProps) {
   const { source, selectedDate, zoneChange, onSelectDate, onOpenItem } = props;
   const { now, zone, today } = useClock();
   const { cycles } = source;
+  const markedDates = useMemo(() => listMarkedDates(source, zone), [source, zone]);
   const leadingCycle =
     cycles.find(({ triggerShot }) => triggerShot && getTriggerPhase(triggerShot, now)) ?? cycles[0];
 
@@ -43,15 +50,15 @@ export function DayContent(props: DayContentProps) {
         onOpen={() => onOpenItem({ type: 'trigger', shot })}
       />
     ) : (
-      <StageCard key={cycle.id} cycle={cycle} />
+      <MemoizedStageCard key={cycle.id} cycle={cycle} />
     );
   }
 
   return (
     <>
-      <WeekStrip
+      <MemoizedWeekStrip
         selectedDate={selectedDate}
-        markedDates={listMarkedDates(source, zone)}
+        markedDates={markedDates}
         onSelectDate={onSelectDate}
       />
       {leadingCycle && renderCard(leadingCycle)}

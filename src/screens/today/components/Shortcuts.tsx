@@ -7,7 +7,7 @@ import { ActionSheet, Card, Icon, Row, Text, Touchable, type IconName } from '@/
 import { useCallClinic } from '@/hooks/useCallClinic';
 import { SPACING } from '@/theme';
 
-import { useResultActions } from './AddSheet';
+import { useResultActions } from './AddButton';
 
 function Shortcut({ icon, label, onPress }: { icon: IconName; label: string; onPress(): void }) {
   return (

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, type SheetAction } from '@/components/ui';
+import { ActionSheet, IconButton, type SheetAction } from '@/components/ui';
 import { needsTriggerTime } from '@/domain/cycle/triggerShot';
 import type { CycleDetail } from '@/domain/cycle/types';
 import type { LocalDate } from '@/domain/time/types';
@@ -23,17 +24,16 @@ export function useResultActions(cycleId: string): SheetAction[] {
   ];
 }
 
-interface AddSheetProps {
-  isVisible: boolean;
+interface AddButtonProps {
   cycle: CycleDetail;
   /** The date that a new task starts with. */
   date: LocalDate;
-  onClose(): void;
 }
 
-export function AddSheet({ isVisible, cycle, date, onClose }: AddSheetProps) {
+export function AddButton({ cycle, date }: AddButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const cycleId = cycle.id;
   const triggerAction: SheetAction = {
     icon: 'timer-outline',
@@ -55,11 +55,19 @@ export function AddSheet({ isVisible, cycle, date, onClose }: AddSheetProps) {
     ...useResultActions(cycleId),
   ];
   return (
-    <ActionSheet
-      isVisible={isVisible}
-      title={t('today.add.title')}
-      actions={actions}
-      onClose={onClose}
-    />
+    <>
+      <IconButton
+        icon="plus"
+        label={t('common.add')}
+        isTinted
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <ActionSheet
+        isVisible={isSheetVisible}
+        title={t('today.add.title')}
+        actions={actions}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
   );
 }
