@@ -72,7 +72,12 @@ def describe_errors(*error_types: type[ApiError]) -> dict[int | str, dict[str, A
 
 
 def convert_to_http_error(error: Exception) -> HTTPException:
+    if isinstance(error, ApiError):
+        return error
     if isinstance(error, HTTPException):
+        # FastAPI raises a plain 400 for a body that it cannot decode.
+        if error.status_code == HTTPStatus.BAD_REQUEST:
+            return InvalidRequestError(error.detail)
         return error
     if isinstance(error, RequestValidationError):
         problems = (f"{'.'.join(map(str, item['loc']))}: {item['msg']}" for item in error.errors())

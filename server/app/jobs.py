@@ -18,9 +18,19 @@ Job = Callable[[AppContext], Awaitable[None]]
 
 
 async def delete_expired_rows(context: AppContext) -> None:
+    """Skip locked rows: a request locks several counters, so waiting for one could deadlock."""
     async with context.database.connect() as connection:
-        for model in (SignInCode, RateLimitCounter, AccountSession):
-            await connection.execute(delete(model).where(model.expires_at <= func.now()))
+        for model, key_column in (
+            (SignInCode, SignInCode.request_id),
+            (RateLimitCounter, RateLimitCounter.key_digest),
+            (AccountSession, AccountSession.id),
+        ):
+            expired_keys = (
+                select(key_column)
+                .where(model.expires_at <= func.now())
+                .with_for_update(skip_locked=True)
+            )
+            await connection.execute(delete(model).where(key_column.in_(expired_keys)))
 
 
 async def run_job_exclusively(job: Job, context: AppContext) -> None:
@@ -34,13 +44,18 @@ async def run_job_exclusively(job: Job, context: AppContext) -> None:
         logger.warning("Job %s failed on the database: %s", job.__name__, error)
 
 
-@asynccontextmanager
-async def run_scheduler(context: AppContext) -> AsyncIterator[None]:
+def create_scheduler(context: AppContext) -> AsyncIOScheduler:
     scheduler = AsyncIOScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
     for job, minute in ((delete_expired_rows, "*/10"), (recheck_due_subscriptions, "*")):
         scheduler.add_job(
             run_job_exclusively, "cron", minute=minute, args=(job, context), name=job.__name__
         )
+    return scheduler
+
+
+@asynccontextmanager
+async def run_scheduler(context: AppContext) -> AsyncIterator[None]:
+    scheduler = create_scheduler(context)
     scheduler.start()
     try:
         yield

@@ -20,8 +20,9 @@ async def test_validation_error_names_the_field(client):
     assert response.json() == {"code": "invalid_request", "message": "body.email: Field required"}
 
 
-async def test_malformed_json_returns_422(client):
-    response = await client.post("/auth/code", content="{", headers=JSON_HEADERS)
+@pytest.mark.parametrize("content", [b"{", b'{"email": "\xe9"}'], ids=["syntax", "encoding"])
+async def test_malformed_json_returns_422(client, content):
+    response = await client.post("/auth/code", content=content, headers=JSON_HEADERS)
 
     assert get_error(response) == (422, "invalid_request")
 

@@ -11,6 +11,9 @@ from app.schemas import ApiModel
 
 def normalize_email(text: str) -> str:
     email = validate_email(text.strip(), check_deliverability=False, allow_smtputf8=False)
+    # The email package decodes `=?…?=` in a header, which would change the recipient.
+    if "=?" in email.local_part:
+        raise ValueError("email must not contain an RFC 2047 encoded word")
     return f"{email.local_part}@{email.ascii_domain}".lower()
 
 

@@ -19,6 +19,7 @@ class Entitlement(ApiModel):
 class Purchase(ApiModel):
     store: Store
     purchase_token: str = Field(
+        max_length=16_384,
         pattern=r"^[A-Za-z0-9_-][!-~]*$",
         description="StoreKit's `jwsRepresentation`, or Play Billing's `purchaseToken`.",
     )

@@ -81,7 +81,15 @@ async def test_letter_case_and_spaces_select_the_same_account(client, issue_code
 
 
 @pytest.mark.parametrize(
-    "email", ["", "user", "user@", "a@example.com\r\nBcc: b@example.com", "a\0@example.com"]
+    "email",
+    [
+        "",
+        "user",
+        "user@",
+        "a@example.com\r\nBcc: b@example.com",
+        "a\0@example.com",
+        "=?utf-8?q?a=0D=0Ab?=@example.com",
+    ],
 )
 async def test_malformed_address_returns_422(client, email):
     assert get_error(await request_code(client, email)) == (422, "invalid_request")

@@ -205,6 +205,7 @@ async def test_notification_for_another_product_is_ignored(client, user_headers)
     [
         pytest.param(FakeAppStore().sign_notification(TRANSACTION), id="chain"),
         pytest.param(app_store.sign_notification(TRANSACTION, app_apple_id=1), id="app id"),
+        pytest.param(app_store.sign_payload(signedDate="0001-01-01T00:00:00+10:00"), id="date"),
         pytest.param("not a JWS \N{SNOWMAN}", id="malformed"),
     ],
 )

@@ -116,6 +116,10 @@ async def test_token_is_escaped_in_the_url(play_store, link_token):
     assert play_store.requested_tokens == ["a%2F..%2Fb%3Fc"]
 
 
+async def test_token_too_long_for_a_url_returns_422(link_token):
+    assert get_error(await link_token("a" + "/" * 30_000)) == (422, "invalid_request")
+
+
 async def test_access_token_is_requested_once_with_the_publisher_scope(play_store, link_token):
     await link_token()
     await link_token()

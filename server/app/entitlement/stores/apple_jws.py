@@ -50,6 +50,7 @@ def decode_apple_jws(
         return payload_type.model_validate(jwt.decode(jws, public_key, ["ES256"]))
     except (
         ValueError,
+        OverflowError,
         UnsupportedAlgorithm,
         jwt.PyJWTError,
         verification.VerificationError,
