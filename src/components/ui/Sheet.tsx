@@ -1,6 +1,6 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,7 +20,7 @@ interface SheetProps {
   isVisible: boolean;
   /** Called for a backdrop press and for Android's back button. */
   onClose(): void;
-  /** Called after the exit animation. iOS cannot present another sheet or system view before it. */
+  /** Called once the sheet has left. iOS cannot present another sheet or system view before it. */
   onHidden?(): void;
   /** The dialog's spoken name, and its heading unless `isTitleHidden`. */
   title: string;
@@ -28,6 +28,16 @@ interface SheetProps {
   children: ReactNode;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
+}
+
+/**
+ * A modal's content unmounts once the platform has dismissed it. `onModalHide` fires before that on
+ * iOS, where a share sheet or camera opened from it would be presented on the leaving modal.
+ */
+function DismissalListener({ onDismissed }: { onDismissed?(): void }) {
+  const reportDismissal = useEffectEvent(() => onDismissed?.());
+  useEffect(() => () => reportDismissal(), []);
+  return null;
 }
 
 /** A bottom sheet. A sheet that opens over another must be rendered inside that one's children. */
@@ -47,7 +57,8 @@ export function Sheet(props: SheetProps) {
       aria-label={title}
       isVisible={isVisible}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      // A keyboard that is already open would cover the sheet's buttons.
+      onModalWillShow={Keyboard.dismiss}
       animationInTiming={duration}
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
@@ -87,6 +98,7 @@ export function Sheet(props: SheetProps) {
       </KeyboardAvoidingView>
       {isVisible && <ToastHost />}
       <SheetRegistration onClose={onClose} />
+      <DismissalListener onDismissed={isVisible ? undefined : onHidden} />
     </Modal>
   );
 }

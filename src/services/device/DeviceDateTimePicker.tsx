@@ -1,36 +1,25 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { AppState, Platform, StyleSheet } from 'react-native';
 import { uses24HourClock } from 'react-native-localize';
 
 import { Button, ButtonRow, Sheet } from '@/components/ui';
+import { useClock } from '@/hooks/useClock';
 import { useTheme } from '@/theme';
 
 import type { DateTimePickerProps } from '../nativeViews';
-
-// The native picker works in UTC, so neither DST nor Hermes's stale offset can shift a value.
-function getNativeProps({ mode, value, minDate, maxDate }: DateTimePickerProps) {
-  return {
-    mode,
-    timeZoneName: 'UTC',
-    value: new Date(mode === 'date' ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`),
-    minimumDate: minDate ? new Date(`${minDate}T00:00:00Z`) : undefined,
-    maximumDate: maxDate ? new Date(`${maxDate}T23:59:59Z`) : undefined,
-  };
-}
-
-function formatValue(date: Date, mode: DateTimePickerProps['mode']): string {
-  return mode === 'date' ? date.toISOString().slice(0, 10) : date.toISOString().slice(11, 16);
-}
+import { fromNativeValue, toNativeProps } from './pickerValue';
 
 function AndroidPicker(props: DateTimePickerProps) {
+  const { zone } = useClock();
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
-      ...getNativeProps(props),
+      ...toNativeProps(props, zone),
       is24Hour: uses24HourClock(),
-      onValueChange: (_event, date) => props.onConfirm(formatValue(date, props.mode)),
+      onValueChange: (_event, date) => props.onConfirm(fromNativeValue(date, props.mode, zone)),
       onDismiss: props.onCancel,
+      onError: props.onCancel,
     }),
   );
   // Opened once: the declarative component would reset the dialog on each render.
@@ -41,7 +30,16 @@ function AndroidPicker(props: DateTimePickerProps) {
 function IosPicker(props: DateTimePickerProps) {
   const { t } = useTranslation();
   const { isDark, colors } = useTheme();
+  const { zone } = useClock();
   const [value, setValue] = useState(props.value);
+  const cancelPicker = useEffectEvent(props.onCancel);
+
+  // Closed before the app lock removes all sheets: iOS cannot dismiss two stacked ones at once.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => cancelPicker());
+    return () => subscription.remove();
+  }, []);
+
   return (
     <Sheet
       isVisible
@@ -55,12 +53,12 @@ function IosPicker(props: DateTimePickerProps) {
       }
     >
       <NativePicker
-        {...getNativeProps({ ...props, value })}
+        {...toNativeProps({ ...props, value }, zone)}
         display={props.mode === 'date' ? 'inline' : 'spinner'}
         themeVariant={isDark ? 'dark' : 'light'}
         accentColor={colors.brand}
         style={styles.picker}
-        onValueChange={(_event, date) => setValue(formatValue(date, props.mode))}
+        onValueChange={(_event, date) => setValue(fromNativeValue(date, props.mode, zone))}
       />
     </Sheet>
   );
