@@ -72,6 +72,7 @@ export const account = {
     too_many_attempts: 'That was too many tries for this code. Ask for a new one.',
     rate_limited_one: 'That was too many tries. Please try again in a minute.',
     rate_limited_other: 'That was too many tries. Please try again in {{count}} minutes.',
+    rateLimitedForHours: 'That was too many tries. Please try again in {{hours}} hours.',
     mail_unavailable: 'We couldn’t send the email. Please try again in a few minutes.',
     unknown: 'Something went wrong on our side. Please try again in a moment.',
   },

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import type { FakeServices } from '@dev/fakes';
 import type { AccountFault } from '@dev/fakes/accountApi';
@@ -116,6 +117,17 @@ describe('sign-in', () => {
 
     expect(screen.getByText('Check your email')).toBeOnTheScreen();
     expect(api.getRequestCount()).toBe(1);
+  });
+
+  it('returns from the code to the address on the Android back button', async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openMe();
+    await requestCode();
+
+    act(() => addBackListener.mock.calls.forEach(([, listener]) => listener()));
+    await advanceTime();
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('mia@example.com');
   });
 
   it('opens with the address filled in after a 401, over the same data', async () => {

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,6 +28,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       navigation.goBack();
     }
   }, [isSignedIn, isFocused, navigation, t]);
+
+  // The system's back button and gesture do what the header's does.
+  usePreventRemove(step === 'code' && !isSignedIn, ({ data }) =>
+    data.action.type === 'POP_TO' ? navigation.dispatch(data.action) : setStep('email'),
+  );
 
   function showCodeStep(challenge: SignInChallenge): void {
     const resendAt = addMinutes(clock.getNow(), challenge.resendAfterSeconds / 60);

@@ -19,7 +19,9 @@ export function getApiErrorText(error: Error, t: TFunction): string {
   }
   if (error.code === 'rate_limited') {
     const minuteCount = Math.ceil((error.retryAfterSeconds ?? 60) / 60);
-    return t('account.errors.rate_limited', { count: minuteCount });
+    return minuteCount > 60
+      ? t('account.errors.rateLimitedForHours', { hours: Math.ceil(minuteCount / 60) })
+      : t('account.errors.rate_limited', { count: minuteCount });
   }
   return t(`account.errors.${EXPLAINED_CODES.find((code) => code === error.code) ?? 'unknown'}`);
 }

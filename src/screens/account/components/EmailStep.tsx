@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { Button, Footnote, FormTextField, StackScreen } from '@/components/ui';
@@ -31,6 +32,8 @@ export function EmailStep(props: EmailStepProps) {
     ),
   });
   const submit = handleSubmit(({ email }) => {
+    // The code step avoids only a keyboard that opens after it has mounted.
+    Keyboard.dismiss();
     if (!requestCode.isPending && !tryResume(email)) {
       requestCode.mutate(email, {
         onSuccess: onCodeSent,
