@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useEffectEvent, type ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
@@ -28,16 +28,6 @@ interface SheetProps {
   children: ReactNode;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
-}
-
-/**
- * A modal's content unmounts once the platform has dismissed it. `onModalHide` fires before that on
- * iOS, where a share sheet or camera opened from it would be presented on the leaving modal.
- */
-function DismissalListener({ onDismissed }: { onDismissed?(): void }) {
-  const reportDismissal = useEffectEvent(() => onDismissed?.());
-  useEffect(() => () => reportDismissal(), []);
-  return null;
 }
 
 /** A bottom sheet. A sheet that opens over another must be rendered inside that one's children. */
@@ -97,8 +87,7 @@ export function Sheet(props: SheetProps) {
         </View>
       </KeyboardAvoidingView>
       {isVisible && <ToastHost />}
-      <SheetRegistration onClose={onClose} />
-      <DismissalListener onDismissed={isVisible ? undefined : onHidden} />
+      <SheetRegistration onClose={onClose} onRemoved={isVisible ? undefined : onHidden} />
     </Modal>
   );
 }

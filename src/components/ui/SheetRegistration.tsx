@@ -8,14 +8,25 @@ interface PresentedSheet {
 
 const presentedSheets = new Set<PresentedSheet>();
 
+interface SheetRegistrationProps {
+  onClose(): void;
+  /**
+   * Replaces `onModalHide`, which on iOS fires before the dismissal: a share sheet or camera opened
+   * from it would be presented on the leaving modal.
+   */
+  onRemoved?(): void;
+}
+
 /** Rendered inside a sheet's modal, whose children are mounted exactly while it is presented. */
-export function SheetRegistration({ onClose }: { onClose(): void }) {
+export function SheetRegistration({ onClose, onRemoved }: SheetRegistrationProps) {
   const closeSheet = useEffectEvent(onClose);
+  const reportRemoval = useEffectEvent(() => onRemoved?.());
   useEffect(() => {
     const sheet: PresentedSheet = { close: () => closeSheet(), removalListeners: [] };
     presentedSheets.add(sheet);
     return () => {
       presentedSheets.delete(sheet);
+      reportRemoval();
       sheet.removalListeners.forEach((listener) => listener());
     };
   }, []);

@@ -13,6 +13,8 @@ import { showToast } from '@/store/toastStore';
 import { CodeStep, type SentCode } from './components/CodeStep';
 import { EmailStep } from './components/EmailStep';
 
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const { clock } = useServices();
@@ -31,7 +33,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 
   // The system's back button and gesture do what the header's does.
   usePreventRemove(step === 'code' && !isSignedIn, ({ data }) =>
-    data.action.type === 'POP_TO' ? navigation.dispatch(data.action) : setStep('email'),
+    BACK_ACTION_TYPES.includes(data.action.type)
+      ? setStep('email')
+      : navigation.dispatch(data.action),
   );
 
   function showCodeStep(challenge: SignInChallenge): void {

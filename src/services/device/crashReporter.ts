@@ -8,7 +8,7 @@ import { createSentryCrashReporter } from './sentryCrashReporter';
 export function createDeviceCrashReporter(): CrashReporter {
   return createSentryCrashReporter({
     dsn: CONFIG.sentryDsn,
-    // The release name under which Sentry's build steps upload source maps.
+    // Source maps must be uploaded under this release name (docs/release.md).
     release: `${getBundleId()}@${getVersion()}+${getBuildNumber()}`,
     dist: getBuildNumber(),
   });
