@@ -53,7 +53,8 @@ def _find_role(token: Token, line: Line, lines_above: Sequence[Line]) -> DateRol
         return DateRole.UNRELATED
     if label and label.cell is token.cell:
         return role
-    return _find_role_above(token, lines_above) or role
+    role_above = _find_role_above(token, lines_above)
+    return role if role and role_above not in _EXPLICIT_ROLES else role_above
 
 
 def _find_role_above(token: Token, lines_above: Sequence[Line]) -> DateRole | None:
@@ -61,13 +62,17 @@ def _find_role_above(token: Token, lines_above: Sequence[Line]) -> DateRole | No
     for line in reversed(lines_above):
         if select_tokens(line.tokens, TokenKind.DATE):
             return None
-        for caption in select_tokens(line.tokens, TokenKind.TEXT):
-            is_above = (
-                caption.box.get_horizontal_overlap(token.box) > 0
-                and token.box.top - caption.box.bottom < 2 * token.box.height
-            )
+        captions = [
+            caption
+            for caption in select_tokens(line.tokens, TokenKind.TEXT)
+            if len(caption.text) <= MAX_CAPTION_LENGTH
+            and token.box.top - caption.box.bottom < 2 * token.box.height
+        ]
+        is_caption_row = any(map(_is_date_caption, captions))
+        for caption in captions:
             role = _classify_label(caption)
-            if is_above and role in _EXPLICIT_ROLES and _is_date_caption(caption):
+            is_above = caption.box.get_horizontal_overlap(token.box) > 0
+            if is_caption_row and is_above and role is not DateRole.GENERIC:
                 return role
     return None
 
@@ -75,7 +80,7 @@ def _find_role_above(token: Token, lines_above: Sequence[Line]) -> DateRole | No
 def _is_date_caption(caption: Token) -> bool:
     """False for a title such as `Laboratory report`."""
     text = caption.folded_text
-    return len(text) <= MAX_CAPTION_LENGTH and any(
+    return any(
         pattern.search(text)
         for pattern in (
             vocabulary.DATE_HEADING,

@@ -49,8 +49,7 @@ def find_headers(lines: Sequence[Line], roles: dict[Token, DateRole]) -> dict[Li
         if _names_analyte(line):
             has_body, columns = True, []
         elif _is_header(columns, line, open_header):
-            # A cumulative report's date columns stand several lines above its other headings.
-            dated = [column for column in open_header if _is_dated_result(column)]
+            dated = _select_continued_dates(open_header, columns, line)
             stacked = [
                 column
                 for column in (*open_header, *columns_above)
@@ -82,6 +81,23 @@ def _names_analyte(line: Line) -> bool:
 
 def _is_dated_result(column: Column) -> bool:
     return column.date is not None and column.kind is ColumnKind.RESULT
+
+
+def _select_continued_dates(open_header: Header, columns: Header, line: Line) -> list[Column]:
+    """Return the date columns above `line` that belong to the same table as its `columns`.
+
+    A cumulative report's dates stand several lines above its other headings. Dates among the
+    patient's details do too, but the table under them then has a result column of its own.
+    """
+    dated = [column for column in open_header if _is_dated_result(column)]
+    below = [find_column(columns, column.box) for column in dated]
+    if not any(column.kind is ColumnKind.RESULT for column in columns):
+        return [] if any(column and column.kind in _TABLE_KINDS for column in below) else dated
+    is_close = all(line.box.top - column.box.bottom < 3 * line.box.height for column in dated)
+    is_over_results = all(
+        column and column.kind in (ColumnKind.RESULT, ColumnKind.PREVIOUS) for column in below
+    )
+    return dated if is_close and is_over_results else []
 
 
 def _is_stacked(column: Column, line: Line, columns: Sequence[Column]) -> bool:
@@ -136,7 +152,27 @@ def _parse_headings(line: Line, roles: dict[Token, DateRole]) -> list[Column]:
             columns[-1] = Column(kind, merge_boxes((heading.box, token.box)), token)
         elif token.kind is TokenKind.DATE and roles[token] is not DateRole.UNRELATED:
             columns.append(Column(ColumnKind.RESULT, token.box, token))
-    return columns
+    return _settle_date_columns(
+        columns, {roles[token] for token in select_tokens(line.tokens, TokenKind.DATE)}
+    )
+
+
+def _settle_date_columns(columns: list[Column], roles: set[DateRole]) -> list[Column]:
+    """Several collection dates head results; one among other kinds of date is a patient detail."""
+    if DateRole.COLLECTION not in roles:
+        return columns
+    if len(roles) > 1 and not any(column.kind is ColumnKind.PREVIOUS for column in columns):
+        kind = ColumnKind.DATE
+    elif sum(column.date is not None for column in columns) > 1:
+        kind = ColumnKind.RESULT
+    else:
+        return columns
+    return [
+        replace(column, kind=kind)
+        if column.date and column.kind is not ColumnKind.PREVIOUS
+        else column
+        for column in columns
+    ]
 
 
 def _parse_heading_text(token: Token) -> list[Column]:
@@ -157,6 +193,13 @@ def _parse_heading_text(token: Token) -> list[Column]:
 
 def _classify_heading(words: Sequence[Word]) -> ColumnKind | None:
     text = re.sub(r"(?<=[^\x00-\x7f]) ", "", fold_text(" ".join(word.text for word in words)))
+    if re.search(r": ?[a-z]{2}", text):
+        # "Test: Hormone panel" is a caption with its content.
+        return None
+    # In "Result (reference range)", the part before the bracket or slash names the column.
+    first_part = re.split(r"[(/]| and ", text)[0]
+    if first_part != text and vocabulary.VALUE_CAPTION.search(first_part):
+        return ColumnKind.RESULT
     kinds = (kind for kind, pattern in _HEADING_PATTERNS.items() if pattern.search(text))
     return next(kinds, None) if len(text) <= MAX_HEADING_LENGTH else None
 

@@ -39,15 +39,21 @@ class Layout:
             if not tokens:
                 continue
             gap = line.box.top - previous.box.bottom
-            has_next_analyte = any(
-                other.labels[0] in tokens
-                and (other.has_number or other.marker not in (None, entry.marker))
-                for other in self.entries[line]
-            )
-            if has_next_analyte or gap > MAX_LINE_GAP_IN_TEXT_HEIGHTS * entry.box.height:
+            others = [other for other in self.entries[line] if other.labels[0] in tokens]
+            if gap > MAX_LINE_GAP_IN_TEXT_HEIGHTS * entry.box.height or any(
+                self._is_next_analyte(other, entry) for other in others
+            ):
                 return
-            yield BlockLine(line, tokens)
+            # A line such as "Lot: 1042" is part of the block, but its number is not a result.
+            if not any(other.has_number for other in others):
+                yield BlockLine(line, tokens)
             previous = line
+
+    def _is_next_analyte(self, other: Entry, entry: Entry) -> bool:
+        if other.marker is not None:
+            return other.has_number or other.marker is not entry.marker
+        has_unit = bool(select_tokens(other.tokens, TokenKind.UNIT))
+        return other.has_number and (has_unit or bool(self.headers[other.line]))
 
     def select_aligned_tokens(self, entry: Entry, line: Line) -> list[Token]:
         """Return the tokens of `line` that belong to `entry` and not to an entry beside it."""

@@ -29,15 +29,17 @@ def choose_inline_values(entry: Entry, header: Header) -> list[ValueChoice]:
     tokens = entry.tokens
     if choices := choose_column_values(tokens, header):
         return choices
-    numbers = [
+    candidates = [
         token
         for token in select_tokens(tokens, TokenKind.NUMBER)
-        if token.box.left >= entry.box.left
-        and not is_reference_number(token, tokens)
-        and not ((column := find_column(header, token.box)) and column.kind in _EXCLUDED_KINDS)
+        if token.box.left >= entry.box.left and not is_reference_number(token, tokens)
     ]
+    has_result_column = any(column.kind is ColumnKind.RESULT for column in header)
+    numbers = [token for token in candidates if not _is_in_excluded_column(token, header)]
     if not numbers:
-        return []
+        # The result heading may have been misread as another, so a lone value is still offered.
+        is_offered = len(candidates) == 1 and not has_result_column
+        return [ValueChoice(candidates[0], tokens, is_certain=False)] if is_offered else []
     # A bare limit such as "<5" beside an exact number is that number's reference range.
     exact = [token for token in numbers if token.text[0] not in "<>"]
     value = numbers[0] if not exact or get_following_unit(numbers[0], tokens) else exact[0]
@@ -45,9 +47,7 @@ def choose_inline_values(entry: Entry, header: Header) -> list[ValueChoice]:
         other is not value and not _is_conversion(value, other, tokens) for other in exact
     )
     has_unit = get_following_unit(value, tokens) is not None
-    is_outside_table = any(column.kind is ColumnKind.RESULT for column in header) and (
-        not has_unit or value.cell is entry.labels[-1].cell
-    )
+    is_outside_table = has_result_column and (not has_unit or value.cell is entry.labels[-1].cell)
     is_doubtful = has_rival or is_outside_table or _is_followed_by_prose(value, tokens)
     return [
         ValueChoice(value, tokens, is_certain=not is_doubtful and (has_unit or value is numbers[0]))
@@ -111,6 +111,11 @@ def get_following_unit(token: Token, tokens: Sequence[Token]) -> str | None:
         if other.kind is not TokenKind.TEXT or not vocabulary.FLAG.search(other.folded_text):
             break
     return None
+
+
+def _is_in_excluded_column(token: Token, header: Header) -> bool:
+    column = find_column(header, token.box)
+    return column is not None and column.kind in _EXCLUDED_KINDS
 
 
 def _is_conversion(first: Token, second: Token, tokens: Sequence[Token]) -> bool:

@@ -14,7 +14,7 @@ NAME_HEADING = _compile(
     "项目|名称|缩写|代号",
 )
 RESULT_HEADING = _compile(
-    r"\b(?:in|out ?of) ?range\b",
+    r"\b(?:in|within|out ?of|outside) ?range\b|\b(?:reading|measured)\b",
     r"\b(?:resu[li1]t\w*|values?|observed|current|latest|today|level|conc\w*|findings?)\b",
     r"\b(?:ergebnis\w*|messwert|wert|aktuell\w*|valeurs?|valor|risultat\w|esito|uitslag)\b",
     "结果|结.$|测定值|检测值|数值|本次",
@@ -25,8 +25,8 @@ PREVIOUS = _compile(
     "上次|前次|历史|上一次",
 )
 REFERENCE = _compile(
-    r"(?<!in )(?<!in)(?<!of )(?<!of)\branges?\b",
-    r"\b(?:ref|refer\w+|interval\w*|limits?|expected|target|normal\w*|norm\w*|usuelles|rango)\b",
+    r"(?<!in )(?<!in)(?<!of )(?<!of)(?<!outside )\branges?\b",
+    r"\b(?:ref|refer\w+|interval\w*|limits?|expected|typical|target|normal\w*|norm\w*|usuelles|rango)\b",
     r"\b(?:riferimento|richtwert\w*|sensitivity|detection)\b",
     "参考|范围|区间|正常值",
 )
@@ -76,7 +76,7 @@ INTERPRETATION = _compile(
 )
 DOSE = _compile(
     r"\b(?:doses?|dosage|trigger|inject\w*|tablets?|pessar\w+|patch\w*|valerate|daily|mg|mcg|oil)\b",
-    r"^\W*(?:[il1]u|units)\b|\(iu\)|剂量|注射",
+    r"^\W*(?:[il1]u|units)\b(?!/)|\(iu\)|剂量|注射",
 )
 NO_RESULT = _compile(
     r"pending|progress|to follow|cancel|not (?:done|performed|available)|insufficient|\btnp\b",
@@ -88,7 +88,8 @@ PERSONAL_DETAIL = _compile(
 )
 DATE_HEADING = _compile(COLLECTION_DATE.pattern, r"\b(?:date|datum|fecha)\b|日期|时间")
 VALUE_CAPTION = _compile(
-    rf"^\W*(?:your |test |检[验测])?(?:{RESULT_HEADING.pattern})(?: value)?\W*$"
+    rf"^\W*(?:your |test |patient |this |检[验测])?(?:{RESULT_HEADING.pattern})"
+    r"(?: value| result)?(?: is| was)?\W*$"
 )
 FLAG = _compile(
     r"^\W*(?:[hlan]{1,2}|t|high|low|normal|abnormal|final)\W*$",

@@ -10,7 +10,9 @@ from app.ocr.parsing.entries import Entry
 from app.ocr.parsing.lines import Line
 from app.ocr.parsing.normalization import CHINESE_CHARACTER, fold_text
 
-_CONTINUATION = re.compile(r"^(?:\(|hormon|stimul|gonadotr|serum|total|quant|level|subunit)")
+_CONTINUATION = re.compile(
+    r"^(?:\(|hormon|stimul|gonadotr|serum|plasma|total|quant|level|subunit|by |e?c[lm]ia\b)"
+)
 _HYDROXY_ONLY = re.compile(r"^\W*(?:17)?\W*(?:alpha|a)?\W*(?:[o0]h|hydroxy)?\W*$")
 
 

@@ -9,10 +9,27 @@ from cv2.typing import MatLike
 from app.ocr.box import Box
 from app.ocr.imaging.segmentation import find_components
 
+MAX_SPREAD_SHAPE_COUNT = 16
+
 
 def clean_digits(image: MatLike, text_height: int) -> MatLike:
     """`image` is one line of black text on white."""
     return _erase_arrows(_hollow_zeros(image, text_height), text_height)
+
+
+def spread_glyphs(image: MatLike, text_height: int) -> MatLike:
+    """Move the shapes apart, since Tesseract skips a point that is tucked under a digit."""
+    _, ink = cv2.threshold(image, 130, 255, cv2.THRESH_BINARY_INV)
+    count, labels, _, centroids = cv2.connectedComponentsWithStats(ink)
+    if count > MAX_SPREAD_SHAPE_COUNT:
+        return image
+    spacing, width = round(0.12 * text_height), image.shape[1]
+    result = np.full((image.shape[0], width + spacing * count), 255, np.uint8)
+    for index, label in enumerate(np.argsort(centroids[1:, 0]) + 1):
+        mask = cv2.dilate((labels == label).astype(np.uint8), np.ones((3, 3), np.uint8))
+        target = result[:, index * spacing : index * spacing + width]
+        np.minimum(target, np.where(mask, image, 255).astype(np.uint8), out=target)
+    return result
 
 
 def _erase_arrows(image: MatLike, text_height: int) -> MatLike:

@@ -7,7 +7,7 @@ import numpy as np
 from cv2.typing import MatLike
 
 from app.ocr.box import Box
-from app.ocr.recognition.digits import clean_digits
+from app.ocr.recognition.digits import clean_digits, spread_glyphs
 from app.ocr.recognition.tesseract import Language, SegmentationMode, recognize_line
 from app.ocr.text import Cell, Word
 
@@ -27,6 +27,7 @@ class Rendering:
     """Above 1 thickens strokes; below 1 thins them."""
     sharpening: float = 1.5
     cleans_digits: bool = False
+    spreads_glyphs: bool = False
 
 
 def read_region(image: MatLike, box: Box, rendering: Rendering) -> Cell | None:
@@ -69,6 +70,8 @@ def render_region(image: MatLike, box: Box, rendering: Rendering) -> MatLike:
     stretched = cv2.LUT(scaled, (255 * ramp).astype(np.uint8))
     if rendering.cleans_digits:
         stretched = clean_digits(stretched, rendering.height)
+    if rendering.spreads_glyphs:
+        stretched = spread_glyphs(stretched, rendering.height)
     margin = rendering.height // 8
     return cv2.copyMakeBorder(
         stretched, margin, margin, BORDER_WIDTH, BORDER_WIDTH, cv2.BORDER_CONSTANT, value=255

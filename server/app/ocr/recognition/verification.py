@@ -43,6 +43,7 @@ CONFIRMING_WITNESSES = (
 )
 TIE_BREAKING_WITNESSES = (
     Witness(Rendering(height=38, gamma=0.7, sharpening=3, cleans_digits=True)),
+    Witness(Rendering(height=44, sharpening=2.5, cleans_digits=True, spreads_glyphs=True)),
     Witness(Rendering(stretch=1.2, sharpening=0, cleans_digits=True), is_whole_cell=True),
     Witness(Rendering(height=36, gamma=1.4, sharpening=3, cleans_digits=True)),
     Witness(Rendering(mode=SegmentationMode.RAW_LINE, stretch=1.15, cleans_digits=True), 0.6),
@@ -120,6 +121,8 @@ def _reread_token(image: MatLike, token: Token, witness: Witness) -> Token | Non
     else:
         region = _find_word_bounds(image, token)
     rendering = witness.rendering
+    if token.kind is not TokenKind.NUMBER:
+        rendering = replace(rendering, spreads_glyphs=False)
     if CHINESE_CHARACTER.search(token.text):
         rendering = replace(rendering, language=Language.CHINESE, stretch=1, cleans_digits=False)
     elif token.kind is not TokenKind.NUMBER and not token.text[-1].isdigit():
@@ -150,10 +153,10 @@ def _find_word_bounds(image: MatLike, token: Token) -> Box:
 
     left, right = cell_box.left, cell_box.right
     if token.words[0] is not token.cell.words[0]:
-        gap = find_widest_gap(box.left - box.height, box.left + 0.3 * box.height)
+        gap = find_widest_gap(box.left - 1.5 * box.height, box.left + 0.3 * box.height)
         left = gap[1] if gap else left
     if token.words[-1] is not token.cell.words[-1]:
-        gap = find_widest_gap(box.right - 0.3 * box.height, box.right + box.height)
+        gap = find_widest_gap(box.right - 0.3 * box.height, box.right + 1.5 * box.height)
         right = gap[0] if gap else right
     rows = np.flatnonzero(ink[:, left - cell_box.left : right - cell_box.left].any(axis=1))
     if len(rows) < 0.4 * box.height:
