@@ -23,6 +23,9 @@ const DATE_STYLES = {
 
 type DateStyle = keyof typeof DATE_STYLES;
 
+/** These appear inside sentences, and are short enough to wrap as one word. */
+const UNBROKEN_DATE_STYLES: readonly DateStyle[] = ['short', 'medium', 'withYear'];
+
 /** Formats dates, times and numbers in English, with the conventions of the phone's region. */
 export interface Formatter {
   locale: LocaleSettings;
@@ -65,8 +68,7 @@ export function createFormatter(locale: LocaleSettings): Formatter {
       timeZone: 'UTC',
     }));
     const text = dateFormat.format(Date.parse(date));
-    // A short date often ends a line of text, where its two words must wrap together.
-    return style === 'short' ? text.replace(' ', '\u00a0') : text;
+    return UNBROKEN_DATE_STYLES.includes(style) ? text.replaceAll(' ', '\u00a0') : text;
   }
 
   return {

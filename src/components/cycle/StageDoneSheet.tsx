@@ -73,7 +73,7 @@ function StageDoneForm({ initialCycle, onCancel, onCompleted }: StageDoneFormPro
         message={sentences.filter(Boolean).join(' ')}
       />
       {stage.type === 'trigger' && cycle.triggerShot?.takenAt === null && (
-        <Banner icon="alarm" title={t('cycle.stageDone.unloggedTrigger')} />
+        <Banner icon="timer-outline" title={t('cycle.stageDone.unloggedTrigger')} />
       )}
       {nextStage && (
         <Column gap="xs">

@@ -98,7 +98,7 @@ function useTriggerSubject(
     run: () => undoShot.mutate(id, { onSuccess: onClose }),
   };
   return {
-    icon: 'needle',
+    icon: 'timer-outline',
     tone: 'accent',
     title,
     message: lines.join('\n'),
@@ -145,7 +145,7 @@ function TriggerSheet({ cycleId, isVisible, openCount, onClose, onHidden }: Trig
       onClose={onClose}
       onHidden={onHidden}
     >
-      <SheetHeading icon="needle" tone="neutral" title={t('dose.trigger.gone')} />
+      <SheetHeading icon="timer-outline" tone="neutral" title={t('dose.trigger.gone')} />
     </StepSheet>
   );
 }

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { createStyles, RADII, SPACING, TEXT_VARIANTS } from '@/theme';
 
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
+import { LineMarker } from './LineMarker';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -27,7 +29,7 @@ export function Field({
   const styles = useFieldStyles();
   return (
     <Column style={styles.field}>
-      <Row gap="sm">
+      <View style={styles.label}>
         <Text variant="captionStrong" style={styles.shrink}>
           {label}
         </Text>
@@ -36,7 +38,7 @@ export function Field({
             {t('common.optional')}
           </Text>
         )}
-      </Row>
+      </View>
       {children}
       {error !== undefined && <FieldError message={error} />}
       {error === undefined && hint !== undefined && (
@@ -52,7 +54,9 @@ export function FieldError({ message }: { message: string }) {
   const styles = useFieldStyles();
   return (
     <Row gap="xs" style={styles.error}>
-      <Icon name="alert-circle-outline" size={18} tone="danger" />
+      <LineMarker>
+        <Icon name="alert-circle-outline" size={18} tone="danger" />
+      </LineMarker>
       <Text role="alert" variant="caption" tone="danger" style={styles.shrink}>
         {message}
       </Text>
@@ -62,6 +66,7 @@ export function FieldError({ message }: { message: string }) {
 
 export const useFieldStyles = createStyles(({ colors }) => ({
   field: { gap: 6 },
+  label: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   shrink: { flexShrink: 1 },
   error: { alignItems: 'flex-start' },
   box: {

@@ -52,8 +52,8 @@ export function ListCard({ children }: { children: ReactNode }) {
 export function SectionHeader({ title, detail }: { title: string; detail?: string }) {
   const styles = useStyles();
   return (
-    <Row style={styles.sectionHeader}>
-      <Text role="heading" variant="subheading" style={styles.flexible}>
+    <View style={styles.sectionHeader}>
+      <Text role="heading" variant="subheading" style={styles.sectionTitle}>
         {title}
       </Text>
       {detail !== undefined && (
@@ -61,7 +61,7 @@ export function SectionHeader({ title, detail }: { title: string; detail?: strin
           {detail}
         </Text>
       )}
-    </Row>
+    </View>
   );
 }
 
@@ -77,5 +77,13 @@ const useStyles = createStyles(({ colors }) => ({
   cardPadding: { padding: SPACING.lg },
   listPadding: { paddingHorizontal: SPACING.lg, paddingVertical: 2 },
   divider: { height: 1, backgroundColor: colors.border },
-  sectionHeader: { marginTop: SPACING.xs },
+  sectionHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    marginTop: SPACING.xs,
+  },
+  sectionTitle: { flexShrink: 1 },
 }));

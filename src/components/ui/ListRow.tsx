@@ -7,6 +7,7 @@ import { Icon, IconTile, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface RowContentProps {
   title: string;
@@ -18,9 +19,10 @@ interface RowContentProps {
 }
 
 function RowContent({ title, subtitle, subtitleTone, icon, tone }: RowContentProps) {
+  const isLargeText = useIsLargeText();
   return (
     <>
-      {icon && <IconTile name={icon} tone={tone} />}
+      {icon && !isLargeText && <IconTile name={icon} tone={tone} />}
       <Column isFlexible>
         <Text variant="bodyStrong" tone={tone === 'danger' ? tone : undefined}>
           {title}

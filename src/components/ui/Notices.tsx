@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 export function Badge({ label, tone = 'brand' }: { label: string; tone?: Tone }) {
   const { tones } = useTheme();
@@ -25,18 +26,21 @@ interface BannerProps {
   tone?: Tone;
   /** Makes the whole banner a button, with a chevron. */
   onPress?(): void;
-  /** Text buttons under the message, for a banner with no `onPress`. */
+  /** Small buttons under the message, for a banner with no `onPress`. */
   actions?: readonly { label: string; onPress(): void }[];
 }
 
 export function Banner({ icon, title, message, tone = 'warning', onPress, actions }: BannerProps) {
-  const { tones } = useTheme();
+  const { colors, tones } = useTheme();
+  const isLargeText = useIsLargeText();
+  // The neutral foreground is paler than the message, so it cannot lead.
+  const emphasisTone = tone === 'neutral' ? undefined : tone;
   const bannerStyle = [styles.banner, { backgroundColor: tones[tone].background }];
   const content = (
     <Row>
-      <Icon name={icon} tone={tone} />
+      {!isLargeText && <Icon name={icon} tone={tone} />}
       <Column isFlexible>
-        <Text variant="captionStrong" tone={tone}>
+        <Text variant="captionStrong" tone={emphasisTone}>
           {title}
         </Text>
         {message !== undefined && <Text variant="caption">{message}</Text>}
@@ -58,9 +62,11 @@ export function Banner({ icon, title, message, tone = 'warning', onPress, action
         <View style={styles.actions}>
           {actions.map((action) => (
             <Touchable key={action.label} onPress={() => action.onPress()} style={styles.action}>
-              <Text variant="captionStrong" tone={tone}>
-                {action.label}
-              </Text>
+              <View style={[styles.actionPill, { backgroundColor: colors.card }]}>
+                <Text variant="captionStrong" tone={emphasisTone} isCentered>
+                  {action.label}
+                </Text>
+              </View>
             </Touchable>
           ))}
         </View>
@@ -99,9 +105,16 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    marginBottom: -SPACING.sm,
+    columnGap: SPACING.sm,
+    marginTop: SPACING.xs,
+    marginBottom: -SPACING.xs,
   },
-  action: { justifyContent: 'center', paddingHorizontal: SPACING.md },
+  action: { maxWidth: '100%', justifyContent: 'center', paddingVertical: SPACING.xs },
+  actionPill: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.card,
+  },
   footnote: { justifyContent: 'center', padding: SPACING.sm },
   footnoteText: { flexShrink: 1 },
 });

@@ -109,7 +109,13 @@ export function QueryState<Data>({ query, children }: QueryStateProps<Data>) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
+  centered: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xl,
+  },
   disc: {
     width: 104,
     height: 104,

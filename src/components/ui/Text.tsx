@@ -11,14 +11,20 @@ interface TextProps extends NativeTextProps {
   isCentered?: boolean;
 }
 
+const MAX_HEADING_GROWTH = 14;
+
+/** Headings grow by a fixed amount, so they keep their order of size and do not fill the screen. */
+function getMaxFontScale(variant: TextVariant): number {
+  const { fontSize } = TEXT_VARIANTS[variant];
+  return fontSize > TEXT_VARIANTS.body.fontSize ? 1 + MAX_HEADING_GROWTH / fontSize : 2;
+}
+
 export function Text({ variant = 'body', tone, color, isCentered, style, ...props }: TextProps) {
   const { colors, tones } = useTheme();
   const textColor = color ?? (tone ? tones[tone].foreground : colors.text);
-  // Large variants scale less, so that a heading does not fill the screen at 200% text size.
-  const maxScale = TEXT_VARIANTS[variant].fontSize > 24 ? 1.4 : 2;
   return (
     <NativeText
-      maxFontSizeMultiplier={maxScale}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[TEXT_VARIANTS[variant], { color: textColor }, isCentered && styles.centered, style]}
       {...props}
     />

@@ -26,7 +26,7 @@ const stimulation = {
 
 const trigger = {
   summary:
-    'One precisely timed injection readies the eggs. Retrieval follows about 36 hours later.',
+    'One precisely timed injection readies the eggs. Retrieval follows about 36\u00a0hours later.',
   do: [
     'Ask your clinic for the exact time, and set it here',
     'Have the medication ready, and set a second alarm',

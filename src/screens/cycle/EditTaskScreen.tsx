@@ -114,7 +114,7 @@ function TaskForm({ navigation, route, tasks }: ScreenProps<'EditTask'> & { task
       {!task && cycle && needsTriggerTime(cycle) && (
         <ListCard>
           <ListRow
-            icon="alarm"
+            icon="timer-outline"
             tone="accent"
             title={t('cycle.task.triggerLink')}
             subtitle={t('cycle.task.triggerLinkDetail')}

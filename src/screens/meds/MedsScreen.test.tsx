@@ -219,7 +219,7 @@ describe('supplies', () => {
   it('shows the last day covered on Meds', async () => {
     await renderWithSupply('900');
 
-    expect(screen.getByText(/^Last day covered: Thu,? 14 Jan$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Supply ends: Thu,? 14 Jan$/)).toBeOnTheScreen();
   });
 
   it('warns on Today until a refill is added', async () => {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Column, Row, Text } from '@/components/ui';
+import { Column, LineMarker, Row, Text } from '@/components/ui';
 import { createStyles, RADII } from '@/theme';
 
 export function BulletList({ title, items }: { title: string; items: readonly string[] }) {
@@ -12,7 +12,9 @@ export function BulletList({ title, items }: { title: string; items: readonly st
       </Text>
       {items.map((item, index) => (
         <Row key={index} gap="sm" style={styles.item}>
-          <View style={styles.bullet} />
+          <LineMarker>
+            <View style={styles.bullet} />
+          </LineMarker>
           <Text variant="caption" tone="neutral" style={styles.text}>
             {item}
           </Text>
@@ -27,7 +29,6 @@ const useStyles = createStyles(({ colors }) => ({
   bullet: {
     width: 5,
     height: 5,
-    marginTop: 7,
     borderRadius: RADII.pill,
     backgroundColor: colors.brand,
   },

@@ -50,7 +50,7 @@ export function CycleMenu({ cycle, onRecordOutcome, onEnd }: CycleMenuProps) {
     cycle.status === 'active' ? endAction : reopenAction,
     { icon: 'plus', title: t('cycle.menu.start'), onPress: () => navigation.navigate('NewCycle') },
     {
-      icon: 'delete-outline',
+      icon: 'trash-can-outline',
       tone: 'danger',
       title: t('cycle.remove.action'),
       onPress: () => setOpenSheet('delete'),
@@ -74,7 +74,7 @@ export function CycleMenu({ cycle, onRecordOutcome, onEnd }: CycleMenuProps) {
       <ConfirmationSheet
         isVisible={openSheet === 'delete'}
         isDestructive
-        icon="delete-outline"
+        icon="trash-can-outline"
         title={t('cycle.remove.title', { date: formatDate(cycle.startDate, 'withYear') })}
         message={t('cycle.remove.message')}
         confirmLabel={t('common.delete')}

@@ -19,7 +19,7 @@ export function DeleteButton({ label, question, message, onConfirm }: DeleteButt
       <ConfirmationSheet
         isVisible={isAsking}
         isDestructive
-        icon="delete-outline"
+        icon="trash-can-outline"
         title={question}
         message={message}
         confirmLabel={t('common.delete')}

@@ -32,7 +32,7 @@ function StoppingReminders({ cycle }: { cycle: CycleDetail }) {
             <Text variant="bodyStrong">{t('cycle.end.stopping')}</Text>
             <ListCard>
               {isTriggerPending && (
-                <ListRow icon="alarm" tone="accent" title={t('cycle.trigger.title')} />
+                <ListRow icon="timer-outline" tone="accent" title={t('cycle.trigger.title')} />
               )}
               {activeMedications.map(({ id, name, route }) => (
                 <ListRow key={id} icon={ROUTE_ICONS[route]} title={name} />

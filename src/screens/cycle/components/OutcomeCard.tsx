@@ -59,7 +59,7 @@ export function OutcomeCard({ cycle, onRecordOutcome, onEnd }: OutcomeCardProps)
       )}
       {outcome === 'cancelled' && cycle.triggerShot?.takenAt === null && (
         <Banner
-          icon="alarm"
+          icon="timer-outline"
           tone="danger"
           title={t('cycle.outcome.triggerSetTitle')}
           message={t('cycle.outcome.triggerSetMessage')}

@@ -51,7 +51,7 @@ export function OutcomeSheet({ cycle, isVisible, onClose }: OutcomeSheetProps) {
         <>
           {isTriggerShotInQuestion && (
             <SwitchRow
-              icon="alarm"
+              icon="timer-outline"
               tone="accent"
               title={t('cycle.outcome.keepTrigger')}
               subtitle={t('cycle.outcome.keepTriggerDetail')}

@@ -34,7 +34,7 @@ function StageDateForm({ cycle, stage, onClose }: StageDateFormProps) {
         error={error ? formatStageDateError(error, cycle.protocol, formatter) : undefined}
       />
       {cycle.triggerShot?.takenAt === null && (
-        <Footnote icon="alarm" text={t('cycle.stageDate.keepsTrigger')} />
+        <Footnote icon="timer-outline" text={t('cycle.stageDate.keepsTrigger')} />
       )}
       <ButtonRow>
         <Button variant="neutral" label={t('common.cancel')} onPress={onClose} />

@@ -46,7 +46,7 @@ export function TriggerCard({ cycle }: { cycle: CycleDetail }) {
     return needsTriggerTime(cycle) ? (
       <ListCard>
         <ListRow
-          icon="alarm"
+          icon="timer-outline"
           tone="accent"
           title={t('cycle.trigger.unset')}
           subtitle={t('cycle.trigger.unsetDetail')}
@@ -67,7 +67,11 @@ export function TriggerCard({ cycle }: { cycle: CycleDetail }) {
   return (
     <Card>
       <Row>
-        <IconTile name={shot.takenAt ? 'alarm-check' : 'alarm'} tone="accent" size={48} />
+        <IconTile
+          name={shot.takenAt ? 'timer-check-outline' : 'timer-outline'}
+          tone="accent"
+          size={48}
+        />
         <Column isFlexible>
           <Text variant="captionStrong" tone="accent">
             {t('cycle.trigger.title')}
