@@ -45,7 +45,7 @@ export const insight = {
     share: 'Share as image',
     confirmTitle: 'This image holds health data',
     confirmMessage:
-      'It shows your medicines, results and dates. Whoever receives it can keep or forward it.',
+      'It shows your medications, results and dates. Whoever receives it can keep or forward it.',
     confirm: 'Share',
     pageTitle: 'IVF cycle summary',
     ended: '{{protocol}} · {{start}} to {{end}}',
@@ -63,7 +63,7 @@ export const insight = {
     smallCount: '{{count}} small',
     lining: 'Lining',
     rangeNote: 'A range of days shows what was taken on each of them.',
-    smallNote: 'Small follicles are under 10 mm.',
+    smallNote: 'Small follicles are under 10\u00a0mm.',
     footer: 'Recorded by the patient in Tendril, as of {{date}}. Shows only doses logged as taken.',
   },
 };

@@ -97,7 +97,7 @@ describe('Cycle summary', () => {
         '21  19',
         '10.5',
         'Ovitrelle 250\u00a0mcg',
-        '17 Jan at 21:30',
+        '17\u00a0Jan at 21:30',
       ]),
     );
   });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { MoodFace } from '@/components/mood/MoodFace';
 import { getMoodName } from '@/components/mood/moodLabels';
@@ -22,9 +22,11 @@ import type { LocalDate } from '@/domain/time/types';
 import { useMoodEntries } from '@/hooks/queries/useMoodEntries';
 import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
-import { createStyles, RADII, SPACING } from '@/theme';
+import { createStyles, MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme';
 
 const FACE_SIZE = 30;
+/** Seven full-size targets and the border. On a narrow phone this takes some of the gutter. */
+const MIN_CARD_WIDTH = 7 * MIN_TOUCH_SIZE + 2;
 /** Seven columns leave no room for larger text. */
 const MAX_FONT_SCALE = 1.5;
 
@@ -74,6 +76,7 @@ export function MoodCalendar() {
   const navigation = useNavigation();
   const styles = useStyles();
   const today = useToday();
+  const minWidth = Math.min(MIN_CARD_WIDTH, useWindowDimensions().width - SPACING.sm);
   const [monthOffset, setMonthOffset] = useState(0);
   const monthStart = addMonths(getMonthStart(today), monthOffset);
   const query = useMoodEntries(monthStart, getMonthEnd(monthStart));
@@ -83,7 +86,7 @@ export function MoodCalendar() {
     return <ErrorState onRetry={query.refetch} />;
   }
   return (
-    <Card gap="xs" style={styles.card}>
+    <Card gap="xs" style={[styles.card, { minWidth }]}>
       <Row gap="xs" style={styles.header}>
         <Text role="heading" aria-live="polite" variant="subheading" style={styles.month}>
           {formatDate(monthStart, 'month')}
@@ -149,8 +152,8 @@ export function MoodCalendar() {
 const useStyles = createStyles(({ colors }) => {
   const disc = { width: FACE_SIZE, height: FACE_SIZE, borderRadius: RADII.pill };
   return {
-    card: { padding: SPACING.xs },
-    header: { paddingLeft: SPACING.md },
+    card: { width: '100%', alignSelf: 'center', paddingHorizontal: 0, paddingVertical: SPACING.xs },
+    header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
     month: { flex: 1 },
     week: { flexDirection: 'row' },
     column: { flex: 1 },
@@ -168,6 +171,7 @@ const useStyles = createStyles(({ colors }) => {
     futureDisc: { ...disc, borderWidth: 1, borderColor: colors.border },
     footer: {
       minHeight: 53,
+      marginHorizontal: SPACING.lg,
       justifyContent: 'center',
       borderTopWidth: 1,
       borderColor: colors.border,
