@@ -38,6 +38,4 @@ export const screenshots: Screenshot[] = [
   { name: 'edit', scenario: 'embryos', prepare: openEmbryo },
   { name: 'frozen-transfer', scenario: 'afterTransfer', prepare: openEmbryos },
   { name: 'choose', scenario: 'afterTransfer', prepare: openEmbryo },
-  { name: 'today-wait', scenario: 'afterTransfer' },
-  { name: 'today-pregnant', scenario: 'pregnant' },
 ];

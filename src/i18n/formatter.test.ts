@@ -20,7 +20,7 @@ it.each([
 it.each([
   [25, '25\u00a0min'],
   [59.6, '1\u00a0h'],
-  [130, '2\u00a0h 10\u00a0min'],
+  [130, '2\u00a0h\u00a010\u00a0min'],
 ])('formatDuration shows %d minutes as %s', (minuteCount, expected) => {
   expect(createFormatter(LOCALES['en-GB']).formatDuration(minuteCount)).toBe(expected);
 });

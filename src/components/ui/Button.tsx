@@ -12,7 +12,7 @@ const IsInRowContext = createContext(false);
 interface ButtonProps {
   label: string;
   onPress(): void;
-  variant?: 'primary' | 'tinted' | 'neutral' | 'text' | 'danger' | 'dangerText';
+  variant?: 'primary' | 'tinted' | 'neutral' | 'onTint' | 'text' | 'danger' | 'dangerText';
   icon?: IconName;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
@@ -33,6 +33,7 @@ export function Button({
     primary: { foreground: colors.onBrand, background: colors.brand },
     tinted: tones.brand,
     neutral: { foreground: colors.text, background: colors.inset },
+    onTint: { foreground: colors.text, background: colors.card },
     text: { foreground: colors.brand, background: undefined },
     danger: { foreground: colors.onDanger, background: colors.danger },
     dangerText: { foreground: colors.danger, background: undefined },

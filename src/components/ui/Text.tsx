@@ -11,20 +11,21 @@ interface TextProps extends NativeTextProps {
   isCentered?: boolean;
 }
 
-const MAX_HEADING_GROWTH = 14;
-
-/** Headings grow by a fixed amount, so they keep their order of size and do not fill the screen. */
-function getMaxFontScale(variant: TextVariant): number {
-  const { fontSize } = TEXT_VARIANTS[variant];
-  return fontSize > TEXT_VARIANTS.body.fontSize ? 1 + MAX_HEADING_GROWTH / fontSize : 2;
-}
+/** Headings scale less than body text, so they keep their order of size and do not fill the screen. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  hero: 1.4,
+  display: 1.4,
+  title: 1.4,
+  heading: 1.65,
+  subheading: 1.8,
+};
 
 export function Text({ variant = 'body', tone, color, isCentered, style, ...props }: TextProps) {
   const { colors, tones } = useTheme();
   const textColor = color ?? (tone ? tones[tone].foreground : colors.text);
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[TEXT_VARIANTS[variant], { color: textColor }, isCentered && styles.centered, style]}
       {...props}
     />

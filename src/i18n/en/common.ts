@@ -24,7 +24,7 @@ export const common = {
   duration: {
     minutes: '{{minutes}}\u00a0min',
     hours: '{{hours}}\u00a0h',
-    hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
+    hoursAndMinutes: '{{hours}}\u00a0h\u00a0{{minutes}}\u00a0min',
   },
   number: {
     invalid: 'Enter a number, such as 75 or {{example}}.',

@@ -30,7 +30,7 @@ export const dose = {
     overdue: 'Due {{duration}} ago',
     missed: 'Missed',
     notRecorded: 'Not recorded',
-    taken: 'Taken at {{time}}',
+    taken: 'Taken at\u00a0{{time}}',
     takenOn: 'Taken {{date}} at {{time}}',
     skipped: 'Skipped',
   },

@@ -52,13 +52,13 @@ export const reminder = {
     title: 'Reminders',
     ready: {
       title: 'Reminders are on',
-      message: 'They’re set for up to 7 days, and renewed whenever you open Tendril.',
+      message: 'They’re set for up to 7\u00a0days, and renewed whenever you open Tendril.',
     },
     timing: 'Timing',
     lead: {
       label: 'How long before a dose or visit?',
       onTime: 'On time',
-      hint: 'An injection you haven’t confirmed gets a second reminder 30 minutes after its time.',
+      hint: 'An injection you haven’t confirmed gets a second reminder 30\u00a0minutes after its time.',
     },
     quiet: {
       title: 'Quiet hours',

@@ -85,7 +85,7 @@ export const today = {
       planned: 'Exact time matters',
       due: 'Due now',
       late: 'Not confirmed',
-      taken: 'Taken at {{time}}',
+      taken: 'Taken at\u00a0{{time}}',
     },
     timeNeeded: {
       title: 'Set your trigger time',

@@ -1,30 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  Button,
-  ButtonRow,
-  Card,
-  Column,
-  IconTile,
-  Row,
-  Text,
-  type IconName,
-} from '@/components/ui';
+import { OutcomeIcon } from '@/components/cycle/OutcomeIcon';
+import { Banner, Button, ButtonRow, Card, Column, Row, Text } from '@/components/ui';
 import { findLastDoneStage, isUnsuccessfulOutcome } from '@/domain/cycle/progress';
-import type { CycleDetail, Outcome } from '@/domain/cycle/types';
+import type { CycleDetail } from '@/domain/cycle/types';
 
 import { RedFlagBanner } from './RedFlagBanner';
-
-const OUTCOME_ICONS: Record<Outcome, IconName> = {
-  pending: 'timer-sand',
-  positive: 'sprout-outline',
-  negative: 'heart-outline',
-  loss: 'heart-outline',
-  freeze_all: 'snowflake',
-  cancelled: 'heart-outline',
-};
 
 interface OutcomeCardProps {
   cycle: CycleDetail;
@@ -41,10 +23,7 @@ export function OutcomeCard({ cycle, onRecordOutcome, onEnd }: OutcomeCardProps)
   return (
     <Card>
       <Row>
-        <IconTile
-          name={OUTCOME_ICONS[outcome]}
-          tone={isUnsuccessfulOutcome(outcome) ? 'neutral' : 'brand'}
-        />
+        <OutcomeIcon outcome={outcome} />
         <Column isFlexible>
           <Text role="heading" variant="subheading">
             {t(`cycle.outcomes.${outcome}`)}

@@ -72,7 +72,7 @@ export function Agenda({ source, onOpenItem, onBackToToday }: AgendaProps) {
         </Column>
         {!isToday && (
           <Touchable onPress={onBackToToday} style={styles.backButton}>
-            <Text variant="captionStrong" tone="brand">
+            <Text variant="captionStrong" tone="brand" maxFontSizeMultiplier={1.3}>
               {t('today.backToToday')}
             </Text>
           </Touchable>

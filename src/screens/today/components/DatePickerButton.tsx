@@ -8,6 +8,9 @@ import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/services/appServices';
 
+/** The header does not scroll, so the date stays on one line. */
+const MAX_FONT_SCALE = 1.4;
+
 interface DatePickerButtonProps {
   selectedDate: LocalDate;
   /** Without a cycle there are no other days to see, and the date is plain text. */
@@ -23,7 +26,12 @@ export function DatePickerButton({ selectedDate, isEnabled, onChange }: DatePick
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const dateText = formatDate(useToday(), 'long');
   const label = (
-    <Text variant="caption" tone="neutral" style={styles.label}>
+    <Text
+      variant="caption"
+      tone="neutral"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={styles.label}
+    >
       {dateText}
     </Text>
   );

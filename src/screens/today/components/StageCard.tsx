@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getStageName } from '@/components/cycle/cycleLabels';
-import { Badge, Card, Column, Row, TendrilMark, Text, Touchable } from '@/components/ui';
+import { OutcomeIcon } from '@/components/cycle/OutcomeIcon';
+import { Badge, Card, Column, Row, Text, Touchable } from '@/components/ui';
 import { getCycleDay } from '@/domain/cycle/progress';
 import type { CycleDetail } from '@/domain/cycle/types';
 import { summarizeStage, type StageSummary } from '@/domain/today/stageSummary';
 import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
 import { selectCycle } from '@/store/selectedCycleStore';
-import { useTheme } from '@/theme';
 
 import { StageRing } from './StageRing';
 
@@ -86,12 +86,9 @@ function StageContent({ cycle, summary }: { cycle: CycleDetail; summary: StageSu
 /** No ring and no day count: there is nothing left to make progress on. */
 function OutcomeContent({ outcome }: Pick<CycleDetail, 'outcome'>) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
     <Row gap="lg">
-      <View aria-hidden>
-        <TendrilMark size={56} color={colors.brand} />
-      </View>
+      <OutcomeIcon outcome={outcome} size={56} />
       <Column gap="xs" isFlexible>
         <Text variant="subheading">{t(`today.outcomes.${outcome}.title`)}</Text>
         <Text variant="caption" tone="neutral">

@@ -41,7 +41,7 @@ function LateCard({ shot, onOpen }: Omit<TriggerCardProps, 'phase'>) {
   const formatter = useFormatter();
   const { callClinic } = useCallClinic();
   return (
-    <Column gap="sm" style={[styles.card, { backgroundColor: tones.danger.background }]}>
+    <Column gap="md" style={[styles.card, { backgroundColor: tones.danger.background }]}>
       <Row gap="sm">
         <Icon name="timer-alert-outline" tone="danger" />
         <Text role="alert" variant="subheading" tone="danger" style={styles.shrink}>
@@ -56,7 +56,7 @@ function LateCard({ shot, onOpen }: Omit<TriggerCardProps, 'phase'>) {
       </Text>
       <Text variant="bodyStrong">{t('today.trigger.lateAdvice')}</Text>
       <ButtonRow>
-        <Button variant="text" label={t('today.trigger.log')} onPress={onOpen} />
+        <Button variant="onTint" label={t('today.trigger.log')} onPress={onOpen} />
         <Button variant="danger" label={t('cycle.call.button')} onPress={callClinic} />
       </ButtonRow>
     </Column>
