@@ -1,4 +1,4 @@
-import type { FileSharing, ImageFile } from '@/services/fileSharing';
+import type { FileSharing, ImageFile, PickedTextFile } from '@/services/fileSharing';
 
 export interface FakeFileSharing extends FileSharing {
   readonly sharedTextFiles: { fileName: string; text: string }[];
@@ -6,8 +6,8 @@ export interface FakeFileSharing extends FileSharing {
   /** The names of the files in the cache directory. */
   readonly temporaryFileNames: Set<string>;
   setShareResult(result: 'shared' | 'dismissed' | 'error'): void;
-  /** Sets the text of the file that the user picks: null cancels, and an error rejects. */
-  setPickedFile(file: string | Error | null): void;
+  /** Sets the text of the file that the user picks, or the pick's result. An error rejects. */
+  setPickedFile(file: string | PickedTextFile | Error): void;
 }
 
 export function createFakeFileSharing(): FakeFileSharing {
@@ -15,7 +15,7 @@ export function createFakeFileSharing(): FakeFileSharing {
   const sharedImages: ImageFile[] = [];
   const temporaryFileNames = new Set<string>();
   let shareResult = 'shared';
-  let pickedFile: string | Error | null = null;
+  let pickedFile: string | PickedTextFile | Error = { status: 'cancelled' };
 
   function shareFile<File extends { fileName: string }>(file: File, sharedFiles: File[]): boolean {
     if (shareResult === 'error') {
@@ -39,8 +39,8 @@ export function createFakeFileSharing(): FakeFileSharing {
       if (pickedFile instanceof Error) {
         throw pickedFile;
       }
-      if (pickedFile === null) {
-        return { status: 'cancelled' };
+      if (typeof pickedFile !== 'string') {
+        return pickedFile;
       }
       return new TextEncoder().encode(pickedFile).length > maxByteCount
         ? { status: 'tooLarge' }

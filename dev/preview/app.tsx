@@ -2,8 +2,10 @@ import { createRoot } from 'react-dom/client';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 
 import { App } from '@/App';
+import { createDatabase } from '@/db/database';
 import { createInstant } from '@/domain/time/instant';
 import type { AppServices } from '@/services/appServices';
+import { createThreadYielder } from '@/services/threadYielder';
 
 import { createFakeServices, type FakeServices } from '../fakes';
 import { LOCALES, type LocaleName } from '../fakes/locales';
@@ -45,8 +47,15 @@ if (scenario) {
   await applySeed(fakes, scenario.seed);
 }
 
+// A phone runs SQLite on another thread, so its event loop turns between statements.
+const yieldThread = createThreadYielder();
+const database = createDatabase({
+  execute: (...statement) => yieldThread().then(() => fakes.sqlDriver.execute(...statement)),
+});
+
 const services: AppServices = {
   ...fakes,
+  database,
   ...(scenario ? {} : { settingsStorage: createBrowserSettingsStorage() }),
   ...createBrowserAccountServices(fakes),
   ...createBrowserCaptureServices(fakes),

@@ -1,20 +1,17 @@
-import {
-  BACKUP_BATCH_SIZE,
-  BackupError,
-  type RecordsByTable,
-  type StoredRecord,
-} from '@/domain/backup/types';
+import { BackupError, type RecordsByTable, type StoredRecord } from '@/domain/backup/types';
 
 import { BACKUP_TABLES } from './backupTables';
 import type { Connection } from './database';
 import { profileTable } from './profileRepository';
 import type { Table } from './table';
 
+const PAGE_SIZE = 100;
+
 /** Reads in pages, since the driver converts a whole result on the JavaScript thread. */
 async function selectAllRecords(connection: Connection, table: Table<StoredRecord>) {
-  const pageClauses = `ORDER BY rowid LIMIT ${BACKUP_BATCH_SIZE}`;
+  const pageClauses = `ORDER BY rowid LIMIT ${PAGE_SIZE}`;
   const records = await table.select(connection, pageClauses);
-  let lastRecord = records[BACKUP_BATCH_SIZE - 1];
+  let lastRecord = records[PAGE_SIZE - 1];
   while (lastRecord) {
     const page = await table.select(
       connection,
@@ -22,7 +19,7 @@ async function selectAllRecords(connection: Connection, table: Table<StoredRecor
       [lastRecord.id],
     );
     records.push(...page);
-    lastRecord = page[BACKUP_BATCH_SIZE - 1];
+    lastRecord = page[PAGE_SIZE - 1];
   }
   return records;
 }

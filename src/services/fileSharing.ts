@@ -13,7 +13,7 @@ export interface ImageFile {
 }
 
 export type PickedTextFile =
-  { status: 'picked'; text: string } | { status: 'tooLarge' } | { status: 'cancelled' };
+  { status: 'picked'; text: string } | { status: 'tooLarge' | 'notText' } | { status: 'cancelled' };
 
 export interface FileSharing {
   /** Opens the share sheet. Resolves to false when the user dismisses it. */

@@ -77,6 +77,8 @@ it('parseBackup rejects with truncated when the file ends inside a character', a
 
 it.each([
   ['tables.note[1].text', { tables: { note: [...NOTES, { id: 'b', text: 5 }] } }],
+  ['tables.note[1]', { tables: { note: [...NOTES, 0] } }],
+  ['tables.note[1]', { tables: { note: [...NOTES, [0]] } }],
   ['tables.note', { tables: {} }],
   ['schemaVersion', { schemaVersion: '1' }],
   ['exportedAt', { exportedAt: 'yesterday' }],
@@ -95,10 +97,23 @@ it('parseBackup drops unknown tables and fields', async () => {
   });
 });
 
-it('parseBackup yields the thread after every 100 records', async () => {
+it('parseBackup reads text that holds brackets and quotes, with any indentation', async () => {
+  const textArbitrary = fc.string({ unit: fc.constantFrom(...'{}[]"\\,: a') });
+  const noteArbitrary = fc.record({ id: textArbitrary, text: textArbitrary });
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(noteArbitrary), fc.nat(4), async (notes, indentation) => {
+      const text = JSON.stringify(JSON.parse(serializeNotes(notes)), null, indentation);
+
+      expect((await parseText(text)).tables.note).toEqual(notes);
+    }),
+  );
+});
+
+it('parseBackup yields the thread after every 25 records, to parse and to validate', async () => {
   const yieldThread = jest.fn(async () => {});
 
-  await parseText(serializeNotes(Array(350).fill(NOTES[0])), yieldThread);
+  await parseText(serializeNotes(Array(80).fill(NOTES[0])), yieldThread);
 
-  expect(yieldThread).toHaveBeenCalledTimes(3);
+  expect(yieldThread).toHaveBeenCalledTimes(6);
 });

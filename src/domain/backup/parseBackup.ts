@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { instantSchema } from '@/domain/time/types';
 
+import { splitRecords, type SplitDocument } from './splitRecords';
 import {
   BACKUP_APP_ID,
   BACKUP_BATCH_SIZE,
@@ -22,15 +23,15 @@ const contentSchema = z.object({
   tables: z.record(z.string(), z.unknown()),
 });
 
-function parseJson(text: string): unknown {
+async function parseJson(text: string, yieldThread: () => Promise<void>): Promise<SplitDocument> {
   // `trim` also removes a byte order mark.
   const json = text.trim();
   if (json === '') {
     throw new BackupError('empty');
   }
-  let document: unknown;
+  let document: SplitDocument;
   try {
-    document = JSON.parse(json);
+    document = await splitRecords(json, yieldThread);
   } catch {
     if (APP_ID_PATTERN.test(json)) {
       throw new BackupError('truncated');
@@ -64,28 +65,29 @@ export async function parseBackup(
   tableSchemas: readonly TableSchema[],
   yieldThread: () => Promise<void>,
 ): Promise<Backup> {
-  const document = parseJson(text);
-  if (!appSchema.safeParse(document).success) {
+  const { outline, records } = await parseJson(text, yieldThread);
+  if (!appSchema.safeParse(outline).success) {
     throw new BackupError('foreign');
   }
-  if (parseValue(versionSchema, document, []).schemaVersion > BACKUP_SCHEMA_VERSION) {
+  if (parseValue(versionSchema, outline, []).schemaVersion > BACKUP_SCHEMA_VERSION) {
     throw new BackupError('newerVersion');
   }
-  const content = parseValue(contentSchema, document, []);
+  const content = parseValue(contentSchema, outline, []);
   const tables: RecordsByTable = {};
   for (const { name, schema } of tableSchemas) {
-    const values = content.tables[name];
-    if (!Array.isArray(values)) {
+    const entries = content.tables[name];
+    if (!Array.isArray(entries)) {
       throw new BackupError('invalidRecord', `tables.${name}`);
     }
-    const records = [];
-    for (const [index, value] of values.entries()) {
-      records.push(parseValue(schema, value, ['tables', name, index]));
-      if (records.length % BACKUP_BATCH_SIZE === 0) {
+    const validRecords = [];
+    for (const [index, entry] of entries.entries()) {
+      const record = Array.isArray(entry) ? records[entry[0]] : entry;
+      validRecords.push(parseValue(schema, record, ['tables', name, index]));
+      if (validRecords.length % BACKUP_BATCH_SIZE === 0) {
         await yieldThread();
       }
     }
-    tables[name] = records;
+    tables[name] = validRecords;
   }
   return { exportedAt: content.exportedAt, tables };
 }

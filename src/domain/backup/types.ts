@@ -6,8 +6,8 @@ export const BACKUP_APP_ID = 'tendril';
 export const BACKUP_SCHEMA_VERSION = 1;
 export const MAX_BACKUP_MEGABYTES = 20;
 
-/** The number of records handled between two turns of the event loop. */
-export const BACKUP_BATCH_SIZE = 100;
+/** Few enough records to encode, parse or validate within a frame without a JIT. */
+export const BACKUP_BATCH_SIZE = 25;
 
 export interface StoredRecord {
   id: string;
@@ -27,6 +27,7 @@ export interface Backup {
 
 export type BackupErrorCode =
   | 'tooLarge'
+  | 'notText'
   | 'empty'
   | 'foreign'
   | 'truncated'

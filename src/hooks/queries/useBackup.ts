@@ -8,6 +8,7 @@ import { serializeBackup } from '@/domain/backup/serializeBackup';
 import { BackupError, MAX_BACKUP_MEGABYTES, type Backup } from '@/domain/backup/types';
 import { localDateSchema, type LocalDate } from '@/domain/time/types';
 import { useServices } from '@/services/appServices';
+import { createThreadYielder } from '@/services/threadYielder';
 import { useSetting, writeSetting, type Setting } from '@/store/settingsStore';
 import { showToast } from '@/store/toastStore';
 
@@ -21,10 +22,6 @@ const LAST_EXPORT_DATE_SETTING: Setting<LocalDate | null> = {
   schema: localDateSchema.nullable(),
   defaultValue: null,
 };
-
-function yieldThread(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
 
 export function useLastExportDate(): LocalDate | null {
   const [lastExportDate] = useSetting(LAST_EXPORT_DATE_SETTING);
@@ -61,10 +58,10 @@ export function usePickBackup() {
       if (file.status === 'cancelled') {
         return null;
       }
-      if (file.status === 'tooLarge') {
-        throw new BackupError('tooLarge');
+      if (file.status !== 'picked') {
+        throw new BackupError(file.status);
       }
-      const backup = await parseBackup(file.text, BACKUP_TABLES, yieldThread);
+      const backup = await parseBackup(file.text, BACKUP_TABLES, createThreadYielder());
       await database.runExclusive((connection) => validateRecords(connection, backup.tables));
       return backup;
     },

@@ -113,6 +113,11 @@ export const me = {
         message:
           'It’s over {{megabytes}} MB, far more than a Tendril export. Please check that it’s the right file.',
       },
+      notText: {
+        title: 'This file isn’t readable text',
+        message:
+          'It isn’t a Tendril export, or it was cut short or saved in another text encoding. Use the original file, whose name begins with “tendril-export”.',
+      },
       empty: {
         title: 'This file is empty',
         message: 'It may not have finished downloading. Download or export it again.',

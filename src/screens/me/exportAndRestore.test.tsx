@@ -131,6 +131,7 @@ describe('restore', () => {
       'This export’s records don’t fit together',
       (text) => text.replace(/"cycle":\[.*?\n]/s, '"cycle":[]'),
     ],
+    ['This file isn’t readable text', () => ({ status: 'notText' })],
     ['This file couldn’t be opened', () => new Error('UNABLE_TO_OPEN_FILE_TYPE')],
   ])('says "%s" and changes nothing', async (expectedTitle, createFile) => {
     const services = await renderApp({ seed: seedProfile });

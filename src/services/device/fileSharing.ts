@@ -41,7 +41,9 @@ async function readPickedFile(maxByteCount: number): Promise<PickedTextFile> {
       return { status: 'tooLarge' };
     }
     // `fetch` decodes natively; react-native-fs would decode on the JavaScript thread.
-    return { status: 'picked', text: await (await fetch(copy.localUri)).text() };
+    const text: unknown = await (await fetch(copy.localUri)).text();
+    // iOS gives no text for invalid UTF-8, where Android substitutes U+FFFD.
+    return typeof text === 'string' ? { status: 'picked', text } : { status: 'notText' };
   } finally {
     await deletePath(path);
   }
