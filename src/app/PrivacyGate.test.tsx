@@ -120,6 +120,36 @@ describe('app lock', () => {
     expect(appLock.getPromptCount()).toBe(2);
   });
 
+  it('locks after an absence that began just as the prompt was passed', async () => {
+    const { appLifecycle, appLock, clock } = await renderWithLock('rejected');
+    let closePrompt;
+    appLock.setResult(new Promise((resolve) => (closePrompt = resolve)));
+    await press('Unlock');
+    act(() => appLifecycle.emit('background'));
+    await act(async () => closePrompt('authenticated'));
+    appLock.setResult('rejected');
+
+    clock.setNow(LATER.now);
+    await act(async () => appLifecycle.emit('active'));
+
+    expect(queryLock()).toBeOnTheScreen();
+  });
+
+  it('stays open after a slow prompt that sent the app to the background', async () => {
+    const { appLifecycle, appLock, clock } = await renderWithLock('rejected');
+    let closePrompt;
+    appLock.setResult(new Promise((resolve) => (closePrompt = resolve)));
+    await press('Unlock');
+    act(() => appLifecycle.emit('background'));
+    clock.setNow(LATER.now);
+    await act(async () => closePrompt('authenticated'));
+    appLock.setResult('rejected');
+
+    await act(async () => appLifecycle.emit('active'));
+
+    expect(queryTodayTab()).toBeOnTheScreen();
+  });
+
   it('opens the app and turns itself off when the passcode was removed', async () => {
     await renderWithLock('unavailable');
     expect(screen.getByText(/App lock is now off/)).toBeOnTheScreen();

@@ -12,6 +12,12 @@ import { showToast } from '@/store/toastStore';
 /** Android reports its share sheet, camera and permission dialogs as time in the background. */
 const LOCK_TIMEOUT_MINUTES = 1;
 
+interface Absence {
+  start: Instant;
+  /** A prompt can itself send the app to the background, and must not cause another prompt. */
+  beganDuringPrompt: boolean;
+}
+
 interface AppLockState {
   isLocked: boolean;
   /** Also true in the background, so that no content shows on return before the lock does. */
@@ -25,7 +31,7 @@ export function useAppLock(): AppLockState {
   const [isEnabled, setIsEnabled] = useSetting(APP_LOCK_SETTING);
   const [isLocked, setIsLocked] = useState(isEnabled);
   const [isInBackground, setIsInBackground] = useState(false);
-  const backgroundedAt = useRef<Instant | null>(null);
+  const absence = useRef<Absence | null>(null);
   const isPromptOpen = useRef(false);
 
   async function requestUnlock() {
@@ -35,6 +41,10 @@ export function useAppLock(): AppLockState {
     isPromptOpen.current = true;
     const result = await appLock.authenticate(t('me.lock.prompt'));
     isPromptOpen.current = false;
+    if (absence.current) {
+      // Time spent in the prompt does not count towards the timeout.
+      absence.current.start = clock.getNow();
+    }
     setIsLocked(result === 'rejected');
     // Removing the passcode takes the passcode, and she must never lose access to her schedule.
     if (result === 'unavailable') {
@@ -44,16 +54,17 @@ export function useAppLock(): AppLockState {
   }
 
   const handleLifecycleChange = useEffectEvent((state: LifecycleState) => {
-    // A prompt can itself send the app to the background, and must not cause another prompt.
-    if (state === 'background' && isEnabled && !isPromptOpen.current) {
-      backgroundedAt.current ??= clock.getNow();
+    if (state === 'background' && isEnabled) {
+      absence.current ??= { start: clock.getNow(), beganDuringPrompt: isPromptOpen.current };
       setIsInBackground(true);
-    } else if (state === 'active' && backgroundedAt.current !== null) {
-      const elapsedMinutes = getMinutesBetween(backgroundedAt.current, clock.getNow());
-      backgroundedAt.current = null;
-      setIsInBackground(false);
+    } else if (state === 'active' && absence.current) {
+      const { start, beganDuringPrompt } = absence.current;
+      const elapsedMinutes = getMinutesBetween(start, clock.getNow());
       // A negative duration means that the phone's clock was set back.
-      if (isLocked || elapsedMinutes >= LOCK_TIMEOUT_MINUTES || elapsedMinutes < 0) {
+      const hasTimedOut = elapsedMinutes >= LOCK_TIMEOUT_MINUTES || elapsedMinutes < 0;
+      absence.current = null;
+      setIsInBackground(false);
+      if (hasTimedOut || (isLocked && !beganDuringPrompt)) {
         setIsLocked(true);
         void requestUnlock();
       }
