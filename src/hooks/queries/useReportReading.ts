@@ -1,5 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { ReportRow } from '@/domain/scan/types';
 import { useAccountServices } from '@/services/account';
@@ -70,15 +69,26 @@ export function useReportReading() {
   const readPhoto = usePhotoReader();
   const [state, setState] = useState<ReadingState>({ status: 'idle' });
   const abortController = useRef<AbortController>(null);
-  const picker = useMutation({ mutationFn: imagePicker.pickPhoto, gcTime: 0 });
+  const isMounted = useRef(false);
   const currentPhoto = state.status === 'idle' ? null : state.photo;
 
-  useEffect(() => () => abortController.current?.abort(), []);
+  const deletePhoto = useCallback(
+    (photo: Photo) => void imagePicker.deletePhoto(photo).catch(crashReporter.reportError),
+    [imagePicker, crashReporter],
+  );
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+      abortController.current?.abort();
+    };
+  }, []);
   useEffect(() => {
     if (currentPhoto) {
-      return () => void imagePicker.deletePhoto(currentPhoto).catch(crashReporter.reportError);
+      return () => deletePhoto(currentPhoto);
     }
-  }, [currentPhoto, imagePicker, crashReporter]);
+  }, [currentPhoto, deletePhoto]);
 
   async function startReading(photo: Photo): Promise<void> {
     abortController.current?.abort();
@@ -94,9 +104,15 @@ export function useReportReading() {
     }
   }
 
-  function receivePickResult(result: PhotoPickResult, source: PhotoSource): void {
+  async function pickAndRead(source: PhotoSource): Promise<void> {
+    const result = await imagePicker.pickPhoto(source).catch(() => ({ status: 'failed' }) as const);
     if (result.status === 'picked') {
-      void startReading(result.photo);
+      // The picker re-encodes after it has closed, and the user can leave meanwhile.
+      if (isMounted.current) {
+        await startReading(result.photo);
+      } else {
+        deletePhoto(result.photo);
+      }
     } else if (result.status !== 'cancelled') {
       setState({ status: 'idle', pickProblem: result.status });
     } else if (source === 'camera') {
@@ -107,11 +123,7 @@ export function useReportReading() {
 
   return {
     state,
-    pickAndRead: (source: PhotoSource) =>
-      picker.mutate(source, {
-        onSuccess: receivePickResult,
-        onError: () => receivePickResult({ status: 'failed' }, source),
-      }),
+    pickAndRead,
     retryReading: () => void (currentPhoto && startReading(currentPhoto)),
     cancelReading(): void {
       abortController.current?.abort();

@@ -127,6 +127,21 @@ describe('reading', () => {
     expect(screen.getByRole('button', { name: 'Take a photo' })).toBeOnTheScreen();
   });
 
+  it('deletes a photo that the picker returns after the screen was left', async () => {
+    const { imagePicker } = await renderSubscriber();
+    const pickResult = await imagePicker.pickPhoto('library');
+    let finishPick;
+    imagePicker.pickPhoto = () => new Promise((resolve) => (finishPick = resolve));
+    await openSourceStep();
+    await press('Take a photo');
+    await press('Back');
+
+    await act(async () => finishPick(pickResult));
+    await advanceTime();
+
+    expect(imagePicker.temporaryUris.size).toBe(0);
+  });
+
   it.each(['timeout', 'reader_busy'])(
     'shows a retry message and the manual form after %s',
     async (fault) => {

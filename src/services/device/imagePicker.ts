@@ -14,13 +14,23 @@ const PICKER_OPTIONS: CameraOptions = {
   assetRepresentationMode: 'compatible',
 };
 
+function deleteFile(uri: string): Promise<void> {
+  return FileSystem.unlink(decodeURIComponent(uri));
+}
+
 export function createDeviceImagePicker(): ImagePicker {
   return {
     async pickPhoto(source) {
       const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
-      return toPhotoPickResult(await launchPicker(PICKER_OPTIONS));
+      const response = await launchPicker(PICKER_OPTIONS);
+      const result = toPhotoPickResult(response);
+      const uri = response.assets?.[0]?.uri;
+      if (uri && result.status !== 'picked') {
+        await deleteFile(uri);
+      }
+      return result;
     },
-    deletePhoto: ({ uri }) => FileSystem.unlink(decodeURIComponent(uri)),
+    deletePhoto: ({ uri }) => deleteFile(uri),
     openSettings: () => Linking.openSettings(),
   };
 }

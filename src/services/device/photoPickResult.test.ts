@@ -6,6 +6,7 @@ it.each([
   [{ errorCode: 'camera_unavailable' }, 'noCamera'],
   [{ errorCode: 'others' }, 'failed'],
   [{ assets: [] }, 'failed'],
+  [{ assets: [{ uri: 'file:///a.gif', width: 3, height: 4, type: 'image/gif' }] }, 'failed'],
 ])('maps the response %j to %s', (response, status) => {
   expect(toPhotoPickResult(response)).toEqual({ status });
 });

@@ -13,7 +13,8 @@ export function toPhotoPickResult(response: ImagePickerResponse): PhotoPickResul
     return { status: 'cancelled' };
   }
   const { uri, width, height, type } = response.assets?.[0] ?? {};
-  if (!uri || !width || !height) {
+  // iOS does not re-encode a GIF, so it would keep its metadata.
+  if (!uri || !width || !height || type === 'image/gif') {
     return { status: STATUS_BY_ERROR_CODE[response.errorCode ?? 'others'] };
   }
   // The library's own file name is not sent, since it can hold a person's name. iOS labels JPEG
