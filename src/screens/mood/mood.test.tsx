@@ -157,6 +157,16 @@ describe('milestone cards', () => {
     expect(services.viewCapture.capturedViews).toEqual([]);
   });
 
+  it('draws the whole message that passed the check, however many emoji it has', async () => {
+    const services = await openCard();
+    const message = `${'🌱'.repeat(38)} Miami`;
+
+    await typeText('Message', message);
+    await press('Share');
+
+    expect(listCapturedText(services)).toContain(message);
+  });
+
   it('reopens a shared card with its message and style', async () => {
     await openCard();
     await typeText('Message', 'Resting now.');

@@ -44,7 +44,7 @@ function createFormSchema(t: TFunction, profile: Profile) {
         error: ({ input }) =>
           t('mood.card.errors.tooLong', {
             max: MAX_CARD_MESSAGE_LENGTH,
-            length: String(input).length,
+            length: [...String(input)].length,
           }),
       })
       .superRefine((message, context) => {
@@ -122,7 +122,7 @@ export function CardEditor({ cycleId, milestone, card, profile }: CardEditorProp
         {(scale) => (
           <CardImage
             milestone={milestone}
-            message={message.slice(0, MAX_CARD_MESSAGE_LENGTH)}
+            message={[...message].slice(0, MAX_CARD_MESSAGE_LENGTH).join('')}
             cardStyle={cardStyle}
             scale={scale}
           />

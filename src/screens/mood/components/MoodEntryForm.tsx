@@ -42,7 +42,10 @@ function createFormSchema(t: TFunction) {
       .trim()
       .max(MAX_MOOD_NOTE_LENGTH, {
         error: ({ input }) =>
-          t('mood.entry.noteTooLong', { max: MAX_MOOD_NOTE_LENGTH, length: String(input).length }),
+          t('mood.entry.noteTooLong', {
+            max: MAX_MOOD_NOTE_LENGTH,
+            length: [...String(input)].length,
+          }),
       }),
   });
 }
@@ -55,7 +58,8 @@ function toggleTag(tags: MoodTag[], toggledTag: MoodTag): MoodTag[] {
 
 function NoteField({ control }: { control: Control<FormValues> }) {
   const { t } = useTranslation();
-  const { length } = useWatch({ control, name: 'note' });
+  // Counts code points, as the schema does.
+  const { length } = [...useWatch({ control, name: 'note' })];
   return (
     <FormTextField
       control={control}
