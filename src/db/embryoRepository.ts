@@ -2,6 +2,7 @@ import { EMPTY_EGG_COUNTS } from '@/domain/embryo/eggCounts';
 import type { EggCount, EggCounts, Embryo, EmbryoFields } from '@/domain/embryo/types';
 
 import { createId } from './createId';
+import { cycleTable } from './cycleTables';
 import type { Connection } from './database';
 import { defineTable } from './table';
 
@@ -56,12 +57,14 @@ export function listFrozenEmbryos(connection: Connection): Promise<Embryo[]> {
   );
 }
 
-/** `cycleId` is the cycle on screen, which takes the transfer when the embryo becomes transferred. */
+/** `cycleId` is the cycle on screen, which takes the transfer unless it is a freeze-all cycle. */
 export async function saveEmbryo(
   connection: Connection,
   { cycleId, embryoId, fields }: { cycleId: string; embryoId?: string; fields: EmbryoFields },
 ): Promise<void> {
-  const transferCycleId = fields.status === 'transferred' ? cycleId : null;
+  const { outcome } = await cycleTable.getById(connection, cycleId);
+  const transferCycleId =
+    fields.status === 'transferred' && outcome !== 'freeze_all' ? cycleId : null;
   if (embryoId === undefined) {
     const [lastEmbryo] = await embryoTable.select(
       connection,

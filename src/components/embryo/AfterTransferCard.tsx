@@ -50,7 +50,10 @@ function PregnancyRow({ cycle, transferDate }: TransferProps) {
   const { formatDate } = useFormatter();
   const navigation = useNavigation();
   const today = useToday();
-  const { data: embryos = [] } = useCycleEmbryos(cycle.id);
+  const { data: embryos } = useCycleEmbryos(cycle.id);
+  if (!embryos) {
+    return null;
+  }
   const embryoDays = embryos
     .filter(({ transferCycleId }) => transferCycleId === cycle.id)
     .map(({ day }) => day);

@@ -38,7 +38,7 @@ export const embryoSchema = z.object({
   grade: z.string().min(1).max(MAX_GRADE_LENGTH).nullable(),
   pgtResult: z.enum(PGT_RESULTS),
   status: z.enum(EMBRYO_STATUSES),
-  /** Null unless `status` is `transferred`, and after that cycle is deleted. */
+  /** Null unless `status` is `transferred` and a stored cycle holds that transfer. */
   transferCycleId: z.uuid().nullable(),
 });
 

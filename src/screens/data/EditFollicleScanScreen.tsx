@@ -3,6 +3,7 @@ import { Controller, FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { DeleteRecordButton } from '@/components/DeleteRecordButton';
 import { useRecheckedSave } from '@/components/result/useRecheckedSave';
 import { useResultText } from '@/components/result/useResultText';
 import {
@@ -29,7 +30,6 @@ import type { ScreenProps } from '@/navigation/types';
 import { useDataViewStore } from '@/store/dataViewStore';
 import { showToast } from '@/store/toastStore';
 
-import { DeleteRecordButton } from './components/DeleteRecordButton';
 import { OvaryFields } from './components/OvaryFields';
 import { useFollicleScanForm } from './follicleScanForm';
 

@@ -7,13 +7,14 @@ import { COUNT_STEPS, type EggCounts } from '@/domain/embryo/types';
 import { useEmbryoOverview, useSaveEggCounts } from '@/hooks/queries/useEmbryos';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useSingleSubmit } from '@/hooks/useSingleSubmit';
 import type { ScreenProps } from '@/navigation/types';
 
 import { createEggCountsFormSchema } from './eggCountsFormSchema';
 
 function EggCountsForm({ cycleId, counts }: { cycleId: string; counts: EggCounts }) {
   const { t } = useTranslation();
-  const saveEggCounts = useSaveEggCounts();
+  const { submit, isSubmitted } = useSingleSubmit(useSaveEggCounts());
   const form = useForm({
     resolver: zodResolver(createEggCountsFormSchema(t, useFormatter())),
     defaultValues: {
@@ -25,15 +26,13 @@ function EggCountsForm({ cycleId, counts }: { cycleId: string; counts: EggCounts
   });
   const { discardSheet, leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const submitForm = form.handleSubmit((values) =>
-    saveEggCounts.mutate({ ...values, cycleId }, { onSuccess: () => leaveScreen() }),
+    submit({ ...values, cycleId }, () => leaveScreen()),
   );
 
   return (
     <StackScreen
       title={t('embryo.counts.editTitle')}
-      footer={
-        <Button label={t('common.save')} isBusy={saveEggCounts.isPending} onPress={submitForm} />
-      }
+      footer={<Button label={t('common.save')} isBusy={isSubmitted} onPress={submitForm} />}
     >
       <Text tone="neutral">{t('embryo.counts.intro')}</Text>
       {COUNT_STEPS.map((step) => (

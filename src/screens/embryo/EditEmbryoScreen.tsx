@@ -4,10 +4,10 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { DeleteRecordButton } from '@/components/DeleteRecordButton';
 import {
   Button,
   ChipSelect,
-  ConfirmationSheet,
   Field,
   FormTextField,
   QueryScreen,
@@ -23,6 +23,7 @@ import {
 } from '@/domain/embryo/types';
 import { useDeleteEmbryo, useEmbryoOverview, useSaveEmbryo } from '@/hooks/queries/useEmbryos';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useSingleSubmit } from '@/hooks/useSingleSubmit';
 import type { ScreenProps } from '@/navigation/types';
 
 interface EmbryoFormProps {
@@ -35,8 +36,7 @@ function EmbryoForm({ cycleId, initialEmbryo, defaultStatus }: EmbryoFormProps) 
   const { t } = useTranslation();
   // Kept in state, so that the form does not change while it leaves after a delete.
   const [embryo] = useState(initialEmbryo);
-  const [isDeleteVisible, setIsDeleteVisible] = useState(false);
-  const saveEmbryo = useSaveEmbryo();
+  const { submit, isSubmitted } = useSingleSubmit(useSaveEmbryo());
   const deleteEmbryo = useDeleteEmbryo();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(
@@ -59,18 +59,15 @@ function EmbryoForm({ cycleId, initialEmbryo, defaultStatus }: EmbryoFormProps) 
   const { field: status } = useController({ control, name: 'status' });
   const { field: pgtResult } = useController({ control, name: 'pgtResult' });
   const { discardSheet, leaveScreen } = useDiscardGuard(formState.isDirty);
-  const leaveOnSuccess = { onSuccess: () => leaveScreen() };
   const submitForm = handleSubmit((fields) =>
-    saveEmbryo.mutate({ cycleId, embryoId: embryo?.id, fields }, leaveOnSuccess),
+    submit({ cycleId, embryoId: embryo?.id, fields }, () => leaveScreen()),
   );
   const name = embryo ? t('embryo.name', { number: embryo.number }) : t('embryo.form.newTitle');
 
   return (
     <StackScreen
       title={name}
-      footer={
-        <Button label={t('common.save')} isBusy={saveEmbryo.isPending} onPress={submitForm} />
-      }
+      footer={<Button label={t('common.save')} isBusy={isSubmitted} onPress={submitForm} />}
     >
       <Field
         label={t('embryo.form.day')}
@@ -111,23 +108,12 @@ function EmbryoForm({ cycleId, initialEmbryo, defaultStatus }: EmbryoFormProps) 
         />
       </Field>
       {embryo && (
-        <>
-          <Button
-            variant="dangerText"
-            label={t('embryo.form.delete')}
-            onPress={() => setIsDeleteVisible(true)}
-          />
-          <ConfirmationSheet
-            isVisible={isDeleteVisible}
-            icon="trash-can-outline"
-            isDestructive
-            title={t('embryo.form.deleteTitle', { name })}
-            message={t('embryo.form.deleteMessage')}
-            confirmLabel={t('common.delete')}
-            onConfirm={() => deleteEmbryo.mutate(embryo.id, leaveOnSuccess)}
-            onClose={() => setIsDeleteVisible(false)}
-          />
-        </>
+        <DeleteRecordButton
+          label={t('embryo.form.delete')}
+          confirmationTitle={t('embryo.form.deleteTitle', { name })}
+          confirmationMessage={t('embryo.form.deleteMessage')}
+          onDelete={() => deleteEmbryo.mutate(embryo.id, { onSuccess: () => leaveScreen() })}
+        />
       )}
       {discardSheet}
     </StackScreen>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { deleteCycle, listCycles } from '@/db/cycleRepository';
 import { embryoTable } from '@/db/embryoRepository';
@@ -8,7 +8,14 @@ import { scenario as pregnant } from '@dev/scenarios/pregnant.scenario';
 import { seedCycle } from '@dev/seeds/cycle';
 import { seedFrozenTransfer } from '@dev/seeds/frozenTransfer';
 import { seedProfile } from '@dev/seeds/profile';
-import { openTab, press, relaunchApp, renderApp, typeText } from '@dev/testing/renderApp';
+import {
+  advanceTime,
+  openTab,
+  press,
+  relaunchApp,
+  renderApp,
+  typeText,
+} from '@dev/testing/renderApp';
 
 async function seedEmptyCycle(connection, clock) {
   await seedProfile(connection);
@@ -76,6 +83,19 @@ describe('embryos', () => {
     await press('Save');
 
     expect(screen.getByText('Embryo 5 · Day 6 · 5BB')).toBeOnTheScreen();
+  });
+
+  it('saves one embryo on a double press', async () => {
+    const { database } = await openEmbryos();
+    await press('Add an embryo');
+    await press('Day 5', 'radio');
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await advanceTime();
+
+    expect(await database.runExclusive(embryoTable.select)).toHaveLength(1);
   });
 
   it('requires the day of development', async () => {

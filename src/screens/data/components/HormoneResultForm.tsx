@@ -2,6 +2,7 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { DeleteRecordButton } from '@/components/DeleteRecordButton';
 import { MarkerPicker } from '@/components/result/MarkerPicker';
 import { MeasurementFields } from '@/components/result/MeasurementFields';
 import { useHormoneRecheckItems, useRecheckedSave } from '@/components/result/useRecheckedSave';
@@ -17,7 +18,6 @@ import { showToast } from '@/store/toastStore';
 import { SPACING } from '@/theme';
 
 import { useBloodDrawForm } from '../bloodDrawForm';
-import { DeleteRecordButton } from './DeleteRecordButton';
 import { SampleTimeFields } from './SampleTimeFields';
 
 /** Edits or deletes one saved result. */
