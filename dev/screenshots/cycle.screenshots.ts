@@ -74,6 +74,13 @@ export const screenshots: Screenshot[] = [
   defineCycleScreenshot('sheet-stage-date', ['Edit dates', pickField(/^Start date/, '2027-01-02')]),
   defineCycleScreenshot('sheet-menu', ['Cycle options']),
   defineCycleScreenshot('sheet-outcome', ['Record outcome'], TEST_DAY),
+  defineCycleScreenshot('sheet-outcome-trigger', [
+    ...enterTrigger,
+    'Save',
+    'Cycle options',
+    'Record outcome',
+    chooseOption(/^Cycle cancelled/),
+  ]),
   defineCycleScreenshot('sheet-end', ['Cycle options', /^End cycle/]),
   defineCycleScreenshot('sheet-delete', ['Cycle options', 'Delete cycle']),
   defineCycleScreenshot('task-new', ['Add task', 'Save']),

@@ -53,6 +53,16 @@ it('asks the user to open the app in the last notification', () => {
   });
 });
 
+it('lets the last notification pass Focus also when it names only a task', () => {
+  const medications = [buildMedication()];
+  const tasks = [buildTask({ dueDate: '2027-01-21', dueTime: '15:00' })];
+
+  expect(createRequests({ medications, tasks }).at(-1)).toMatchObject({
+    fireAt: '2027-01-21T15:00:00Z',
+    urgency: 'timeSensitive',
+  });
+});
+
 it('keeps names and treatment words out of discreet notifications', () => {
   const requests = createRequests({
     medications: [buildMedication({}, { name: 'Menopur' })],

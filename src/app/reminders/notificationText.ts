@@ -58,7 +58,7 @@ function getUrgency({ kind, entries }: Reminder): NotificationUrgency {
     return 'alarm';
   }
   const hasDose = entries.some(({ subject }) => subject.type === 'dose');
-  return hasDose ? 'timeSensitive' : 'standard';
+  return hasDose || kind === 'renewal' ? 'timeSensitive' : 'standard';
 }
 
 export function createNotificationRequests(

@@ -264,6 +264,16 @@ describe('the trigger shot', () => {
     expect(screen.getByRole('checkbox', { name: DOSE })).not.toBeChecked();
   });
 
+  it('can be taken back from the question about medications', async () => {
+    await renderTriggerNight([{}]);
+    await press('Log the shot');
+    await confirmTwice();
+
+    await press('I haven’t taken the shot yet');
+
+    expect(screen.getByRole('button', { name: 'Log the shot' })).toBeOnTheScreen();
+  });
+
   it('can be undone', async () => {
     await renderTriggerNight([]);
     await press('Log the shot');

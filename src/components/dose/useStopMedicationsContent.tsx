@@ -18,6 +18,7 @@ import {
   useStopMedicationsAfterTrigger,
   useUndoStopMedications,
 } from '@/hooks/queries/useMedications';
+import { useUndoTriggerShot } from '@/hooks/queries/useTriggerShot';
 import { useToday } from '@/hooks/useClock';
 import { showToast } from '@/store/toastStore';
 import { SPACING } from '@/theme';
@@ -37,6 +38,7 @@ export function useStopMedicationsContent(
   const today = useToday();
   const stopMedications = useStopMedicationsAfterTrigger();
   const undoStop = useUndoStopMedications();
+  const undoShot = useUndoTriggerShot();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const medicationIds = medications.map(({ id }) => id).filter((id) => selectedIds.includes(id));
   const count = medicationIds.length;
@@ -50,6 +52,11 @@ export function useStopMedicationsContent(
         action: { label: t('common.undo'), onPress: () => undoStop.mutate(medicationIds) },
       });
     }
+  }
+
+  function finishUndo() {
+    onClose();
+    showToast({ message: t('dose.trigger.stop.reopened') });
   }
 
   function renderOption(medication: MedicationRecord) {
@@ -88,6 +95,11 @@ export function useStopMedicationsContent(
           message={t('dose.trigger.stop.message')}
         />
         <ListCard>{medications.map(renderOption)}</ListCard>
+        <Button
+          variant="text"
+          label={t('dose.trigger.stop.notTaken')}
+          onPress={() => triggerShotId && undoShot.mutate(triggerShotId, { onSuccess: finishUndo })}
+        />
       </>
     ),
     footer: (

@@ -90,6 +90,8 @@ export const dose = {
       message:
         'Their reminders end now, including any still due today. If you’re not sure, keep them and ask.',
       later: 'Ask me later',
+      notTaken: 'I haven’t taken the shot yet',
+      reopened: 'Trigger shot is no longer logged',
       keepAll: 'Keep all',
       confirm_one: 'Stop {{count}} medication',
       confirm_other: 'Stop {{count}} medications',

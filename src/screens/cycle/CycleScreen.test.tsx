@@ -111,9 +111,10 @@ describe('stages', () => {
   });
 });
 
-describe('cancelling a cycle before its trigger shot', () => {
-  async function chooseCancellation() {
+describe('cancelling a cycle with an unlogged trigger shot', () => {
+  async function chooseCancellation(now = '2027-01-14T09:00:00Z') {
     const services = await openCycle({
+      now,
       seedMore: (connection, clock, cycleId) =>
         seedTriggerShot(connection, clock, { cycleId, dueAt: '2027-01-17T21:30:00Z' }),
     });
@@ -138,6 +139,14 @@ describe('cancelling a cycle before its trigger shot', () => {
 
     expect(notificationScheduler.getPending()).toHaveLength(4);
     expect(screen.getByText('Your trigger shot is still set')).toBeOnTheScreen();
+  });
+
+  it('keeps the record of a shot whose time has passed', async () => {
+    await chooseCancellation('2027-01-20T09:00:00Z');
+
+    await press('Save');
+
+    expect(screen.getByText('Ovitrelle 250 mcg')).toBeOnTheScreen();
   });
 });
 

@@ -14,7 +14,7 @@ import {
 import { isTestOutcome, listAvailableOutcomes } from '@/domain/cycle/outcome';
 import type { CycleDetail, Outcome } from '@/domain/cycle/types';
 import { useRecordOutcome } from '@/hooks/queries/useCycles';
-import { useToday } from '@/hooks/useClock';
+import { useClock } from '@/hooks/useClock';
 
 interface OutcomeSheetProps {
   cycle: CycleDetail;
@@ -24,17 +24,20 @@ interface OutcomeSheetProps {
 
 export function OutcomeSheet({ cycle, isVisible, onClose }: OutcomeSheetProps) {
   const { t } = useTranslation();
+  const { now, today } = useClock();
   const recordOutcome = useRecordOutcome();
   const [chosenOutcome, setChosenOutcome] = useState<Outcome | null>(null);
   const outcome = chosenOutcome ?? cycle.outcome;
   const [keepsTriggerShot, setKeepsTriggerShot] = useState(false);
+  const shot = cycle.triggerShot;
   // A clinic that cancels a cycle usually withholds the shot, but not for a change to insemination.
   const isTriggerShotInQuestion =
     cycle.status === 'active' &&
     chosenOutcome === 'cancelled' &&
-    cycle.triggerShot?.takenAt === null;
+    shot?.takenAt === null &&
+    shot.dueAt > now;
   const removesTriggerShot = isTriggerShotInQuestion && !keepsTriggerShot;
-  const outcomes = listAvailableOutcomes(cycle, useToday());
+  const outcomes = listAvailableOutcomes(cycle, today);
 
   function resetChoices(): void {
     setChosenOutcome(null);
