@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryState, StackScreen } from '@/components/ui';
 import { useMedication } from '@/hooks/queries/useMedications';
 import type { ScreenProps } from '@/navigation/types';
 
 import { MedicationForm } from './components/MedicationForm';
+import { MissingMedicationScreen } from './components/MissingMedicationScreen';
 
 export function EditMedicationScreen({ route }: ScreenProps<'EditMedication'>) {
   const { cycleId, medicationId } = route.params;
@@ -19,17 +19,5 @@ export function EditMedicationScreen({ route }: ScreenProps<'EditMedication'>) {
   if (medicationId === undefined || record) {
     return <MedicationForm cycleId={cycleId} record={record} />;
   }
-  return (
-    <StackScreen title={t('medication.form.editTitle')} leadingButton="close">
-      <QueryState query={query}>
-        {() => (
-          <EmptyState
-            icon="pill"
-            title={t('medication.form.goneTitle')}
-            message={t('medication.form.goneMessage')}
-          />
-        )}
-      </QueryState>
-    </StackScreen>
-  );
+  return <MissingMedicationScreen query={query} title={t('medication.form.editTitle')} />;
 }

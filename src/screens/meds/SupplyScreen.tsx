@@ -9,10 +9,8 @@ import { createAmountSchema } from '@/components/dose/amountSchemas';
 import {
   Button,
   ConfirmationSheet,
-  EmptyState,
   Footnote,
   FormTextField,
-  QueryState,
   SegmentedControl,
   StackScreen,
 } from '@/components/ui';
@@ -26,6 +24,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import type { ScreenProps } from '@/navigation/types';
 import { showToast } from '@/store/toastStore';
 
+import { MissingMedicationScreen } from './components/MissingMedicationScreen';
 import { SupplySummary } from './components/SupplySummary';
 
 const ADJUSTMENT_KINDS = ['refill', 'count'] as const;
@@ -132,17 +131,5 @@ export function SupplyScreen({ route }: ScreenProps<'Supply'>) {
   if (query.data) {
     return <SupplyForm record={query.data} />;
   }
-  return (
-    <StackScreen title={t('medication.supply.title')}>
-      <QueryState query={query}>
-        {() => (
-          <EmptyState
-            icon="pill"
-            title={t('medication.form.goneTitle')}
-            message={t('medication.form.goneMessage')}
-          />
-        )}
-      </QueryState>
-    </StackScreen>
-  );
+  return <MissingMedicationScreen query={query} title={t('medication.supply.title')} />;
 }
