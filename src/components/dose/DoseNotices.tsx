@@ -58,7 +58,14 @@ export function DoseNotices({ dose }: { dose: ScheduledDose }) {
       {status === 'upcoming' && dose.date <= today && (
         <EarlyNotice dueAt={dose.dueAt} toleranceMinutes={COUNTDOWN_MINUTES} />
       )}
-      {notes !== null && <Banner icon="note-text-outline" tone="neutral" title={notes} />}
+      {notes !== null && (
+        <Banner
+          icon="note-text-outline"
+          tone="neutral"
+          title={t('dose.sheet.note')}
+          message={notes}
+        />
+      )}
       {site && <Footnote icon="target" text={t(`dose.site.names.${site}`)} />}
       {status === 'upcoming' && dose.date > today && (
         <Footnote icon="calendar-blank-outline" text={t('dose.sheet.futureDose')} />

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { ConfirmationSheet, ListCard, ListRow, Text } from '@/components/ui';
+import { ConfirmationSheet, ListCard, ValueRow } from '@/components/ui';
 import type { Measurement } from '@/domain/result/types';
 import { isAtRecheckLimit } from '@/domain/result/units';
 import { useSingleSubmit } from '@/hooks/useSingleSubmit';
@@ -66,11 +66,7 @@ export function useRecheckedSave<Input>(
       >
         <ListCard>
           {recheck?.items.map(({ name, quantity }, index) => (
-            <ListRow
-              key={index}
-              title={name}
-              trailing={<Text variant="subheading">{quantity}</Text>}
-            />
+            <ValueRow key={index} title={name} value={quantity} />
           ))}
         </ListCard>
       </ConfirmationSheet>

@@ -8,6 +8,9 @@ import { CheckMark } from './ListRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Keeps a one-word label inside half of a narrow phone. */
+const MAX_SEGMENT_FONT_SCALE = 1.6;
+
 interface ChipProps {
   label: string;
   onPress(): void;
@@ -97,6 +100,7 @@ export function SegmentedControl<Value extends string>({
             <Text
               variant="bodyStrong"
               tone={option.value === value ? undefined : 'neutral'}
+              maxFontSizeMultiplier={MAX_SEGMENT_FONT_SCALE}
               isCentered
             >
               {option.label}

@@ -19,6 +19,7 @@ export { Text } from './Text';
 export { FormTextField, TextField } from './TextField';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
+export { ValueRow } from './ValueRow';
 export { useActionAfterHide } from './useActionAfterHide';
 export { useIsLargeText } from './useIsLargeText';
 export { closeAllSheets } from './SheetRegistration';

@@ -19,6 +19,11 @@ export function listReportedCounts(counts: EggCounts): ReportedCount[] {
   });
 }
 
+/** An embryo can exist without a blastocyst, but not without a fertilised egg. */
+export function isEmbryoPossible(counts: EggCounts): boolean {
+  return [counts.retrieved, counts.mature, counts.fertilised].every((count) => count !== 0);
+}
+
 /** Returns the first count that exceeds the one reported before it, with that earlier one. */
 export function findCountIncrease(
   counts: EggCounts,

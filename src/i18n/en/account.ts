@@ -36,10 +36,10 @@ export const account = {
     send: 'Send code',
     code: { title: 'Check your email', message: 'We sent a code to {{email}}.' },
     codeLabel: 'Six-digit code',
-    codeHint: 'Valid for {{minutes}} minutes. It may land in spam.',
+    codeHint: 'Valid for {{minutes}}\u00a0minutes. It may land in spam.',
     resend: 'Send a new code',
-    resendIn_one: 'You can ask for a new code in {{count}} second',
-    resendIn_other: 'You can ask for a new code in {{count}} seconds',
+    resendIn_one: 'You can ask for a new code in {{count}}\u00a0second',
+    resendIn_other: 'You can ask for a new code in {{count}}\u00a0seconds',
     resent: 'A new code is on its way.',
     done: 'You’re signed in.',
   },
@@ -71,8 +71,8 @@ export const account = {
     expired_code: 'That code has expired. Ask for a new one.',
     too_many_attempts: 'That was too many tries for this code. Ask for a new one.',
     rate_limited_one: 'That was too many tries. Please try again in a minute.',
-    rate_limited_other: 'That was too many tries. Please try again in {{count}} minutes.',
-    rateLimitedForHours: 'That was too many tries. Please try again in {{hours}} hours.',
+    rate_limited_other: 'That was too many tries. Please try again in {{count}}\u00a0minutes.',
+    rateLimitedForHours: 'That was too many tries. Please try again in {{hours}}\u00a0hours.',
     mail_unavailable: 'We couldn’t send the email. Please try again in a few minutes.',
     unknown: 'Something went wrong on our side. Please try again in a moment.',
   },
@@ -106,7 +106,7 @@ export const account = {
     renewalSummary: 'Renews monthly until you cancel.',
     renewalTerms: {
       app_store:
-        'Payment is taken from your Apple Account. VIP renews each month unless you cancel at least 24 hours before the month ends, in Settings, under Subscriptions.',
+        'Payment is taken from your Apple Account. VIP renews each month unless you cancel at least 24\u00a0hours before the month ends, in Settings, under Subscriptions.',
       play_store:
         'Payment is taken through Google Play. VIP renews each month unless you cancel before the month ends, in Google Play, under Payments and subscriptions.',
     },

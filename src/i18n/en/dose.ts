@@ -38,6 +38,7 @@ export const dose = {
     title: 'Confirm dose',
     step: 'Step {{step}} of 2',
     planned: 'Planned: {{when}}',
+    note: 'Your note',
     tookIt: 'I took it',
     question: 'Confirm: {{title}} taken\u00a0at\u00a0{{time}}?',
     questionWithDate: 'Confirm: {{title}} taken on {{date}} at\u00a0{{time}}?',

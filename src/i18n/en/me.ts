@@ -111,7 +111,7 @@ export const me = {
       tooLarge: {
         title: 'This file is too large',
         message:
-          'It’s over {{megabytes}} MB, far more than a Tendril export. Please check that it’s the right file.',
+          'It’s over {{megabytes}}\u00a0MB, far more than a Tendril export. Please check that it’s the right file.',
       },
       notText: {
         title: 'This file isn’t readable text',

@@ -155,7 +155,7 @@ export const medication = {
     footnote: 'An estimate from your logged doses. Check what you have before you rely on it.',
     forecast: {
       complete: 'Enough to finish',
-      lasting: 'Enough for 60 days',
+      lasting: 'Enough for 60\u00a0days',
       otherUnit: 'Unit changed: please recount',
       lastDay: 'Supply ends: {{date}}',
       runsOut: 'Not enough for: {{date}}',

@@ -79,7 +79,7 @@ export const reminder = {
     test: {
       title: 'Send a test reminder',
       subtitle: 'Check that you can see and hear it',
-      sent: 'A test reminder will arrive in {{seconds}} seconds. Try locking your phone.',
+      sent: 'A test reminder will arrive in {{seconds}}\u00a0seconds. Try locking your phone.',
       blocked: 'Turn reminders on first, at the top of this screen.',
       failed: 'The test reminder couldn’t be set. Please try again.',
       notificationTitle: 'Test reminder',

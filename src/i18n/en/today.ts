@@ -12,8 +12,8 @@ export const today = {
   stage: {
     day: 'Day',
     dayLabel: 'Day {{count}}',
-    countdownLabel_one: 'In {{count}} day',
-    countdownLabel_other: 'In {{count}} days',
+    countdownLabel_one: 'In {{count}}\u00a0day',
+    countdownLabel_other: 'In {{count}}\u00a0days',
     countdownPrefix: 'In',
     countdownUnit_one: 'day',
     countdownUnit_other: 'days',

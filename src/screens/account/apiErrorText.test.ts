@@ -5,9 +5,9 @@ import { getApiErrorText } from './apiErrorText';
 
 it.each([
   [30, 'in a minute.'],
-  [3600, 'in 60 minutes.'],
-  [3601, 'in 2 hours.'],
-  [86_000, 'in 24 hours.'],
+  [3600, 'in 60\u00a0minutes.'],
+  [3601, 'in 2\u00a0hours.'],
+  [86_000, 'in 24\u00a0hours.'],
 ])('rounds a Retry-After of %i seconds up', (retryAfterSeconds, expectedText) => {
   const error = new ApiError('rate_limited', 429, retryAfterSeconds);
 

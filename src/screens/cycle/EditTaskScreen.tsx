@@ -4,6 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { DeleteRecordButton } from '@/components/DeleteRecordButton';
 import {
   Banner,
   Button,
@@ -25,8 +26,6 @@ import { useToday } from '@/hooks/useClock';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSingleSubmit } from '@/hooks/useSingleSubmit';
 import type { ScreenProps } from '@/navigation/types';
-
-import { DeleteButton } from './components/DeleteButton';
 
 function TaskForm({ navigation, route, tasks }: ScreenProps<'EditTask'> & { tasks: Task[] }) {
   const { cycleId, taskId, date } = route.params;
@@ -123,11 +122,11 @@ function TaskForm({ navigation, route, tasks }: ScreenProps<'EditTask'> & { task
         </ListCard>
       )}
       {task && (
-        <DeleteButton
+        <DeleteRecordButton
           label={t('cycle.task.remove')}
-          question={t('cycle.task.removeTitle')}
-          message={task.title}
-          onConfirm={() => deleteTask.mutate(task.id, { onSuccess: () => leaveScreen() })}
+          confirmationTitle={t('cycle.task.removeTitle')}
+          confirmationMessage={task.title}
+          onDelete={() => deleteTask.mutate(task.id, { onSuccess: () => leaveScreen() })}
         />
       )}
       {discardSheet}

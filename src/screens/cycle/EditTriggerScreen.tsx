@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteRecordButton } from '@/components/DeleteRecordButton';
 import { Banner, Button, FieldError, QueryScreen, StackScreen, Text } from '@/components/ui';
 import { resolveTriggerTime } from '@/domain/cycle/triggerShot';
 import type { CycleDetail } from '@/domain/cycle/types';
@@ -15,7 +16,6 @@ import { useSingleSubmit } from '@/hooks/useSingleSubmit';
 import type { ScreenProps } from '@/navigation/types';
 import { showToast } from '@/store/toastStore';
 
-import { DeleteButton } from './components/DeleteButton';
 import { TriggerDrugFields } from './components/TriggerDrugFields';
 import { TriggerTimeFields } from './components/TriggerTimeFields';
 import { createTriggerSchema, getTriggerDefaults } from './triggerForm';
@@ -77,11 +77,11 @@ function TriggerForm({ cycle }: { cycle: CycleDetail }) {
         message={t('cycle.trigger.travelMessage')}
       />
       {shot && (
-        <DeleteButton
+        <DeleteRecordButton
           label={t('cycle.trigger.remove')}
-          question={t('cycle.trigger.removeTitle')}
-          message={t('cycle.trigger.removeMessage')}
-          onConfirm={() => deleteTriggerShot.mutate(shot.id, { onSuccess: () => leaveScreen() })}
+          confirmationTitle={t('cycle.trigger.removeTitle')}
+          confirmationMessage={t('cycle.trigger.removeMessage')}
+          onDelete={() => deleteTriggerShot.mutate(shot.id, { onSuccess: () => leaveScreen() })}
         />
       )}
       {discardSheet}

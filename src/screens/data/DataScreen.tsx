@@ -75,5 +75,5 @@ export function DataScreen() {
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  tabs: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 });

@@ -58,6 +58,14 @@ describe('egg counts', () => {
     expect(screen.getByText('We’re so sorry')).toBeOnTheScreen();
   });
 
+  it('does not offer to add an embryo when no egg was mature', async () => {
+    await openEmbryos();
+
+    await saveCounts({ 'Eggs retrieved': '2', Mature: '0' });
+
+    expect(screen.queryByRole('button', { name: 'Add an embryo' })).not.toBeOnTheScreen();
+  });
+
   it.each([
     ['2.5', /whole number from 0 to 99/],
     ['many', /whole number from 0 to 99/],

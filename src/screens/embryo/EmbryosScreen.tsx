@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Footnote, QueryState, StackScreen } from '@/components/ui';
 import { findStage } from '@/domain/cycle/progress';
+import { isEmbryoPossible } from '@/domain/embryo/eggCounts';
 import { useEmbryoOverview } from '@/hooks/queries/useEmbryos';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -21,13 +22,17 @@ export function EmbryosScreen({ navigation, route }: ScreenProps<'Embryos'>) {
             ) : (
               <FrozenTransferContent {...overview} />
             )}
-            <Button
-              variant="tinted"
-              icon="plus"
-              label={t('embryo.list.add')}
-              onPress={() => navigation.navigate('EditEmbryo', { cycleId })}
-            />
-            <Footnote icon="information-outline" text={t('embryo.footnote')} />
+            {isEmbryoPossible(overview.counts) && (
+              <>
+                <Button
+                  variant="tinted"
+                  icon="plus"
+                  label={t('embryo.list.add')}
+                  onPress={() => navigation.navigate('EditEmbryo', { cycleId })}
+                />
+                <Footnote icon="information-outline" text={t('embryo.footnote')} />
+              </>
+            )}
           </>
         )}
       </QueryState>

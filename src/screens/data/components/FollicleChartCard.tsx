@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { StackedBarChart } from '@/components/charts/StackedBarChart';
-import { Card, Column, Row, SectionHeader, Text } from '@/components/ui';
+import { Card, Column, Row, SectionHeader, Text, useIsLargeText } from '@/components/ui';
 import { countByBand, countFollicles, SIZE_BANDS } from '@/domain/result/follicles';
 import type { FollicleScan } from '@/domain/result/types';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -14,6 +14,7 @@ import { useSizeBandColors } from '@/theme/sizeBandColors';
 export function FollicleChartCard({ scans }: { scans: readonly FollicleScan[] }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
+  const isLargeText = useIsLargeText();
   const bandColors = useSizeBandColors();
   const [touchedScan, setTouchedScan] = useState<FollicleScan>();
   // A visit that measured only the lining has no bar.
@@ -57,7 +58,13 @@ export function FollicleChartCard({ scans }: { scans: readonly FollicleScan[] })
       />
       <Row gap="sm" style={styles.legend}>
         {legend.map(({ band, count, background, spokenText }) => (
-          <Column key={band} accessible role="group" aria-label={spokenText}>
+          <Column
+            key={band}
+            accessible
+            role="group"
+            aria-label={spokenText}
+            style={isLargeText && styles.halfWidth}
+          >
             <Row gap="sm">
               <View style={[styles.swatch, { backgroundColor: background }]} />
               <Text variant="subheading">{count}</Text>
@@ -74,5 +81,6 @@ export function FollicleChartCard({ scans }: { scans: readonly FollicleScan[] })
 
 const styles = StyleSheet.create({
   legend: { flexWrap: 'wrap', justifyContent: 'space-between', marginTop: SPACING.xs },
+  halfWidth: { width: '47%' },
   swatch: { width: 12, height: 12, borderRadius: SPACING.xs },
 });

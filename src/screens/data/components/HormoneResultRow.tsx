@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useResultText } from '@/components/result/useResultText';
-import { Column, Divider, ListRow, Text } from '@/components/ui';
+import { Divider, ValueRow } from '@/components/ui';
 import type { CycleDetail } from '@/domain/cycle/types';
 import type { HormoneResult } from '@/domain/result/types';
 import { getAlternateQuantity } from '@/domain/result/units';
@@ -33,24 +33,14 @@ export function HormoneResultRow({ cycle, result, isFirst, isLast }: HormoneResu
   return (
     <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
       {!isFirst && <Divider />}
-      <ListRow
+      <ValueRow
         title={formatVisitDate(result.sampledOn, result.sampledTime)}
         subtitle={subtitle || undefined}
         onPress={() =>
           navigation.navigate('EditBloodDraw', { cycleId: cycle.id, resultId: result.id })
         }
-        trailing={
-          <Column style={styles.values}>
-            <Text variant="bodyStrong" style={styles.value}>
-              {formatQuantity(result)}
-            </Text>
-            {alternate && (
-              <Text variant="caption" tone="neutral" style={styles.value}>
-                {formatConvertedQuantity({ ...result, ...alternate })}
-              </Text>
-            )}
-          </Column>
-        }
+        value={formatQuantity(result)}
+        valueDetail={alternate ? formatConvertedQuantity({ ...result, ...alternate }) : undefined}
       />
     </View>
   );
@@ -74,6 +64,4 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card,
   },
-  values: { maxWidth: '50%' },
-  value: { textAlign: 'right' },
 }));

@@ -7,7 +7,7 @@ import type { Tone } from '@/theme';
 const STATUS_ICONS: Record<Embryo['status'], { icon: IconName; tone: Tone }> = {
   frozen: { icon: 'snowflake', tone: 'info' },
   transferred: { icon: 'sprout-outline', tone: 'brand' },
-  not_continued: { icon: 'circle-outline', tone: 'neutral' },
+  not_continued: { icon: 'leaf', tone: 'neutral' },
 };
 
 interface EmbryoListProps {

@@ -45,6 +45,7 @@ export function MedicationActions({ record, isActive, onDone }: MedicationAction
       )}
       <Button
         variant="dangerText"
+        icon="trash-can-outline"
         label={t('medication.remove.action')}
         onPress={() => setOpenSheet('delete')}
       />

@@ -4,7 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { ROUTE_ICONS } from '@/components/dose/routeIcons';
 import { useDoseText } from '@/components/dose/useDoseText';
-import { Card, Column, Icon, IconTile, Row, Text, Touchable } from '@/components/ui';
+import {
+  Card,
+  Column,
+  Icon,
+  IconTile,
+  Row,
+  Text,
+  Touchable,
+  useIsLargeText,
+} from '@/components/ui';
 import { getCourseEndDate, getCourseStatus, getCurrentPeriod } from '@/domain/medication/course';
 import type { MedicationRecord, SchedulePeriod } from '@/domain/medication/types';
 import { useToday } from '@/hooks/useClock';
@@ -60,12 +69,15 @@ function MedicationCardView({ record }: { record: MedicationRecord }) {
   const { id: medicationId, cycleId, name } = record;
   const period = getCurrentPeriod(record.periods, record.stoppedAt?.date ?? today);
   const note = useCourseNote(record, period);
+  const isLargeText = useIsLargeText();
   const isActive = getCourseStatus(record, today) === 'active';
   return (
     <Touchable onPress={() => navigation.navigate('EditMedication', { cycleId, medicationId })}>
       <Card>
         <Row>
-          <IconTile name={ROUTE_ICONS[record.route]} tone={isActive ? 'brand' : 'neutral'} />
+          {!isLargeText && (
+            <IconTile name={ROUTE_ICONS[record.route]} tone={isActive ? 'brand' : 'neutral'} />
+          )}
           <Column isFlexible>
             <Text variant="bodyStrong">
               {period ? t('medication.list.title', { name, amount: formatAmount(period) }) : name}
