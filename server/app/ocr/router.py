@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from fastapi import APIRouter, Request
+from fastapi import APIRouter, Request, Response
 from fastapi.concurrency import run_in_threadpool
 
 from app.auth.dependencies import VipRequiredError, VipUser
@@ -44,7 +44,9 @@ router = APIRouter(tags=["ocr"])
         ReadingTimeoutError,
     ),
 )
-async def read_lab_report(request: Request, user: VipUser, context: Context) -> OcrResponse:
+async def read_lab_report(
+    request: Request, response: Response, user: VipUser, context: Context
+) -> OcrResponse:
     """Read the results in a photo of a lab report. The image is held only in memory."""
     context.reading_queue.check_capacity()
     limit = RateLimit("ocr", context.settings.ocr_requests_per_hour, timedelta(hours=1))
@@ -64,4 +66,6 @@ async def read_lab_report(request: Request, user: VipUser, context: Context) -> 
     except ReaderBusyError:
         await context.rate_limiter.refund(subjects_by_limit)
         raise
+    # A phone's HTTP cache would otherwise write the results to disk.
+    response.headers["Cache-Control"] = "no-store"
     return OcrResponse(rows=rows)

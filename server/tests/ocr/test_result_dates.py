@@ -133,3 +133,27 @@ def test_captions_above_their_dates():
     """
 
     assert describe_results(report) == ["E2 250 pmol/L 2026-03-14"]
+
+
+def test_a_row_of_specimen_dates_is_not_a_header():
+    report = """
+        Sample collection    Sample receipt    Approved on
+        14/03/2026           15/03/2026        16/03/2026
+        No.    Test          Value     Unit
+        1      Estradiol     250       pg/mL
+    """
+
+    assert describe_results(report) == ["E2 250 pg/mL 2026-03-14"]
+
+
+def test_each_table_takes_the_collection_date_above_it():
+    report = """
+        Specimen 4410     Collected: 14/03/2026
+        Test    Result    Unit
+        LH      4.2       IU/L
+        Specimen 4424     Collected: 28/03/2026
+        Test    Result    Unit
+        LH      3.1       IU/L
+    """
+
+    assert describe_results(report) == ["LH 4.2 IU/L 2026-03-14", "LH 3.1 IU/L 2026-03-28"]

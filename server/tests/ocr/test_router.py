@@ -127,6 +127,9 @@ class TestValidation:
 
         assert "Estradiol" not in caplog.text
 
+    async def test_forbids_caching_the_rows(self, post_image):
+        assert (await post_image()).headers["Cache-Control"] == "no-store"
+
     async def test_returns_415_for_a_json_body(self, client, vip_headers):
         response = await client.post("/ocr", json={}, headers=vip_headers)
 

@@ -114,7 +114,7 @@ def _split_at_size_changes(components: list[Box], text_height: float) -> list[li
             parts.append([parts[-1].pop()] if has_comparator else [])
         parts[-1].extend(word)
         part_height = height
-    return parts
+    return [part for part in parts if part]
 
 
 def _is_text_shaped(box: Box, text_height: float) -> bool:

@@ -17,7 +17,7 @@ class DateOrder(Enum):
 _MONTH_NAMES = (
     r"jan(?:uary|uari?|vier|v|eiro)?|ene(?:ro)?|gen(?:naio)?",
     r"feb(?:ruary|ruari?|rero|braio)?|fev(?:rier|r|ereiro)?",
-    r"mar(?:ch|zo?|s|co)?|mrz|maart|mrt",
+    r"ma[rt](?:ch|zo?|s|co)?|mrz|maart|mrt",
     r"apr(?:ile?)?|avr(?:il)?|abr(?:il)?",
     r"mayo?|maio?|mag(?:gio)?|mei",
     r"jun(?:e|io?|ho)?|juin|giu(?:gno)?",

@@ -12,6 +12,17 @@ from app.ocr.parsing.lines import Line, select_tokens
 from app.ocr.parsing.tokens import Token, TokenKind
 
 MAX_LABEL_WORD_COUNT = 12
+_NON_ANALYTE_PATTERNS = (
+    vocabulary.REFERENCE,
+    vocabulary.REFERENCE_GROUP,
+    vocabulary.PREVIOUS,
+    vocabulary.PERSONAL_DETAIL,
+    vocabulary.NOTE_HEADING,
+    vocabulary.UNIT_HEADING,
+    vocabulary.VALUE_CAPTION,
+    vocabulary.DATE_HEADING,
+    vocabulary.UNRELATED_DATE_HEADING,
+)
 
 
 @dataclass(eq=False)
@@ -113,18 +124,7 @@ def _starts_unknown_entry(token: Token, header: Header, *, is_first: bool) -> bo
     text = token.folded_text
     if token.kind is not TokenKind.TEXT or not re.search(r"[a-z]{2}|[\u4e00-\u9fff]{2}", text):
         return False
-    if any(
-        pattern.search(text)
-        for pattern in (
-            vocabulary.REFERENCE,
-            vocabulary.REFERENCE_GROUP,
-            vocabulary.PREVIOUS,
-            vocabulary.PERSONAL_DETAIL,
-            vocabulary.NOTE_HEADING,
-            vocabulary.UNIT_HEADING,
-            vocabulary.VALUE_CAPTION,
-        )
-    ):
+    if any(pattern.search(text) for pattern in _NON_ANALYTE_PATTERNS):
         return False
     column = find_column(header, token.box)
     if column is None or column.kind is ColumnKind.UNKNOWN:

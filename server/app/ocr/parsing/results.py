@@ -52,7 +52,8 @@ def _choose_values(
     if entry.marker is None:
         # Only a unit or a result column tells an unknown analyte from a patient detail.
         has_unit = bool(select_tokens(entry.tokens, TokenKind.UNIT))
-        return [value for value in values if has_unit or value.column]
+        has_date = bool(select_tokens(entry.line.tokens, TokenKind.DATE))
+        return [value for value in values if has_unit or (value.column and not has_date)]
     if values or any(_repeats_label(entry, earlier) for earlier, _ in found.values()):
         return values
     return choose_nearby_values(entry, list(layout.iterate_block(entry)), layout, found)

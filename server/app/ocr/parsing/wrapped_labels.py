@@ -13,6 +13,7 @@ from app.ocr.parsing.normalization import CHINESE_CHARACTER, fold_text
 _CONTINUATION = re.compile(
     r"^(?:\(|hormon|stimul|gonadotr|serum|plasma|total|quant|level|subunit|by |e?c[lm]ia\b)"
 )
+_QUALIFIER = re.compile(r"(?:(?:17|b|beta|total|serum|plasma|human|quantitative|anti)\W*)+")
 _HYDROXY_ONLY = re.compile(r"^\W*(?:17)?\W*(?:alpha|a)?\W*(?:[o0]h|hydroxy)?\W*$")
 
 
@@ -34,6 +35,9 @@ def _join_labels(upper: Entry, lower: Entry) -> None:
         is_prefix = not prefix.has_number and _HYDROXY_ONLY.match(fold_text(prefix.label))
         if name.marker is Marker.P4 and is_prefix:
             name.marker, prefix.marker = Marker.OTHER, None
+    if upper.marker is None and upper.has_number and _QUALIFIER.fullmatch(fold_text(upper.label)):
+        upper.wrapped_label = f"{upper.label} {lower.label}"
+        upper.marker = identify_analyte(upper.wrapped_label)
     is_translation = CHINESE_CHARACTER.search(upper.label) and lower.label.isascii()
     if is_translation and upper.marker is None and upper.has_number:
         upper.marker, upper.has_conflicting_labels = lower.marker, True

@@ -18,7 +18,11 @@ from app.ocr.text import Cell
 
 ENGLISH = Rendering()
 CHINESE = Rendering(Language.CHINESE, sharpening=0.7)
-ENGLISH_RETRIES = (Rendering(height=40, sharpening=0), Rendering(mode=SegmentationMode.RAW_LINE))
+ENGLISH_RETRIES = (
+    Rendering(height=44, sharpening=2.5, spreads_glyphs=True),
+    Rendering(height=40, sharpening=0),
+    Rendering(mode=SegmentationMode.RAW_LINE),
+)
 CHINESE_RETRIES = (
     Rendering(Language.CHINESE, height=44, gamma=0.7, sharpening=2),
     Rendering(Language.CHINESE, SegmentationMode.RAW_LINE, sharpening=0),
