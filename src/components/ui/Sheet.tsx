@@ -1,11 +1,11 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, RADII, SPACING, useTheme } from '@/theme';
+import { createStyles, MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '@/theme';
 
 import { SheetRegistration } from './SheetRegistration';
 import { Text } from './Text';
@@ -39,7 +39,12 @@ export function Sheet(props: SheetProps) {
   const insets = useSafeAreaInsets();
   const isAppCovered = useContext(AppCoveredContext);
   const duration = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
-  if (isAppCovered) {
+  // A screen declares many sheets, so each mounts its modal only once it has opened.
+  const [hasOpened, setHasOpened] = useState(isVisible);
+  if (isVisible && !hasOpened) {
+    setHasOpened(true);
+  }
+  if (isAppCovered || !hasOpened) {
     return null;
   }
   return (
@@ -65,7 +70,7 @@ export function Sheet(props: SheetProps) {
           role="button"
           aria-label={t('common.close')}
           onPress={onClose}
-          style={[styles.dismissArea, { minHeight: insets.top + SPACING.xl }]}
+          style={[styles.dismissArea, { minHeight: insets.top + MIN_TOUCH_SIZE }]}
         />
         <View
           onAccessibilityEscape={onClose}
