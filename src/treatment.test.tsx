@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { triggerShotTable } from '@/db/cycleTables';
 import { doseLogTable } from '@/db/medicationRepository';
 import { seedProfile } from '@dev/seeds/profile';
 import { enterTriggerShot } from '@dev/testing/cycleTab';
@@ -131,6 +132,9 @@ it('follows a freeze-all cycle and a frozen transfer to a pregnancy with reminde
 
   const doseLogs = await services.database.runExclusive(doseLogTable.select);
   expect(doseLogs.map(({ doseAmount }) => doseAmount)).toEqual([225, 300, 150]);
+  expect(await services.database.runExclusive(triggerShotTable.select)).toMatchObject([
+    { takenAt: '2027-01-17T21:30:00Z', drugs: [{ name: 'Ovitrelle' }, { name: 'Buserelin' }] },
+  ]);
   expect(screen.getByText('Estimated due date: 17 Nov 2027')).toBeOnTheScreen();
   expect(listPendingOn(services, '2027-03-20')).toEqual([expect.stringMatching(/^20:00/)]);
 }, 300_000);

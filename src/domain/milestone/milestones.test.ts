@@ -119,6 +119,16 @@ describe('listMilestones', () => {
     expect(listKinds(cycle, '2027-01-20')[0]).toBe('retrieval_done');
   });
 
+  it('lists a positive test that came before its planned date', () => {
+    const cycle = applyOutcome(buildCycle({ currentStage: 'luteal' }), 'positive', '2027-01-26');
+
+    expect(listMilestones(cycle, '2027-01-26')[0]).toEqual({
+      kind: 'positive_test',
+      date: '2027-01-26',
+      cycleDay: 26,
+    });
+  });
+
   it.each(['negative', 'loss'] as const)('omits the positive test after outcome %s', (outcome) => {
     const cycle = applyOutcome(buildCycle({ currentStage: 'luteal' }), outcome, '2027-02-20');
 

@@ -3,15 +3,13 @@ import { FormProvider, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MeasurementFields } from '@/components/result/MeasurementFields';
-import { useHormoneRecheckItems, useRecheckedSave } from '@/components/result/useRecheckedSave';
+import { useSaveNewResults } from '@/components/result/useSaveNewResults';
 import { Button, Card, Field, QueryScreen, StackScreen, Text } from '@/components/ui';
 import { createBlankDraft } from '@/domain/result/measurementDraft';
 import { getBaseUnit, KNOWN_MARKERS, type Marker } from '@/domain/result/units';
-import { useCreateHormoneResults, useLatestUnits } from '@/hooks/queries/useResults';
+import { useLatestUnits } from '@/hooks/queries/useResults';
 import { useToday } from '@/hooks/useClock';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { revealResults } from '@/store/dataViewStore';
-import { showToast } from '@/store/toastStore';
 
 import { useBloodDrawForm } from '../bloodDrawForm';
 import { SampleTimeFields } from './SampleTimeFields';
@@ -37,15 +35,7 @@ function LoadedForm({ cycleId, latestUnits, renderNotice }: LoadedFormProps) {
   });
   const { fields, append } = useFieldArray({ control: form.control, name: 'rows' });
   const { discardSheet, leaveScreen } = useDiscardGuard(form.formState.isDirty);
-  const { isSaving, requestSave, recheckSheet } = useRecheckedSave({
-    mutation: useCreateHormoneResults(),
-    listRecheckItems: useHormoneRecheckItems(),
-    onSaved(results) {
-      revealResults(results);
-      showToast({ message: t('result.draw.saved', { count: results.length }) });
-      leaveScreen();
-    },
-  });
+  const { isSaving, requestSave, recheckSheet } = useSaveNewResults(leaveScreen);
   const submit = form.handleSubmit(({ samples }) =>
     requestSave(samples.map((sample) => ({ ...sample, cycleId, source: 'manual' }))),
   );

@@ -3,17 +3,15 @@ import { FormProvider, useFieldArray, useFormContext, useWatch } from 'react-hoo
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
-import { useHormoneRecheckItems, useRecheckedSave } from '@/components/result/useRecheckedSave';
 import { useResultText } from '@/components/result/useResultText';
+import { useSaveNewResults } from '@/components/result/useSaveNewResults';
 import { Banner, Button, Column, SCREEN_CONTENT_STYLE, StackScreen, Text } from '@/components/ui';
 import { createBlankDraft } from '@/domain/result/measurementDraft';
 import { KNOWN_MARKERS } from '@/domain/result/units';
 import type { ReviewRow } from '@/domain/scan/review';
 import type { ReportRow } from '@/domain/scan/types';
-import { useCreateHormoneResults } from '@/hooks/queries/useResults';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import type { Photo } from '@/services/imagePicker';
-import { revealResults } from '@/store/dataViewStore';
 import { showToast } from '@/store/toastStore';
 import { SPACING } from '@/theme';
 
@@ -65,15 +63,7 @@ export function ReviewStep({ cycleId, photo, reportRows }: ReviewStepProps) {
   const { fields, append, insert, remove } = useFieldArray({ control: form.control, name: 'rows' });
   const isDuplicate = useDuplicateCheck(cycleId);
   const { discardSheet, leaveScreen } = useDiscardGuard(fields.length > 0);
-  const { isSaving, requestSave, recheckSheet } = useRecheckedSave({
-    mutation: useCreateHormoneResults(),
-    listRecheckItems: useHormoneRecheckItems(),
-    onSaved(results) {
-      revealResults(results);
-      showToast({ message: t('result.draw.saved', { count: results.length }) });
-      leaveScreen();
-    },
-  });
+  const { isSaving, requestSave, recheckSheet } = useSaveNewResults(leaveScreen);
   const submit = form.handleSubmit(({ samples }) =>
     requestSave(
       samples.map((sample) => ({ ...sample, cycleId, sampledTime: null, source: 'ocr' })),
