@@ -1,4 +1,4 @@
-import { openTab, pickValue, setSqlFault, typeText } from '../browser/actions';
+import { openTab, pickValue, typeText } from '../browser/actions';
 import type { Screenshot } from './screenshot';
 import { chooseOption, runSteps, scrollToText, type Step } from './steps';
 
@@ -44,14 +44,6 @@ export const screenshots: Screenshot[] = [
   ]),
   defineCycleScreenshot('new-limit', ['Cycle options', 'Start a new cycle']),
   { name: 'tab-empty', scenario: 'noCycle', prepare: (page) => openTab(page, 'Cycle') },
-  ...(['readError', 'readPending'] as const).map((fault) => ({
-    name: `tab-${fault}`,
-    scenario: 'cyclePlan',
-    prepare: runSteps(
-      (page) => setSqlFault(page, fault),
-      (page) => openTab(page, 'Cycle'),
-    ),
-  })),
   defineCycleScreenshot('tab-timeline', []),
   defineCycleScreenshot('tab-tasks', [scrollToText('Set your trigger time')]),
   defineCycleScreenshot('tab-links', [scrollToText('General information')]),

@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { openTab, press, setSqlFault, typeText } from '../browser/actions';
-import type { SqlFault } from '../fakes/sqlJsDriver';
+import { openTab, press, typeText } from '../browser/actions';
 import type { Screenshot } from './screenshot';
 
-async function openEmbryos(page: Page, fault: SqlFault | null = null): Promise<void> {
+async function openEmbryos(page: Page): Promise<void> {
   await openTab(page, 'Cycle');
-  await page.getByText('Eggs and embryos').waitFor();
-  await setSqlFault(page, fault);
   await press(page, /Eggs and embryos/);
 }
 
@@ -27,8 +24,6 @@ async function openEmbryo(page: Page): Promise<void> {
 export const screenshots: Screenshot[] = [
   { name: 'empty', scenario: 'stimulation', prepare: openEmbryos },
   { name: 'filled', scenario: 'embryos', prepare: openEmbryos },
-  { name: 'loading', scenario: 'embryos', prepare: (page) => openEmbryos(page, 'readPending') },
-  { name: 'error', scenario: 'embryos', prepare: (page) => openEmbryos(page, 'readError') },
   { name: 'zero', scenario: 'stimulation', prepare: (page) => saveCounts(page, '2', '0') },
   {
     name: 'counts-invalid',

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { openTab, pickValue, press, setSqlFault, typeText } from '../browser/actions';
+import { openTab, pickValue, press, typeText } from '../browser/actions';
 import type { Screenshot } from './screenshot';
 
 const LATE_TRIGGER_NOW = '2027-01-17T22:00:00Z';
@@ -82,12 +82,6 @@ export const screenshots: Screenshot[] = [
   defineScreenshot('history-unlogged', 'medications', openHistory, (page) =>
     press(page, 'Not logged', 'radio'),
   ),
-  defineScreenshot(
-    'load-error',
-    'medications',
-    (page) => setSqlFault(page, 'readError'),
-    openGonalF,
-  ),
   defineScreenshot('dose-step-1', 'medications', openTonightsDose),
   defineScreenshot('dose-step-2', 'medications', openTonightsDose, createPressStep('I took it')),
   defineScreenshot('dose-skip', 'medications', openTonightsDose, createPressStep('Skip dose')),
@@ -120,12 +114,6 @@ export const screenshots: Screenshot[] = [
     now: LATE_TRIGGER_NOW,
     prepare: createPressStep('Log the shot', 'I took it', /^Confirm$/),
   },
-  defineScreenshot(
-    'loading',
-    'medications',
-    (page) => setSqlFault(page, 'readPending'),
-    openGonalF,
-  ),
   {
     name: 'supply-warning',
     scenario: 'medications',

@@ -44,6 +44,7 @@ const SUBSCRIBER_STEPS: Record<string, (page: Page) => Promise<void>> = {
   async offline(page) {
     await page.evaluate(() => window.fakeServices.networkStatus.setOnline(false));
     await openScanReport(page);
+    await page.getByText('Reading needs a connection').waitFor();
   },
   async 'camera-denied'(page) {
     await page.evaluate(() => window.fakeServices.imagePicker.setPickStatus('denied'));

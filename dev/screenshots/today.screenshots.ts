@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { NotificationStatus } from '@/services/notificationScheduler';
 
-import { openTab, pickValue, press, setSqlFault } from '../browser/actions';
+import { openTab, pickValue, press } from '../browser/actions';
 import type { Screenshot } from './screenshot';
 
 async function changeDevice(
@@ -80,15 +80,6 @@ export const screenshots: Screenshot[] = [
     name: 'zone-change',
     scenario: 'triggerNight',
     prepare: (page) => changeDevice(page, { zone: 'Europe/Athens' }),
-  },
-  {
-    name: 'load-failed',
-    scenario,
-    async prepare(page) {
-      await page.getByRole('radiogroup').waitFor();
-      await setSqlFault(page, 'readError');
-      await press(page, /Saturday 16/, 'radio');
-    },
   },
   { name: 'settings', scenario, prepare: openReminderSettings },
   {

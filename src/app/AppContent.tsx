@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState, ToastHost } from '@/components/ui';
+import { ErrorPage } from '@/components/ErrorPage';
+import { ToastHost } from '@/components/ui';
 import { NewerDatabaseError, useStartup } from '@/hooks/queries/useStartup';
 import { RootNavigator } from '@/navigation/RootNavigator';
 
@@ -20,7 +21,7 @@ export function AppContent() {
   if (startup.isError) {
     const isNewer = startup.error instanceof NewerDatabaseError;
     return (
-      <ErrorState
+      <ErrorPage
         title={t('common.startupFailed.title')}
         message={t(`common.startupFailed.${isNewer ? 'newerVersionMessage' : 'message'}`)}
         onRetry={startup.refetch}

@@ -2,7 +2,7 @@ import { Component, type ReactNode } from 'react';
 
 import { i18n } from '@/i18n';
 
-import { ErrorState } from './ui';
+import { ErrorPage } from './ErrorPage';
 
 interface ErrorBoundaryProps {
   children: ReactNode;
@@ -23,7 +23,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
 
   render() {
     return this.state.hasError ? (
-      <ErrorState
+      <ErrorPage
         title={i18n.t('common.crash.title')}
         message={i18n.t('common.crash.message')}
         onRetry={this.props.onRetry}

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, Text } from '@/components/ui';
 import { matchUnit } from '@/domain/result/measurementDraft';
 import { MARKERS, type Marker } from '@/domain/result/units';
-import { SPACING } from '@/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme';
 
 import type { MeasurementFormValues } from './measurementForm';
 import { OptionPicker } from './OptionPicker';
@@ -39,6 +39,12 @@ export function MarkerPicker({ rowIndex }: { rowIndex: number }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  button: {
+    minWidth: MIN_TOUCH_SIZE,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
   label: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import { MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 const IsInRowContext = createContext(false);
 
@@ -28,6 +29,7 @@ export function Button({
   isDisabled,
 }: ButtonProps) {
   const { colors, tones } = useTheme();
+  const isLargeText = useIsLargeText();
   const isInRow = useContext(IsInRowContext);
   const { foreground, background } = {
     primary: { foreground: colors.onBrand, background: colors.brand },
@@ -47,7 +49,7 @@ export function Button({
       style={[styles.button, isInRow && styles.rowButton, { backgroundColor: background }]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={foreground} />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={foreground} />}
+      {icon && !isBusy && !isLargeText && <Icon name={icon} size={20} color={foreground} />}
       <Text variant="bodyStrong" color={foreground} isCentered style={styles.label}>
         {label}
       </Text>

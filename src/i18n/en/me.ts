@@ -142,7 +142,7 @@ export const me = {
       invalidRecord: {
         title: 'Part of this export is damaged',
         message:
-          'A value is missing or invalid. Use the original file, or export again.\n\n{{path}}',
+          'A value is missing or invalid. Use the original file, or export again.\n\nTechnical detail: {{path}}',
       },
       inconsistent: {
         title: 'This export’s records don’t fit together',

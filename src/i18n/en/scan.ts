@@ -10,7 +10,7 @@ export const scan = {
   signIn: {
     title: 'Sign in to scan',
     message:
-      'Our server needs to know that you’re a VIP before it reads a photo. Your results stay on this phone.',
+      'Our server needs to know that you have VIP before it reads a photo. Your results stay on this phone.',
     action: 'Sign in',
   },
   consent: {
