@@ -34,12 +34,12 @@ test('a new user confirms a dose from its reminder, and it is there after a relo
   });
   await press(page, 'I took it');
   await press(page, /^Confirm$/);
-  await expect(page.getByText(/^20:00 · Taken at 20:0/)).toBeVisible();
+  await expect(page.getByText(/^20:00 · Taken at\s20:0/)).toBeVisible();
 
   await page.reload();
 
   await expect(
-    page.getByRole('button', { name: /Buserelin 0.5 mL 20:00 · Taken at 20:0/ }),
+    page.getByRole('button', { name: /Buserelin 0.5 mL 20:00 · Taken at\s20:0/ }),
   ).toBeVisible();
 });
 

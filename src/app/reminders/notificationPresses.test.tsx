@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { seedPurchase } from '@dev/seeds/account';
 import { seedTriggerShot } from '@dev/seeds/cycle';
 import {
   advanceTime,
@@ -110,6 +111,24 @@ it('asks before it leaves a form with unsaved input, and then opens the dose', a
   await advanceTime();
 
   await press('Discard');
+  await advanceTime();
+
+  expect(screen.getByText('Step 1 of 2')).toBeOnTheScreen();
+});
+
+it('opens the dose from the second step of New Cycle', async () => {
+  const services = await renderToday({
+    medications: [TABLET],
+    seedMore: (_connection, _clock, _cycleId, fakes) => seedPurchase(fakes),
+  });
+  await openTab('Cycle');
+  await press('Cycle options');
+  await press('Start a new cycle');
+  await press(/^Natural/, 'radio');
+  await press('Continue');
+  await foregroundApp(services, { now: '2027-01-14T20:01:00Z' });
+
+  await pressNotification(services);
   await advanceTime();
 
   expect(screen.getByText('Step 1 of 2')).toBeOnTheScreen();

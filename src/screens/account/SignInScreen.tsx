@@ -1,9 +1,10 @@
-import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addMinutes } from '@/domain/time/instant';
 import { useAccount } from '@/hooks/queries/useAccount';
+import { useStepBack } from '@/hooks/useStepBack';
 import type { ScreenProps } from '@/navigation/types';
 import type { SignInChallenge } from '@/services/api';
 import { useServices } from '@/services/appServices';
@@ -12,8 +13,6 @@ import { showToast } from '@/store/toastStore';
 
 import { CodeStep, type SentCode } from './components/CodeStep';
 import { EmailStep } from './components/EmailStep';
-
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
@@ -32,11 +31,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   }, [isSignedIn, isFocused, navigation, t]);
 
   // The system's back button and gesture do what the header's does.
-  usePreventRemove(step === 'code' && !isSignedIn, ({ data }) =>
-    BACK_ACTION_TYPES.includes(data.action.type)
-      ? setStep('email')
-      : navigation.dispatch(data.action),
-  );
+  useStepBack(step === 'code' && !isSignedIn, () => setStep('email'));
 
   function showCodeStep(challenge: SignInChallenge): void {
     const resendAt = addMinutes(clock.getNow(), challenge.resendAfterSeconds / 60);

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { useEntitlement } from '@/hooks/queries/useEntitlement';
 import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSingleSubmit } from '@/hooks/useSingleSubmit';
+import { useStepBack } from '@/hooks/useStepBack';
 import type { ScreenProps } from '@/navigation/types';
 import { selectCycle } from '@/store/selectedCycleStore';
 
@@ -39,10 +39,8 @@ export function NewCycleScreen({ navigation }: ScreenProps<'NewCycle'>) {
   const isAllowed =
     createCycle.isSubmitted || (cycles.isSuccess && canStartCycle(cycles.data, isVip));
 
-  usePreventRemove(isAllowed && step.name !== 'protocol', ({ data }) =>
-    data.action.type === 'POP_TO'
-      ? navigation.dispatch(data.action)
-      : setStep({ name: step.name === 'plan' ? 'dates' : 'protocol' }),
+  useStepBack(isAllowed && step.name !== 'protocol', () =>
+    setStep({ name: step.name === 'plan' ? 'dates' : 'protocol' }),
   );
 
   const showPlan = form.handleSubmit((input) => {
