@@ -7,7 +7,7 @@ const CONTROL_SELECTOR = [
   ...['button', 'link', 'radio', 'checkbox', 'switch', 'tab'].map((role) => `[role=${role}]`),
 ].join();
 const BREAKABLE_QUANTITY_PATTERN =
-  /[\d.,]*\d (IU|mg|mcg|mL|mm|cm|kg|min|h|minutes|hours|days|weeks|AM|PM|am|pm|[a-zA-Zµ]+\/m?L)\b/g;
+  /\b\d[\d.,]* (IU|mg|mcg|mL|mm|cm|kg|min|h|minutes|hours|days|weeks|AM|PM|am|pm|[a-zA-Zµ]+\/m?L)\b/g;
 
 export async function listAxeViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })

@@ -11,6 +11,8 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 
 const MAX_CONTENT_WIDTH = 640;
+/** The header does not scroll, so its title stays on one line. */
+const MAX_TITLE_FONT_SCALE = 1.4;
 
 /** For the `contentContainerStyle` of a virtualised list that replaces the screen's scroll view. */
 export const { screenContent: SCREEN_CONTENT_STYLE } = StyleSheet.create({
@@ -116,7 +118,13 @@ export function StackScreen({
               </View>
               <View style={styles.stackTitle}>
                 {typeof title === 'string' ? (
-                  <Text role="heading" variant="subheading" isCentered numberOfLines={2}>
+                  <Text
+                    role="heading"
+                    variant="subheading"
+                    maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                    isCentered
+                    numberOfLines={2}
+                  >
                     {title}
                   </Text>
                 ) : (

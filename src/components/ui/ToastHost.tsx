@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStore } from '@/store/createStore';
 import { dismissToast, useToastStore, type Toast } from '@/store/toastStore';
-import { createStyles, RADII, SPACING } from '@/theme';
+import { createStyles, RADII, SPACING, useTheme } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -13,13 +13,17 @@ import { Touchable } from './Touchable';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
+/** Clears the header, whose Back and Add buttons are often the next thing pressed. */
+const TOP_OFFSET = 72;
 
 /** Each open sheet mounts a host, since it covers the root one. The last mounted host renders. */
 const useHostStore = createStore<{ hostIds: string[] }>({ hostIds: [] });
 
 function ToastCard({ toast }: { toast: Toast }) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { message, isError, action } = toast;
+  const foreground = isError ? colors.onDanger : colors.onBrand;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -29,13 +33,13 @@ function ToastCard({ toast }: { toast: Toast }) {
   }, [toast]);
 
   return (
-    <Animated.View entering={FadeInUp.duration(180)} style={styles.toast}>
+    <Animated.View
+      entering={FadeInUp.duration(180)}
+      style={[styles.toast, isError && styles.errorToast]}
+    >
       <Touchable onPress={dismissToast} style={styles.message}>
-        <Icon
-          name={isError ? 'alert-circle' : 'check-circle'}
-          tone={isError ? 'danger' : 'brand'}
-        />
-        <Text variant="captionStrong" style={styles.text}>
+        {isError && <Icon name="alert-circle" color={foreground} />}
+        <Text variant="captionStrong" color={foreground} style={styles.text}>
           {message}
         </Text>
       </Touchable>
@@ -47,7 +51,7 @@ function ToastCard({ toast }: { toast: Toast }) {
             action.onPress();
           }}
         >
-          <Text variant="bodyStrong" tone="brand">
+          <Text variant="bodyStrong" color={foreground} style={styles.actionLabel}>
             {action.label}
           </Text>
         </Touchable>
@@ -70,7 +74,7 @@ export function ToastHost() {
   }, [hostId]);
 
   return toast && isTopHost ? (
-    <View style={[styles.host, { top: insets.top + SPACING.sm }]}>
+    <View style={[styles.host, { top: insets.top + TOP_OFFSET }]}>
       <ToastCard toast={toast} />
     </View>
   ) : null;
@@ -80,13 +84,19 @@ const useStyles = createStyles(({ colors }) => ({
   host: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
   toast: {
     flexDirection: 'row',
-    borderWidth: 1,
     borderRadius: RADII.button,
-    borderColor: colors.brandBorder,
-    backgroundColor: colors.card,
+    backgroundColor: colors.brand,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.18)',
   },
-  message: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: 14 },
+  errorToast: { backgroundColor: colors.danger },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+  },
   text: { flex: 1 },
   action: { justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  actionLabel: { textDecorationLine: 'underline' },
 }));
