@@ -76,6 +76,11 @@ export const screenshots: Screenshot[] = [
   defineCycleScreenshot('sheet-end', ['Cycle options', /^End cycle/]),
   defineCycleScreenshot('sheet-delete', ['Cycle options', 'Delete cycle']),
   defineCycleScreenshot('task-new', ['Add task', 'Save']),
+  defineCycleScreenshot('task-discard', [
+    'Add task',
+    (page) => typeText(page, 'Title', 'Pharmacy'),
+    /^Back$/,
+  ]),
   defineCycleScreenshot('task-suggested', [/^Ultrasound/]),
   defineCycleScreenshot('trigger-form', [...enterTrigger, pickField(/^Exact time/, '00:30')]),
   defineCycleScreenshot('trigger-errors', ['Set your trigger time', 'Save']),

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { openTab, press, setSqlFault } from '../browser/actions';
+import { press } from '../browser/actions';
 import { openCycleRecord, scrollToHeading } from '../browser/journalActions';
 import type { Screenshot } from './screenshot';
 
@@ -26,12 +26,6 @@ const PREPARATIONS: Record<string, (page: Page) => Promise<void>> = {
   async 'summary-confirm'(page) {
     await openCycleRecord(page, SUMMARY);
     await press(page, 'Share as image');
-  },
-  async 'summary-load-failed'(page) {
-    await openTab(page, 'Cycle');
-    await page.getByRole('button', { name: SUMMARY }).waitFor();
-    await setSqlFault(page, 'readError');
-    await press(page, SUMMARY);
   },
 };
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { openTab, press, setSqlFault, typeText } from '../browser/actions';
+import { press, typeText } from '../browser/actions';
 import { openMilestoneCard, openMood, scrollToHeading } from '../browser/journalActions';
 import type { Screenshot } from './screenshot';
 
@@ -42,11 +42,6 @@ const PREPARATIONS: Record<string, (page: Page) => Promise<unknown>> = {
     await press(page, 'Switch cycle');
     await press(page, /^Long/, 'radio');
     await scrollToHeading(page, 'Through this cycle');
-  },
-  async 'load-failed'(page) {
-    await openTab(page, 'Me');
-    await setSqlFault(page, 'readError');
-    await press(page, /^Mood/);
   },
   month: (page) => openEntry(page, /^Read/),
   entry: (page) => openEntry(page, /11 January/),

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { setSqlFault } from '../browser/actions';
 import type { Screenshot } from './screenshot';
 import { chooseOption, runSteps, selectTab, type Step } from './steps';
@@ -5,18 +7,17 @@ import { chooseOption, runSteps, selectTab, type Step } from './steps';
 const FAULTS = { loading: 'readPending', error: 'readError' } as const;
 const QUERY_SETTLE_DURATION_MS = 600;
 
-/** The route to each screen that reads the database. Its last step runs with the fault set. */
+/**
+ * The route to each screen that reads the database when it opens. Its last step runs with the fault
+ * set. Other screens open on data that the previous screen has cached.
+ */
 const ROUTES: Record<string, Step[]> = {
-  today: [chooseOption(/Saturday 16/)],
   cycle: [selectTab('Cycle')],
-  'new-cycle': [selectTab('Cycle'), 'Cycle options', 'Start a new cycle'],
-  task: [selectTab('Cycle'), /^Ultrasound/],
   embryos: [selectTab('Cycle'), /^Eggs and embryos/],
   summary: [selectTab('Cycle'), /^Summary/],
   compare: [selectTab('Cycle'), /^Compare cycles/],
   meds: [selectTab('Meds')],
   medication: [selectTab('Meds'), /^Gonal-f · /],
-  'dose-history': [selectTab('Meds'), 'Dose history'],
   data: [selectTab('Data')],
   result: [selectTab('Data'), /^14.Jan/],
   'follicle-scan': [selectTab('Data'), chooseOption('Follicles'), /^14.Jan.*follicles/],
@@ -25,15 +26,32 @@ const ROUTES: Record<string, Step[]> = {
   'milestone-card': [/^Mood$/, /^Cycle started/],
 };
 
+/** Returns once no statement has run for `QUERY_SETTLE_DURATION_MS`. */
+async function waitForQueries(page: Page): Promise<void> {
+  const getStatementCount = () =>
+    page.evaluate(() => window.fakeServices.sqlDriver.getStatementCount());
+  let previousCount;
+  do {
+    previousCount = await getStatementCount();
+    await page.waitForTimeout(QUERY_SETTLE_DURATION_MS);
+  } while (previousCount !== (await getStatementCount()));
+}
+
+function waitForErrorState(page: Page): Promise<void> {
+  return page.getByRole('heading', { name: 'This didn’t load' }).waitFor();
+}
+
 export const screenshots: Screenshot[] = Object.entries(ROUTES).flatMap(([screen, steps]) =>
   Object.entries(FAULTS).map(([state, fault]) => ({
     name: `${screen}-${state}`,
-    scenario: 'stimulation',
+    scenario: screen === 'compare' ? 'twoCycles' : 'stimulation',
+    isLoading: state === 'loading',
     prepare: runSteps(
       ...steps.slice(0, -1),
-      (page) => page.waitForTimeout(QUERY_SETTLE_DURATION_MS),
+      waitForQueries,
       (page) => setSqlFault(page, fault),
       ...steps.slice(-1),
+      ...(state === 'error' ? [waitForErrorState] : []),
     ),
   })),
 );

@@ -77,7 +77,7 @@ async function captureVariant(page: Page, name: string, variant: Variant): Promi
 async function captureScreenshot(
   page: Page,
   appUrl: string,
-  { name, prepare, ...urlParameters }: Screenshot,
+  { name, prepare, isLoading, ...urlParameters }: Screenshot,
   variants: Variant[],
 ): Promise<void> {
   try {
@@ -85,6 +85,10 @@ async function captureScreenshot(
     await page.goto(`${appUrl}?${new URLSearchParams(urlParameters)}`);
     await page.getByRole('heading').first().waitFor();
     await prepare?.(page);
+    await page
+      .getByRole('progressbar', { name: 'Loading' })
+      .first()
+      .waitFor({ state: isLoading ? 'visible' : 'hidden' });
   } catch (error) {
     reportFailure(name, error);
   }

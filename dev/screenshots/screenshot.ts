@@ -9,6 +9,8 @@ export interface Screenshot {
   scenario?: string;
   now?: string;
   locale?: LocaleName;
+  /** The state to capture is a loading placeholder, which is otherwise waited out. */
+  isLoading?: boolean;
   /** Brings the app from its first screen to the state to capture. */
   prepare?(page: Page): Promise<void>;
 }

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { NotificationStatus } from '@/services/notificationScheduler';
 
-import { openTab, pickValue, press } from '../browser/actions';
+import { openTab, pickValue, press, setSqlFault } from '../browser/actions';
 import type { Screenshot } from './screenshot';
 
 async function changeDevice(
@@ -43,6 +43,7 @@ export const screenshots: Screenshot[] = [
   { name: 'trigger-late', scenario: 'triggerNight', now: '2027-01-17T22:05:00Z' },
   { name: 'first-day', scenario: 'firstDay' },
   { name: 'future-start', scenario: 'futureStart' },
+  { name: 'after-retrieval', scenario: 'embryos', now: '2027-01-22T10:00:00Z' },
   { name: 'negative-test', scenario: 'negativeTest' },
   { name: 'after-transfer', scenario: 'afterTransfer' },
   { name: 'positive-test', scenario: 'pregnant' },
@@ -80,6 +81,20 @@ export const screenshots: Screenshot[] = [
     name: 'zone-change',
     scenario: 'triggerNight',
     prepare: (page) => changeDevice(page, { zone: 'Europe/Athens' }),
+  },
+  {
+    name: 'load-failed',
+    scenario,
+    async prepare(page) {
+      await page.getByRole('radiogroup').waitFor();
+      await setSqlFault(page, 'readError');
+      await press(page, /Saturday 16/, 'radio');
+    },
+  },
+  {
+    name: 'task-done',
+    scenario: 'medications',
+    prepare: (page) => press(page, 'Ultrasound', 'checkbox'),
   },
   { name: 'settings', scenario, prepare: openReminderSettings },
   {

@@ -33,7 +33,7 @@ export const common = {
   saveFailed: 'That couldn’t be saved, and nothing was changed. Please try again.',
   loadFailed: {
     title: 'This didn’t load',
-    message: 'Your data is still on this phone. Please try again.',
+    message: 'Your data is still on this phone.',
   },
   startupFailed: {
     title: 'Tendril couldn’t open your data',

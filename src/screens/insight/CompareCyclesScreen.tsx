@@ -1,7 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
-import { EmptyState, QueryScreen, QueryState, StackScreen } from '@/components/ui';
+import {
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  QueryScreen,
+  SCREEN_CONTENT_STYLE,
+  StackScreen,
+} from '@/components/ui';
 import type { Cycle } from '@/domain/cycle/types';
 import { findDefaultCounterpart } from '@/domain/insight/comparison';
 import { useCycleReportPair } from '@/hooks/queries/useCycleReports';
@@ -18,7 +26,13 @@ function PairComparison({ cycles, initialPair }: { cycles: Cycle[]; initialPair:
   return (
     <StackScreen title={t('insight.compare.title')} isScrollable={false}>
       <CyclePairPicker cycles={cycles} pair={pair} onChange={setPair} />
-      <QueryState query={query}>{(reports) => <ComparisonContent reports={reports} />}</QueryState>
+      {query.isSuccess ? (
+        <ComparisonContent reports={query.data} />
+      ) : (
+        <ScrollView contentContainerStyle={SCREEN_CONTENT_STYLE}>
+          {query.isError ? <ErrorState onRetry={query.refetch} /> : <LoadingState />}
+        </ScrollView>
+      )}
     </StackScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { scenario as embryos } from '@dev/scenarios/embryos.scenario';
 import { scenario as negativeTest } from '@dev/scenarios/negativeTest.scenario';
 import { scenario as futureStart } from '@dev/scenarios/futureStart.scenario';
 import { scenario as triggerNight } from '@dev/scenarios/triggerNight.scenario';
@@ -37,6 +38,27 @@ describe('stage', () => {
     expect(screen.queryByText(/^Day$|Good morning/)).toBeNull();
   });
 
+  it('counts the day of the retrieval as day 0', async () => {
+    await renderApp({ ...embryos, now: '2027-01-24T10:00:00Z' });
+
+    expect(screen.getByLabelText('5 days ago')).toBeOnTheScreen();
+  });
+
+  it('does not call a logged trigger shot an estimate', async () => {
+    await renderApp({
+      now: '2027-01-18T09:00:00Z',
+      async seed(connection, clock) {
+        await seedProfile(connection);
+        const options = { startDate: '2027-01-06', currentStage: 'stimulation' };
+        const { id: cycleId } = await seedCycle(connection, clock, options);
+        const dueAt = '2027-01-17T21:30:00Z';
+        await seedTriggerShot(connection, clock, { cycleId, dueAt, takenAt: dueAt });
+      },
+    });
+
+    expect(screen.getByText(/^Your trigger shot is logged/)).toBeOnTheScreen();
+  });
+
   it('asks again on the next day whether the next stage has begun', async () => {
     const services = await renderToday();
     await foregroundApp(services, { now: '2027-01-27T09:00:00Z' });
@@ -45,7 +67,7 @@ describe('stage', () => {
 
     await foregroundApp(services, { now: '2027-01-28T09:00:00Z' });
 
-    expect(screen.getByText('Next is Stimulation, estimated for Wed 27 Jan.')).toBeOnTheScreen();
+    expect(screen.getByText('Next: Stimulation, estimated for Wed 27 Jan.')).toBeOnTheScreen();
   });
 });
 

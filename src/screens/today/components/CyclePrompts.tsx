@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { getStageName } from '@/components/cycle/cycleLabels';
 import { StageDoneSheet } from '@/components/cycle/StageDoneSheet';
 import { Banner } from '@/components/ui';
-import type { CycleDetail } from '@/domain/cycle/types';
+import type { CycleDetail, Stage } from '@/domain/cycle/types';
 import type { AgendaItem } from '@/domain/today/agenda';
 import { findDueStage, isTriggerTimeDue } from '@/domain/today/stageSummary';
 import { useToday } from '@/hooks/useClock';
@@ -27,20 +27,33 @@ function NextStageQuestion({ cycle }: { cycle: CycleDetail }) {
   const [postponedDates, setPostponedDates] = useSetting(POSTPONED_STAGES_SETTING);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const stage = findDueStage(cycle, today);
+
+  function getQuestionText({ type, plannedStart }: Stage) {
+    if (type === 'trigger' && cycle.triggerShot?.takenAt) {
+      return {
+        title: t('today.stage.triggerQuestion'),
+        message: t('today.stage.triggerQuestionDetail'),
+      };
+    }
+    return {
+      title: t('today.stage.question'),
+      message: t(
+        `today.stage.${plannedStart === today ? 'questionDetailToday' : 'questionDetail'}`,
+        {
+          stage: getStageName(cycle.protocol, type),
+          date: formatDate(plannedStart, 'medium'),
+        },
+      ),
+    };
+  }
+
   return (
     <>
       {stage && postponedDates[stage.id] !== today && (
         <Banner
           icon="flag-outline"
           tone="brand"
-          title={t('today.stage.question')}
-          message={t(
-            `today.stage.${stage.plannedStart === today ? 'questionDetailToday' : 'questionDetail'}`,
-            {
-              stage: getStageName(cycle.protocol, stage.type),
-              date: formatDate(stage.plannedStart, 'medium'),
-            },
-          )}
+          {...getQuestionText(stage)}
           actions={[
             {
               label: t('today.stage.notYet'),

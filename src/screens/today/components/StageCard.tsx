@@ -6,7 +6,7 @@ import { getStageName } from '@/components/cycle/cycleLabels';
 import { OutcomeIcon } from '@/components/cycle/OutcomeIcon';
 import { Badge, Card, Column, Row, Text, Touchable } from '@/components/ui';
 import { getCycleDay } from '@/domain/cycle/progress';
-import type { CycleDetail } from '@/domain/cycle/types';
+import type { CycleDetail, StageType } from '@/domain/cycle/types';
 import { summarizeStage, type StageSummary } from '@/domain/today/stageSummary';
 import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -16,6 +16,8 @@ import { StageRing } from './StageRing';
 
 /** The ring has a fixed size, so its text grows very little. */
 const RING_FONT_SCALE = 1.15;
+/** Clinics count a procedure's day as day 0, so "Day 6" would contradict a day 5 embryo. */
+const PROCEDURE_STAGES: readonly StageType[] = ['retrieval', 'transfer'];
 
 function RingCaption({ text }: { text: string }) {
   return (
@@ -25,8 +27,27 @@ function RingCaption({ text }: { text: string }) {
   );
 }
 
+function ElapsedRing({ progress, count }: { progress: number; count: number }) {
+  const { t } = useTranslation();
+  return (
+    <StageRing progress={progress} label={t('today.stage.elapsedLabel', { count })}>
+      <Text variant="display" tone="brand" maxFontSizeMultiplier={RING_FONT_SCALE}>
+        {count}
+      </Text>
+      <RingCaption text={t('today.stage.elapsedUnit', { count })} />
+    </StageRing>
+  );
+}
+
 function SummaryRing({ summary }: { summary: StageSummary }) {
   const { t } = useTranslation();
+  if (
+    summary.type === 'inProgress' &&
+    summary.day > 1 &&
+    PROCEDURE_STAGES.includes(summary.stage.type)
+  ) {
+    return <ElapsedRing progress={summary.progress} count={summary.day - 1} />;
+  }
   const isCountdown = summary.type === 'countdown';
   const count = isCountdown ? summary.remainingDays : summary.day;
   return (
