@@ -219,3 +219,15 @@ def test_range_beside_a_value_in_a_card():
     """
 
     assert describe_results(report) == ["E2 250 pg/mL 2026-03-14", "HCG 830 mIU/mL 2026-03-14"]
+
+
+def test_second_line_of_a_label_does_not_name_the_next_row():
+    report = """
+        Test              Result    Unit
+        Estradiol         250       pg/mL
+        (E2)
+        Serum             0.8       ng/mL
+        Progesterone
+    """
+
+    assert describe_results(report) == ["E2 250 pg/mL", "P4 0.8 ng/mL"]

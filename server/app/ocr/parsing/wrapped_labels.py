@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Mapping, Sequence
-from itertools import pairwise
+from itertools import pairwise, product
 
 from app.ocr.markers import Marker
 from app.ocr.parsing.analytes import identify_analyte
@@ -18,11 +18,15 @@ _HYDROXY_ONLY = re.compile(r"^\W*(?:17)?\W*(?:alpha|a)?\W*(?:[o0]h|hydroxy)?\W*$
 
 
 def join_wrapped_labels(lines: Sequence[Line], entries: Mapping[Line, list[Entry]]) -> None:
+    second_lines: set[Entry] = set()
     for upper_line, lower_line in pairwise(lines):
-        for upper in entries[upper_line]:
-            for lower in entries[lower_line]:
-                if _is_stacked(upper, lower) and not (upper.has_number and lower.has_number):
-                    _join_labels(upper, lower)
+        for upper, lower in product(entries[upper_line], entries[lower_line]):
+            is_two_results = upper.has_number and lower.has_number
+            if upper in second_lines or is_two_results or not _is_stacked(upper, lower):
+                continue
+            _join_labels(upper, lower)
+            if upper.has_number and lower.marker is upper.marker:
+                second_lines.add(lower)
 
 
 def _is_stacked(upper: Entry, lower: Entry) -> bool:
