@@ -48,7 +48,12 @@ def choose_inline_values(entry: Entry, header: Header) -> list[ValueChoice]:
     )
     has_unit = get_following_unit(value, tokens) is not None
     is_outside_table = has_result_column and (not has_unit or value.cell is entry.labels[-1].cell)
-    is_doubtful = has_rival or is_outside_table or _is_followed_by_prose(value, tokens)
+    # With the header unread, a dated number before another number may be a previous result.
+    between = tokens[tokens.index(value) : tokens.index(numbers[-1])]
+    may_be_previous = bool(select_tokens(between, TokenKind.DATE))
+    is_doubtful = (
+        has_rival or may_be_previous or is_outside_table or _is_followed_by_prose(value, tokens)
+    )
     return [
         ValueChoice(value, tokens, is_certain=not is_doubtful and (has_unit or value is numbers[0]))
     ]
