@@ -9,7 +9,11 @@ it.each([
 });
 
 it('puts names that start with the text first', () => {
-  expect(suggestMedications('gest').map(({ name }) => name).slice(0, 2)).toEqual(['Gestone', 'Progesterone in oil']);
+  expect(
+    suggestMedications('gest')
+      .map(({ name }) => name)
+      .slice(0, 2),
+  ).toEqual(['Gestone', 'Progesterone in oil']);
 });
 
 it('suggests nothing for blank text', () => {

@@ -31,12 +31,23 @@ describe('listDoses', () => {
   it('keeps the alternation and the wall-clock time after a late log and DST', () => {
     const record = buildMedication(
       { frequency: 'every_other_day', times: ['08:00'], startDate: '2027-03-12' },
-      { logs: [buildDoseLog({ date: '2027-03-12', time: '08:00' }, { takenAt: '2027-03-12T18:00:00Z' })] },
+      {
+        logs: [
+          buildDoseLog({ date: '2027-03-12', time: '08:00' }, { takenAt: '2027-03-12T18:00:00Z' }),
+        ],
+      },
     );
 
-    const doses = listDoses([record], { start: '2027-03-13', end: '2027-03-17' }, 'America/New_York');
+    const doses = listDoses(
+      [record],
+      { start: '2027-03-13', end: '2027-03-17' },
+      'America/New_York',
+    );
 
-    expect(doses.map((dose) => dose.dueAt)).toEqual(['2027-03-14T12:00:00Z', '2027-03-16T12:00:00Z']);
+    expect(doses.map((dose) => dose.dueAt)).toEqual([
+      '2027-03-14T12:00:00Z',
+      '2027-03-16T12:00:00Z',
+    ]);
   });
 
   it('keeps a dose taken in another zone taken', () => {
@@ -47,11 +58,17 @@ describe('listDoses', () => {
 
     const doses = listDosesOn(record, '2027-06-10', 'America/New_York');
 
-    expect(doses.map((dose) => getDoseStatus(dose, '2027-06-10T18:00:00Z'))).toEqual(['taken', 'upcoming']);
+    expect(doses.map((dose) => getDoseStatus(dose, '2027-06-10T18:00:00Z'))).toEqual([
+      'taken',
+      'upcoming',
+    ]);
   });
 
   it('orders the doses of several medications by due time', () => {
-    const records = [buildMedication({ times: ['20:00'] }), buildMedication({ times: ['21:00', '07:00'] })];
+    const records = [
+      buildMedication({ times: ['20:00'] }),
+      buildMedication({ times: ['21:00', '07:00'] }),
+    ];
 
     const doses = listDoses(records, { start: '2027-01-10', end: '2027-01-10' }, 'UTC');
 
@@ -90,7 +107,11 @@ describe('getDoseStatus', () => {
   });
 
   it('returns notRecorded for a day before the medication was entered', () => {
-    const [dose] = listDosesOn(buildMedication({}, { enteredOn: '2027-01-14' }), '2027-01-13', 'UTC');
+    const [dose] = listDosesOn(
+      buildMedication({}, { enteredOn: '2027-01-14' }),
+      '2027-01-13',
+      'UTC',
+    );
 
     expect(getDoseStatus(dose, '2027-01-14T09:00:00Z')).toBe('notRecorded');
   });

@@ -3,7 +3,8 @@ import { buildDoseLog } from '@dev/testing/medication';
 import { listPreviousInjections } from './injectionSites';
 
 const LOGS = ['left_thigh', 'right_thigh', 'left_lower_belly', 'right_lower_belly'].map(
-  (injectionSite, index) => buildDoseLog({ date: `2027-01-${14 - index}`, time: '20:00' }, { injectionSite }),
+  (injectionSite, index) =>
+    buildDoseLog({ date: `2027-01-${14 - index}`, time: '20:00' }, { injectionSite }),
 );
 
 function listSites(log) {

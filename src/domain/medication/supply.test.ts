@@ -14,7 +14,11 @@ function buildLog(date, fields) {
 
 describe('getRemainingAmount', () => {
   it.each([
-    ['subtracts each log’s own amount', [buildLog('2027-01-12', { doseAmount: 300 }), buildLog('2027-01-13')], 375],
+    [
+      'subtracts each log’s own amount',
+      [buildLog('2027-01-12', { doseAmount: 300 }), buildLog('2027-01-13')],
+      375,
+    ],
     ['ignores a dose taken before the count', [buildLog('2027-01-11')], 900],
     ['ignores a skipped dose', [buildLog('2027-01-13', { status: 'skipped', takenAt: null })], 900],
     ['stops at 0', [buildLog('2027-01-13', { doseAmount: 1000 })], 0],
@@ -29,7 +33,10 @@ describe('adjustSupply', () => {
     ['does not subtract an earlier overdraft from a refill', 'refill', 100, 300],
     ['replaces what remains with a count', 'count', 900, 300],
   ])('%s', (_, kind, countedAmount, expected) => {
-    const record = buildMedication({}, { supply: buildSupply(countedAmount), logs: [buildLog('2027-01-13')] });
+    const record = buildMedication(
+      {},
+      { supply: buildSupply(countedAmount), logs: [buildLog('2027-01-13')] },
+    );
 
     const supply = adjustSupply(record, { kind, amount: 300, unit: 'IU' }, CLOCK);
 
@@ -44,13 +51,16 @@ describe('forecastSupply', () => {
     [{ doseAmount: 0.1 }, 0.3, '2027-01-16', '2027-01-17'],
     [{ times: ['10:00', '20:00'] }, 675, '2027-01-14', '2027-01-15'],
     [{ frequency: 'every_other_day' }, 450, '2027-01-16', '2027-01-18'],
-  ])('for %j and %d finds the last fully covered day', (prescription, amount, lastCoveredDate, shortfallDate) => {
-    expect(forecastSupply(buildMedication(prescription), buildSupply(amount), CLOCK)).toEqual({
-      status: 'short',
-      lastCoveredDate,
-      shortfallDate,
-    });
-  });
+  ])(
+    'for %j and %d finds the last fully covered day',
+    (prescription, amount, lastCoveredDate, shortfallDate) => {
+      expect(forecastSupply(buildMedication(prescription), buildSupply(amount), CLOCK)).toEqual({
+        status: 'short',
+        lastCoveredDate,
+        shortfallDate,
+      });
+    },
+  );
 
   it.each([
     ['complete', { endDate: '2027-01-15' }, buildSupply(450)],
@@ -67,7 +77,13 @@ describe('isShortfallNear', () => {
     ['Saturday', '2027-01-16', '2027-01-11', '2027-01-12'],
     ['Sunday', '2027-01-17', '2027-01-11', '2027-01-12'],
     ['Monday', '2027-01-18', '2027-01-14', '2027-01-15'],
-  ])('for a %s shortfall on %s is false on %s and true on %s', (_, shortfallDate, dayBefore, firstDay) => {
-    expect([dayBefore, firstDay].map((today) => isShortfallNear(shortfallDate, today))).toEqual([false, true]);
-  });
+  ])(
+    'for a %s shortfall on %s is false on %s and true on %s',
+    (_, shortfallDate, dayBefore, firstDay) => {
+      expect([dayBefore, firstDay].map((today) => isShortfallNear(shortfallDate, today))).toEqual([
+        false,
+        true,
+      ]);
+    },
+  );
 });

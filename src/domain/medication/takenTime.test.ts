@@ -2,7 +2,8 @@ import { buildClock } from '@dev/testing/medication';
 
 import { getDefaultTakenAt, resolveTakenTime } from './takenTime';
 
-const toJanuaryInstant = (dayAndTime) => dayAndTime && `2027-01-${dayAndTime.replace(' ', 'T')}:00Z`;
+const toJanuaryInstant = (dayAndTime) =>
+  dayAndTime && `2027-01-${dayAndTime.replace(' ', 'T')}:00Z`;
 
 it.each([
   ['now for a missed dose of today', '14 08:00', '14 22:00', '14 22:00'],

@@ -21,11 +21,15 @@ describe.each(['en-US', 'de-DE'])('in %s', (locale) => {
     ['0.25', 0.25],
     [' 37,5 ', 37.5],
   ])('reads the dose "%s" as %d', (doseAmount, expected) => {
-    expect(parseForm({ prescription: { doseAmount } }, locale).data.prescription.doseAmount).toBe(expected);
+    expect(parseForm({ prescription: { doseAmount } }, locale).data.prescription.doseAmount).toBe(
+      expected,
+    );
   });
 
   it.each(['1.2.3', '75abc', '-5'])('refuses the dose "%s"', (doseAmount) => {
-    expect(parseForm({ prescription: { doseAmount } }, locale).error.issues[0].message).toMatch(/^Enter a number/);
+    expect(parseForm({ prescription: { doseAmount } }, locale).error.issues[0].message).toMatch(
+      /^Enter a number/,
+    );
   });
 });
 
@@ -52,5 +56,8 @@ it.each([
 });
 
 it('trims the name and stores blank notes as null', () => {
-  expect(parseForm({ name: ' Menopur ', notes: ' ' }).data).toMatchObject({ name: 'Menopur', notes: null });
+  expect(parseForm({ name: ' Menopur ', notes: ' ' }).data).toMatchObject({
+    name: 'Menopur',
+    notes: null,
+  });
 });
