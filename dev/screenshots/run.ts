@@ -85,10 +85,12 @@ async function captureScreenshot(
     await page.goto(`${appUrl}?${new URLSearchParams(urlParameters)}`);
     await page.getByRole('heading').first().waitFor();
     await prepare?.(page);
+    await page.waitForTimeout(SETTLE_DURATION_MS);
+    // A placeholder is invisible until it fades in, so a role query would miss it.
     await page
-      .getByRole('progressbar', { name: 'Loading' })
+      .locator('[role=progressbar][aria-label=Loading]')
       .first()
-      .waitFor({ state: isLoading ? 'visible' : 'hidden' });
+      .waitFor({ state: isLoading ? 'attached' : 'detached' });
   } catch (error) {
     reportFailure(name, error);
   }

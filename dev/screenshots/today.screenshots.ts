@@ -92,9 +92,14 @@ export const screenshots: Screenshot[] = [
     },
   },
   {
-    name: 'task-done',
-    scenario: 'medications',
-    prepare: (page) => press(page, 'Ultrasound', 'checkbox'),
+    name: 'dose-logged',
+    scenario,
+    async prepare(page) {
+      await press(page, /^Gonal-f/);
+      await press(page, 'I took it');
+      await press(page, /^Confirm$/);
+      await page.getByRole('dialog').waitFor({ state: 'detached' });
+    },
   },
   { name: 'settings', scenario, prepare: openReminderSettings },
   {

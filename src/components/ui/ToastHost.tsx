@@ -14,7 +14,7 @@ import { Touchable } from './Touchable';
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
 /** Clears the header, whose Back and Add buttons are often the next thing pressed. */
-const TOP_OFFSET = 72;
+const TOP_OFFSET = 80;
 
 /** Each open sheet mounts a host, since it covers the root one. The last mounted host renders. */
 const useHostStore = createStore<{ hostIds: string[] }>({ hostIds: [] });
