@@ -3,9 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { triggerShotTable } from '@/db/cycleTables';
 import { doseLogTable } from '@/db/medicationRepository';
 import { seedProfile } from '@dev/seeds/profile';
-import { enterTriggerShot } from '@dev/testing/cycleTab';
 import {
-  advanceTime,
+  chooseMenuAction,
+  completeStage,
+  enterTriggerShot,
+  recordOutcome,
+} from '@dev/testing/cycleTab';
+import {
   foregroundApp,
   openTab,
   pickValue,
@@ -23,11 +27,10 @@ async function startCycle(protocolName) {
   await press('Start this cycle');
 }
 
-async function completeStage(services, date) {
+async function completeStageOn(services, date) {
   await foregroundApp(services, { now: `${date}T15:00:00Z` });
   await openTab('Cycle');
-  await press('Stage done');
-  await press('Mark as done');
+  await completeStage();
 }
 
 async function addMedication(name, amount) {
@@ -55,16 +58,10 @@ async function takeEveningDose(services, date, title) {
   await confirmTwice();
 }
 
-async function recordOutcome(name) {
-  await press(/^Record outcome/);
-  await press(name, 'radio');
-  await press('Save');
-}
-
 async function stimulateWithTwoDoseChanges(services) {
   await press('Start cycle');
   await startCycle(/^Antagonist/);
-  await completeStage(services, '2027-01-08');
+  await completeStageOn(services, '2027-01-08');
   await addMedication('Gonal-f', '225');
   await takeEveningDose(services, '2027-01-08', 'Gonal-f 225 IU');
   await changeGonalFDose(services, '2027-01-09', '300');
@@ -74,7 +71,7 @@ async function stimulateWithTwoDoseChanges(services) {
 }
 
 async function takeDualTrigger(services) {
-  await completeStage(services, '2027-01-17');
+  await completeStageOn(services, '2027-01-17');
   await enterTriggerShot('21:30');
   await press('Add a second medication');
   await press('Buserelin');
@@ -89,33 +86,30 @@ async function takeDualTrigger(services) {
 }
 
 async function freezeEmbryoAndEndCycle(services) {
-  await completeStage(services, '2027-01-19');
-  await completeStage(services, '2027-01-24');
+  await completeStageOn(services, '2027-01-19');
+  await completeStageOn(services, '2027-01-24');
   await press(/Eggs and embryos/);
   await press('Add an embryo');
   await press('Day 5', 'radio');
   await press('Save');
   await press('Back');
   await recordOutcome(/^Freeze-all/);
-  await press('Cycle options');
-  await press(/^End cycle/);
-  await advanceTime();
+  await chooseMenuAction(/^End cycle/);
   await press(/^End cycle$/);
 }
 
 async function transferFrozenEmbryo(services) {
   await foregroundApp(services, { now: '2027-02-10T09:00:00Z' });
-  await press('Cycle options');
-  await press(/^Start a new cycle/);
+  await chooseMenuAction(/^Start a new cycle/);
   await startCycle(/^Frozen transfer/);
   await foregroundApp(services, { now: '2027-02-24T09:00:00Z' });
   await addMedication('Cyclogest', '400');
-  await completeStage(services, '2027-03-01');
+  await completeStageOn(services, '2027-03-01');
   await press(/Eggs and embryos/);
   await press(/^Embryo 1/);
   await press('Use for this transfer');
   await press('Back');
-  await completeStage(services, '2027-03-01');
+  await completeStageOn(services, '2027-03-01');
 }
 
 it('follows a freeze-all cycle and a frozen transfer to a pregnancy with reminders', async () => {
@@ -125,7 +119,7 @@ it('follows a freeze-all cycle and a frozen transfer to a pregnancy with reminde
   await takeDualTrigger(services);
   await freezeEmbryoAndEndCycle(services);
   await transferFrozenEmbryo(services);
-  await completeStage(services, '2027-03-11');
+  await completeStageOn(services, '2027-03-11');
   await recordOutcome(/^Positive test/);
   services.clock.setNow('2027-03-15T09:00:00Z');
   await relaunchApp(services);

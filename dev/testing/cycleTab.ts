@@ -6,7 +6,7 @@ import type { ClockReading, TimeOfDay } from '@/domain/time/types';
 import type { FakeServiceOptions, FakeServices } from '../fakes';
 import { seedCycle } from '../seeds/cycle';
 import { seedProfile } from '../seeds/profile';
-import { openTab, pickValue, press, renderApp, typeText } from './renderApp';
+import { advanceTime, openTab, pickValue, press, renderApp, typeText } from './renderApp';
 
 interface CycleTabOptions extends FakeServiceOptions {
   cycleOptions?: Parameters<typeof seedCycle>[2];
@@ -42,4 +42,22 @@ export async function enterTriggerShot(time: TimeOfDay): Promise<void> {
 
 export function expectButton(name: string | RegExp): void {
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+}
+
+export async function completeStage(): Promise<void> {
+  await press('Stage done');
+  await press('Mark as done');
+}
+
+export async function chooseMenuAction(name: RegExp): Promise<void> {
+  await press('Cycle options');
+  await press(name);
+  // The action's own sheet starts to open only after the menu has left.
+  await advanceTime();
+}
+
+export async function recordOutcome(name: RegExp): Promise<void> {
+  await press(/^Record outcome/);
+  await press(name, 'radio');
+  await press('Save');
 }

@@ -3,35 +3,17 @@ import { Linking } from 'react-native';
 
 import { seedCycle, seedTriggerShot } from '@dev/seeds/cycle';
 import { seedMedication } from '@dev/seeds/medication';
-import { enterTriggerShot, expectButton, openCycle } from '@dev/testing/cycleTab';
 import {
-  advanceTime,
-  foregroundApp,
-  openTab,
-  pickValue,
-  press,
-  relaunchApp,
-} from '@dev/testing/renderApp';
+  chooseMenuAction,
+  completeStage,
+  enterTriggerShot,
+  expectButton,
+  openCycle,
+  recordOutcome,
+} from '@dev/testing/cycleTab';
+import { foregroundApp, openTab, pickValue, press, relaunchApp } from '@dev/testing/renderApp';
 
 import { listCycleDetails } from '@/db/cycleRepository';
-
-async function completeStage() {
-  await press('Stage done');
-  await press('Mark as done');
-}
-
-async function chooseMenuAction(name) {
-  await press('Cycle options');
-  await press(name);
-  // The action's own sheet starts to open only after the menu has left.
-  await advanceTime();
-}
-
-async function recordOutcome(name) {
-  await press(/^Record outcome/);
-  await press(name, 'radio');
-  await press('Save');
-}
 
 it('follows a whole cycle to its outcome, and shows it after a relaunch', async () => {
   const services = await openCycle({
