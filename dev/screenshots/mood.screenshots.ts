@@ -17,6 +17,8 @@ async function showStyle(page: Page, title: string, style: string, message: stri
   await openMilestoneCard(page, title);
   await press(page, 'Arch', 'radio');
   await press(page, /^Subscribe/);
+  await page.getByText('VIP is on').waitFor();
+  await page.getByText('VIP is on').waitFor({ state: 'detached' });
   await page.getByRole('radio', { name: style, exact: true }).click();
   await typeText(page, 'Message', message);
 }
