@@ -1,7 +1,7 @@
 import pytest
 from PIL import ExifTags, Image
 
-from app.ocr.imaging.decoding import CorruptImageError, decode_image
+from app.ocr.imaging.decoding import CorruptImageError, ImageTooLargeError, decode_image, open_image
 from tests.ocr.images import build_blank_image, encode_image
 
 
@@ -37,3 +37,28 @@ def test_rejects_a_truncated_png():
 
     with pytest.raises(CorruptImageError):
         decode_image(content[: len(content) // 2])
+
+
+def test_rejects_a_truncated_png_of_32_megapixels():
+    content = build_blank_image((8000, 4000))
+
+    with pytest.raises(CorruptImageError):
+        decode_image(content[: len(content) // 2])
+
+
+def test_rejects_a_side_of_more_than_32000_pixels():
+    with pytest.raises(ImageTooLargeError):
+        open_image(build_blank_image((32_001, 1)))
+
+
+def test_rejects_a_progressive_jpeg_that_exceeds_the_decoder_memory_limit():
+    content = encode_image(Image.new("CMYK", (4000, 3200)), "JPEG", progressive=True)
+
+    with pytest.raises(ImageTooLargeError):
+        open_image(content)
+
+
+def test_accepts_a_baseline_jpeg_of_the_same_size():
+    content = encode_image(Image.new("CMYK", (4000, 3200)), "JPEG")
+
+    assert open_image(content).size == (4000, 3200)
