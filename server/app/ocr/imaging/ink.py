@@ -4,7 +4,7 @@ import cv2
 import numpy as np
 from cv2.typing import MatLike
 
-POLARITY_SAMPLE_PIXEL_COUNT = 500_000
+POLARITY_SAMPLE_PIXEL_COUNT = 200_000
 MIN_INK_CONTRAST = 22
 
 
@@ -17,7 +17,7 @@ def normalize_polarity(image: MatLike) -> MatLike:
     """Invert `image` if its fine detail is lighter than its background, as in dark themes."""
     step = max(1, round((image.size / POLARITY_SAMPLE_PIXEL_COUNT) ** 0.5))
     sample = np.ascontiguousarray(image[::step, ::step])
-    detail = sample.astype(np.float32) - cv2.medianBlur(sample, 21)
+    detail = sample.astype(np.float32) - cv2.medianBlur(sample, 15)
     return cv2.bitwise_not(image) if (detail * detail * detail).sum() > 0 else image
 
 

@@ -17,6 +17,7 @@ from app.ocr.recognition.tesseract import Language, SegmentationMode
 from app.ocr.text import Cell
 
 ENGLISH = Rendering()
+ENGLISH_CONDENSED = Rendering(stretch=0.8)
 CHINESE = Rendering(Language.CHINESE, sharpening=0.7)
 ENGLISH_RETRIES = (
     Rendering(height=44, sharpening=2.5, spreads_glyphs=True),
@@ -28,6 +29,7 @@ CHINESE_RETRIES = (
     Rendering(Language.CHINESE, SegmentationMode.RAW_LINE, sharpening=0),
 )
 MAX_SEGMENT_COUNT = 600
+MIN_CONDENSED_ASPECT_RATIO = 4.5
 PROBE_COUNT = 5
 LEGIBLE_SCORE = 0.6
 DECISIVE_SCORE = 0.75
@@ -50,18 +52,25 @@ def read_page(page: Page) -> tuple[Page, list[Cell]]:
     """Return the page the right way up, and its text."""
     probe = _find_best_probe(page)
     page = probe.page
-    readings = dict(probe.readings) if probe.rendering is ENGLISH else {}
+    readings = dict(probe.readings) if probe.rendering is ENGLISH_CONDENSED else {}
     boxes = sorted(page.segments, key=lambda box: -box.width)[:MAX_SEGMENT_COUNT]
-    readings |= {box: read_region(page.image, box, ENGLISH) for box in boxes if box not in readings}
+    readings |= {box: _read_english(page, box) for box in boxes if box not in readings}
     character_count = sum(map(_count_chinese_characters, probe.readings.values()))
     is_chinese = character_count >= 6 or _has_chinese_text(page, readings)
     improve_reading = _reread_as_chinese if is_chinese else _reread_as_english
     return page, [cell for box in boxes if (cell := improve_reading(page, box, readings[box]))]
 
 
+def _read_english(page: Page, box: Box) -> Cell | None:
+    """Recognition time is proportional to width, so a long segment is first read condensed."""
+    if box.width > MIN_CONDENSED_ASPECT_RATIO * box.height:
+        return read_region(page.image, box, ENGLISH_CONDENSED)
+    return read_region(page.image, box, ENGLISH)
+
+
 def _find_best_probe(page: Page) -> Probe:
     probes = []
-    for rendering, is_turned in product((ENGLISH, CHINESE), (False, True)):
+    for rendering, is_turned in product((ENGLISH_CONDENSED, CHINESE), (False, True)):
         candidate = page.rotate_half_turn() if is_turned else page
         boxes = _select_probe_boxes(candidate)
         readings = {box: read_region(candidate.image, box, rendering) for box in boxes}

@@ -67,6 +67,8 @@ def load_engine(language: Language) -> int:
     if library.TessBaseAPIInit3(engine, None, language.encode()) != 0:
         raise RuntimeError(f"Tesseract language data '{language}' is not installed")
     library.TessBaseAPISetVariable(engine, b"tessedit_do_invert", b"0")
+    # Pitch detection serves only the legacy recognizer.
+    library.TessBaseAPISetVariable(engine, b"textord_all_prop", b"1")
     library.TessBaseAPISetVariable(engine, b"user_defined_dpi", b"300")
     return engine
 

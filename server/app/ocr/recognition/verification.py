@@ -26,6 +26,7 @@ OMISSION_WEIGHT = 0.35
 CONTRADICTED_WEIGHT = 0.1
 """For a reading that lacks a decimal mark which is plainly in the image."""
 MIN_UNANIMOUS_WEIGHT = 3.2
+MIN_CONFIRMING_CONFIDENCE = 0.9
 SHAPE_RENDERING = Rendering(height=48, sharpening=2.5)
 
 
@@ -37,10 +38,8 @@ class Witness:
     """Tesseract's word boxes sometimes clip a digit, so some witnesses do not rely on them."""
 
 
-CONFIRMING_WITNESSES = (
-    Witness(Rendering(height=44, sharpening=3, cleans_digits=True), is_whole_cell=True),
-    Witness(Rendering(stretch=1.12, sharpening=2.5, cleans_digits=True)),
-)
+SECOND_WITNESS = Witness(Rendering(height=44, sharpening=3, cleans_digits=True), is_whole_cell=True)
+THIRD_WITNESS = Witness(Rendering(stretch=1.12, sharpening=2.5, cleans_digits=True))
 TIE_BREAKING_WITNESSES = (
     Witness(Rendering(height=38, gamma=0.7, sharpening=3, cleans_digits=True)),
     Witness(Rendering(height=44, sharpening=2.5, cleans_digits=True, spreads_glyphs=True)),
@@ -70,6 +69,9 @@ def verify_token(
     image: MatLike, token: Token, parse: Callable[[str], Value | None]
 ) -> Verdict[Value] | None:
     """Return the value that most readings of `token` parse to, or None if none parses."""
+    second_reading = _reread_token(image, token, SECOND_WITNESS)
+    if _is_confirmed(token, second_reading) and (value := parse(token.text)) is not None:
+        return Verdict(value, 1)
 
     has_mark = token.kind is TokenKind.NUMBER and has_decimal_mark(
         render_region(image, _find_word_bounds(image, token), SHAPE_RENDERING),
@@ -84,14 +86,26 @@ def verify_token(
         confidence = min(word.confidence for word in reading.words)
         return [Vote(value, reading.text.replace(" ", ""), weight * (0.3 + confidence))]
 
-    votes = cast_vote(token, 1)
-    for witness in CONFIRMING_WITNESSES:
-        votes += cast_vote(_reread_token(image, token, witness), witness.weight)
-    is_unanimous = len(votes) > len(CONFIRMING_WITNESSES) and len({v.value for v in votes}) == 1
+    votes = cast_vote(token, 1) + cast_vote(second_reading, SECOND_WITNESS.weight)
+    votes += cast_vote(_reread_token(image, token, THIRD_WITNESS), THIRD_WITNESS.weight)
+    is_unanimous = len(votes) == 3 and len({vote.value for vote in votes}) == 1
     if not is_unanimous or sum(vote.weight for vote in votes) < MIN_UNANIMOUS_WEIGHT:
         for witness in TIE_BREAKING_WITNESSES:
             votes += cast_vote(_reread_token(image, token, witness), witness.weight)
     return count_votes(votes)
+
+
+def _is_confirmed(token: Token, second_reading: Token | None) -> bool:
+    """True if two confident readings are identical and need no third.
+
+    A whole number always needs one, since both readings may have lost the same decimal mark.
+    """
+    if second_reading is None or second_reading.text != token.text:
+        return False
+    has_decimals = token.kind is TokenKind.NUMBER and re.search(r"\d[.,]\d\d?$", token.text)
+    return bool(has_decimals or token.kind is TokenKind.DATE) and all(
+        word.confidence >= MIN_CONFIRMING_CONFIDENCE for word in token.words + second_reading.words
+    )
 
 
 def count_votes(votes: Sequence[Vote[Value]]) -> Verdict[Value] | None:
