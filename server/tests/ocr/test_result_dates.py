@@ -157,3 +157,48 @@ def test_each_table_takes_the_collection_date_above_it():
     """
 
     assert describe_results(report) == ["LH 4.2 IU/L 2026-03-14", "LH 3.1 IU/L 2026-03-28"]
+
+
+def test_combined_caption_names_its_dates_in_order():
+    report = """
+        Received/Collected: 15/03/2026 14/03/2026
+        Estradiol     412.5 pmol/L
+    """
+
+    assert describe_results(report) == ["E2 412.5 pmol/L 2026-03-14"]
+
+
+def test_captions_after_their_dates():
+    report = """
+        14/03/2026 collected     16/03/2026 reported
+        Estradiol     412.5 pmol/L
+    """
+
+    assert describe_results(report) == ["E2 412.5 pmol/L 2026-03-14"]
+
+
+def test_date_of_analysis_is_not_used():
+    report = """
+        Date of analysis: 16/03/2026
+        Estradiol     412.5 pmol/L
+    """
+
+    assert describe_results(report) == ["E2 412.5 pmol/L"]
+
+
+def test_generic_date_is_doubtful_beside_an_unfamiliar_caption():
+    report = """
+        Encounter: 12/03/2026     Date: 14/03/2026
+        Estradiol     412.5 pmol/L
+    """
+
+    assert describe_results(report) == ["E2 412.5 pmol/L 2026-03-14 ?"]
+
+
+def test_nearest_of_two_dates_in_a_row_is_doubtful():
+    report = """
+        Test        Date         Previous    Date         Result    Unit
+        Estradiol   01/02/2026   388         14/03/2026   412.5     pmol/L
+    """
+
+    assert describe_results(report) == ["E2 412.5 pmol/L 2026-03-14 ?"]

@@ -41,8 +41,10 @@ def classify_dates(lines: Sequence[Line]) -> dict[Token, DateRole]:
 
 
 def _find_role(token: Token, line: Line, lines_above: Sequence[Line]) -> DateRole | None:
+    if paired_role := _find_trailing_role(token, line) or _find_combined_role(token, line):
+        return paired_role
     label = get_preceding_text(line.tokens, token)
-    role = _classify_label(label) if label else None
+    role = _classify_label(label.folded_text) if label else None
     if role in _EXPLICIT_ROLES:
         return role
     texts_before = select_tokens(line.tokens[: line.tokens.index(token)], TokenKind.TEXT)
@@ -55,6 +57,30 @@ def _find_role(token: Token, line: Line, lines_above: Sequence[Line]) -> DateRol
         return role
     role_above = _find_role_above(token, lines_above)
     return role if role and role_above not in _EXPLICIT_ROLES else role_above
+
+
+def _find_trailing_role(token: Token, line: Line) -> DateRole | None:
+    """Return the role on a line whose captions follow their dates: `14/03/2026 collected`."""
+    tokens = select_tokens(line.tokens, TokenKind.DATE, TokenKind.TEXT)
+    dates, captions = tokens[::2], tokens[1::2]
+    if dates != select_tokens(tokens, TokenKind.DATE) or len(dates) != len(captions):
+        return None
+    caption = captions[dates.index(token)]
+    role = _classify_label(caption.folded_text)
+    is_own_caption = caption.cell is token.cell and not caption.text.endswith(":")
+    return role if is_own_caption and role in _EXPLICIT_ROLES else None
+
+
+def _find_combined_role(token: Token, line: Line) -> DateRole | None:
+    """Under `Collected / Received:`, each part of the caption belongs to the date of its index."""
+    preceding = line.tokens[: line.tokens.index(token)]
+    captions = select_tokens(preceding, TokenKind.TEXT)
+    if not captions:
+        return None
+    roles = [_classify_label(part) for part in captions[-1].folded_text.split("/")]
+    date_index = len(select_tokens(preceding[preceding.index(captions[-1]) :], TokenKind.DATE))
+    is_combined = len(roles) > 1 and set(roles) == set(_EXPLICIT_ROLES)
+    return roles[date_index] if is_combined and date_index < len(roles) else None
 
 
 def _find_role_above(token: Token, lines_above: Sequence[Line]) -> DateRole | None:
@@ -70,7 +96,7 @@ def _find_role_above(token: Token, lines_above: Sequence[Line]) -> DateRole | No
         ]
         is_caption_row = any(map(_is_date_caption, captions))
         for caption in captions:
-            role = _classify_label(caption)
+            role = _classify_label(caption.folded_text)
             is_above = caption.box.get_horizontal_overlap(token.box) > 0
             if is_caption_row and is_above and role is not DateRole.GENERIC:
                 return role
@@ -91,8 +117,7 @@ def _is_date_caption(caption: Token) -> bool:
     )
 
 
-def _classify_label(label: Token) -> DateRole:
-    text = label.folded_text
+def _classify_label(text: str) -> DateRole:
     # The keyword nearest to the date decides: "Final report, collected 3 May".
     keywords = [
         (match.end(), role)

@@ -121,7 +121,12 @@ def _is_header(columns: Sequence[Column], line: Line, open_header: Header) -> bo
         # A cumulative report can put its other headings beside the specimen numbers.
         has_headings = {ColumnKind.UNIT, ColumnKind.REFERENCE} <= kinds
         return has_headings and any(map(_is_dated_result, open_header))
-    return len(kinds) >= 2
+    # "14/03/2026  Normal" under a result is its date and status.
+    is_status_line = all(
+        vocabulary.FLAG.search(token.folded_text)
+        for token in select_tokens(line.tokens, TokenKind.TEXT)
+    )
+    return len(kinds) >= 2 and not is_status_line
 
 
 def _has_captioned_dates(line: Line) -> bool:

@@ -51,7 +51,11 @@ class Layout:
 
     def _is_next_analyte(self, other: Entry, entry: Entry) -> bool:
         if other.marker is not None:
-            return other.has_number or other.marker is not entry.marker
+            # The same marker under another name is the rest of the label.
+            is_repeated = other.label == entry.label and other.box.top > (
+                entry.box.bottom + 1.5 * entry.box.height
+            )
+            return other.has_number or other.marker is not entry.marker or is_repeated
         has_unit = bool(select_tokens(other.tokens, TokenKind.UNIT))
         return other.has_number and (has_unit or bool(self.headers[other.line]))
 

@@ -3,6 +3,7 @@
 import math
 from collections.abc import Collection, Sequence
 from dataclasses import replace
+from itertools import pairwise
 
 from app.ocr.parsing import vocabulary
 from app.ocr.parsing.columns import ColumnKind
@@ -28,7 +29,8 @@ def choose_nearby_values(
     first_tokens = [*entry.tokens, *(token for row in block[:2] for token in row.tokens)]
     if any(vocabulary.NO_RESULT.search(token.folded_text) for token in first_tokens):
         return []
-    dated = _choose_dated_values(block, layout)
+    block = [row for row in block if not _has_reference_row_heading(row)]
+    dated = _choose_dated_values(block, layout) or _choose_alternating_values(block, layout)
     dated_tokens = {choice.token for choice in dated}
     card = [row for row in block[:MAX_CARD_LINE_COUNT] if not dated_tokens & set(row.tokens)]
     single = _choose_value_above(entry, layout, used_values) or _choose_value_below(
@@ -42,6 +44,43 @@ def choose_nearby_values(
         and single[0].token.text not in {token.text for token in dated_tokens}
     )
     return single if is_headline or not dated else dated
+
+
+def _has_reference_row_heading(row: BlockLine) -> bool:
+    """True for a `Previous` or `Range` row in a table that has its analytes across the top."""
+    heading = row.line.tokens[0]
+    text = heading.folded_text
+    is_reference = vocabulary.PREVIOUS.search(text) or vocabulary.REFERENCE.search(text)
+    return bool(is_reference) and heading not in row.tokens and not vocabulary.FLAG.search(text)
+
+
+def _choose_alternating_values(block: Sequence[BlockLine], layout: Layout) -> list[ValueChoice]:
+    """Return the results of a list whose dates and values take turns, each on its own line."""
+    items = [
+        (token, row.tokens)
+        for row in block
+        for token in row.tokens
+        if (token.kind is TokenKind.NUMBER and _is_candidate(token, row.tokens))
+        or (token.kind is TokenKind.DATE and layout.date_roles[token] is not DateRole.UNRELATED)
+    ]
+    is_alternating = all(
+        token.kind is not next_token.kind and token.box.center_y < next_token.box.top
+        for (token, _), (next_token, _) in pairwise(items)
+    )
+    dates = [token for token, _ in items if token.kind is TokenKind.DATE]
+    values = [item for item in items if item[0].kind is TokenKind.NUMBER]
+    if not is_alternating or len(dates) < 2 or len(dates) != len(values):
+        return []
+    # A date above the label would make each later date the heading of the next value instead.
+    has_outer_date = any(
+        role is not DateRole.UNRELATED and token.box.top < block[0].line.box.top
+        for token, role in layout.date_roles.items()
+    )
+    is_certain = items[0][0] is dates[0] or not has_outer_date
+    return [
+        ValueChoice(token, [date, *tokens], is_certain=is_certain)
+        for date, (token, tokens) in zip(dates, values, strict=True)
+    ]
 
 
 def _choose_dated_values(block: Sequence[BlockLine], layout: Layout) -> list[ValueChoice]:

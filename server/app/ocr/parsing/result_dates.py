@@ -33,10 +33,10 @@ def choose_dates(
     date_above: Token | None = None
     for (entry, value), own_date in zip(results, own_dates, strict=True):
         if own_date:
-            choices.append(DateChoice(own_date))
-            date_above = None if value.column and value.column.date else own_date
+            choices.append(own_date)
+            date_above = None if value.column and value.column.date else own_date.token
         elif date_above and not has_collection_date:
-            is_only_date = len(set(own_dates) - {None}) == 1 and not free_dates
+            is_only_date = len({date.token for date in own_dates if date}) == 1 and not free_dates
             is_certain = is_only_date or _has_blank_date_cell(entry, layout.headers[entry.line])
             choices.append(DateChoice(date_above, is_certain))
         else:
@@ -48,27 +48,32 @@ def choose_dates(
     return choices
 
 
-def _find_own_date(value: ValueChoice, header: Header, layout: Layout) -> Token | None:
+def _find_own_date(value: ValueChoice, header: Header, layout: Layout) -> DateChoice | None:
     if value.column and value.column.date:
-        return value.column.date
+        return DateChoice(value.column.date)
     tokens = value.row_tokens
+    value_index = tokens.index(value.token)
+    collected, others = [], []
     for token in select_tokens(tokens, TokenKind.DATE):
         column = find_column(header, token.box)
         kind = column.kind if column else None
-        if kind is ColumnKind.COLLECTION_DATE:
-            return token
         # A date after a second number is the date of that earlier result.
-        between = tokens[tokens.index(value.token) + 1 : tokens.index(token)]
-        numbers = [
-            other for other in select_tokens(between, TokenKind.NUMBER) if other.text[0] not in "<>"
-        ]
+        between = select_tokens(tokens[value_index + 1 : tokens.index(token)], TokenKind.NUMBER)
         is_unrelated = (
-            kind in (ColumnKind.PREVIOUS, ColumnKind.UNRELATED_DATE)
+            any(number.text[0] not in "<>" for number in between)
+            or kind in (ColumnKind.PREVIOUS, ColumnKind.UNRELATED_DATE)
             or layout.date_roles[token] is DateRole.UNRELATED
         )
-        if not numbers and not is_unrelated:
-            return token
-    return None
+        is_collection = layout.date_roles[token] is DateRole.COLLECTION and not is_unrelated
+        if kind is ColumnKind.COLLECTION_DATE or is_collection:
+            collected.append(token)
+        elif not is_unrelated:
+            others.append(token)
+    dates = collected or others
+    if not dates:
+        return None
+    nearest = min(dates, key=lambda token: abs(tokens.index(token) - value_index))
+    return DateChoice(nearest, len({parse_date(token.text) for token in dates}) == 1)
 
 
 def _has_blank_date_cell(entry: Entry, header: Header) -> bool:
@@ -118,8 +123,17 @@ def _choose_report_date(
     for role in (DateRole.COLLECTION, DateRole.GENERIC, DateRole.UNKNOWN):
         if dates := [token for token in free_dates if free_dates[token] is role]:
             choice = _choose_section_date(label, labels, dates)
-            return DateChoice(choice.token, choice.is_certain and role is not DateRole.UNKNOWN)
+            is_certain = role is DateRole.COLLECTION or not _has_unknown_date(free_dates)
+            return DateChoice(choice.token, choice.is_certain and is_certain)
     return None
+
+
+def _has_unknown_date(free_dates: dict[Token, DateRole]) -> bool:
+    """True if a date with an unfamiliar caption, which may mean collection, is not a repeat."""
+    known = {
+        parse_date(token.text) for token, role in free_dates.items() if role is DateRole.GENERIC
+    }
+    return any(parse_date(token.text) not in known for token in free_dates)
 
 
 def _choose_section_date(label: Token, labels: Sequence[Token], dates: list[Token]) -> DateChoice:

@@ -67,7 +67,7 @@ _MASK = "\0"
 def tokenize_cell(cell: Cell) -> list[Token]:
     """Return the tokens of `cell` from left to right."""
     text, owners = _join_words(cell.words)
-    remaining = _MISREAD_ARROW.sub("  ", fold_text(text))
+    remaining = _MISREAD_ARROW.sub("  ", fold_text(text)).replace("->", "  ")
     spans: list[tuple[int, int, TokenKind]] = []
     for kind, pattern in _iterate_patterns():
         for match in pattern.finditer(remaining):

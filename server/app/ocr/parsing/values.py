@@ -12,7 +12,12 @@ from app.ocr.parsing.tokens import Token, TokenKind
 from app.ocr.parsing.units import parse_unit
 
 _EXCLUDED_KINDS = (ColumnKind.PREVIOUS, ColumnKind.REFERENCE, ColumnKind.COUNTER)
-_REFERENCE_CAPTIONS = (vocabulary.REFERENCE, vocabulary.REFERENCE_GROUP, vocabulary.PREVIOUS)
+_REFERENCE_CAPTIONS = (
+    vocabulary.REFERENCE,
+    vocabulary.REFERENCE_GROUP,
+    vocabulary.LIMIT_CAPTION,
+    vocabulary.PREVIOUS,
+)
 
 
 @dataclass(frozen=True, slots=True, eq=False)
@@ -36,10 +41,14 @@ def choose_inline_values(entry: Entry, header: Header) -> list[ValueChoice]:
     ]
     has_result_column = any(column.kind is ColumnKind.RESULT for column in header)
     numbers = [token for token in candidates if not _is_in_excluded_column(token, header)]
+    if not candidates and not has_result_column:
+        return _choose_leading_value(entry)
     if not numbers:
         # The result heading may have been misread as another, so a lone value is still offered.
         is_offered = len(candidates) == 1 and not has_result_column
         return [ValueChoice(candidates[0], tokens, is_certain=False)] if is_offered else []
+    if choices := _choose_value_after_history(numbers, tokens):
+        return choices
     # A bare limit such as "<5" beside an exact number is that number's reference range.
     exact = [token for token in numbers if token.text[0] not in "<>"]
     value = numbers[0] if not exact or get_following_unit(numbers[0], tokens) else exact[0]
@@ -51,12 +60,42 @@ def choose_inline_values(entry: Entry, header: Header) -> list[ValueChoice]:
     # With the header unread, a dated number before another number may be a previous result.
     between = tokens[tokens.index(value) : tokens.index(numbers[-1])]
     may_be_previous = bool(select_tokens(between, TokenKind.DATE))
+    # Of two limits, either may be the reference range.
+    has_rival_limit = len(numbers) > 1 and not exact and not has_unit and not has_result_column
     is_doubtful = (
-        has_rival or may_be_previous or is_outside_table or _is_followed_by_prose(value, tokens)
+        has_rival
+        or has_rival_limit
+        or may_be_previous
+        or is_outside_table
+        or _is_followed_by_prose(value, tokens)
     )
     return [
         ValueChoice(value, tokens, is_certain=not is_doubtful and (has_unit or value is numbers[0]))
     ]
+
+
+def _choose_leading_value(entry: Entry) -> list[ValueChoice]:
+    """Return a value with its unit that starts the line, in a cell to the left of the label."""
+    first = entry.line.tokens[0]
+    if first.kind is not TokenKind.NUMBER or first not in entry.tokens:
+        return []
+    if first.cell is entry.labels[0].cell or not get_following_unit(first, entry.tokens):
+        return []
+    # A leading "<5 IU/L" may be the reference range of a test without a result.
+    return [ValueChoice(first, entry.tokens, is_certain=first.text[0] not in "<>")]
+
+
+def _choose_value_after_history(
+    numbers: Sequence[Token], tokens: Sequence[Token]
+) -> list[ValueChoice]:
+    """In `388  01/02/2026  412 pmol/L`, the dated number is more likely the previous result."""
+    following = tokens[tokens.index(numbers[0]) + 1 :]
+    if len(numbers) < 2 or following[0].kind is not TokenKind.DATE:
+        return []
+    has_unit = get_following_unit(numbers[1], tokens) is not None
+    is_undated = not select_tokens(following[1:], TokenKind.DATE)
+    is_result = has_unit and is_undated and following[1] is numbers[1]
+    return [ValueChoice(numbers[1], following[1:], is_certain=False)] if is_result else []
 
 
 def choose_column_values(tokens: Sequence[Token], header: Header) -> list[ValueChoice]:

@@ -14,22 +14,25 @@ NAME_HEADING = _compile(
     "项目|名称|缩写|代号",
 )
 RESULT_HEADING = _compile(
-    r"\b(?:in|within|out ?of|outside) ?range\b|\b(?:reading|measured)\b",
+    r"\b(?:in|within|out ?of|outside) ?range\b|\b(?:reading|measured|measurement)\b",
+    r"\b(?:outcome|amount|quantity|actual|most recent)\b|^(?:new|now|present)$",
     r"\b(?:resu[li1]t\w*|values?|observed|current|latest|today|level|conc\w*|findings?)\b",
     r"\b(?:ergebnis\w*|messwert|wert|aktuell\w*|valeurs?|valor|risultat\w|esito|uitslag)\b",
-    "结果|结.$|测定值|检测值|数值|本次",
+    "结果|结.$|测定值|检测值|检验值|数值|浓度|含量|本次",
 )
 PREVIOUS = _compile(
     r"\b(?:prev\w*|prior|last(?! name)|earlier|histor\w+|change|delta|vorwert\w*|vorbefund\w*)\b",
     r"\b(?:anterio\w+|anterieur\w*|antecedent\w*|preceden\w+|vorige)\b",
+    r"^(?:old|past|former)$|\b(?:old|past|former|baseline) (?:result|value|level)",
     "上次|前次|历史|上一次",
 )
 REFERENCE = _compile(
     r"(?<!in )(?<!in)(?<!of )(?<!of)(?<!outside )\branges?\b",
     r"\b(?:ref|refer\w+|interval\w*|limits?|expected|typical|target|normal\w*|norm\w*|usuelles|rango)\b",
-    r"\b(?:riferimento|richtwert\w*|sensitivity|detection)\b",
+    r"\b(?:riferimento|richtwert\w*|sensitivity|detection|cut.?off|threshold|standard values?)\b",
     "参考|范围|区间|正常值",
 )
+LIMIT_CAPTION = _compile(r"\b(?:up to|max|min|median)\W*$")
 REFERENCE_GROUP = _compile(
     r"phase|fol+i[ck]ul|luteal|lutea|mid.?cyc|ovula|menopaus|pregnan|trimest|\b(?:weeks?|wks?)\b",
     r"\b(?:males?|females?|women|men|adults?|child\w*|\w*pubert\w+|years?|yrs?|peak|fase)\b",
@@ -40,6 +43,10 @@ NOTE_HEADING = _compile(
     r"\b(?:flags?|status|meth?od\w*|technology|lab|site|comments?|notes?|instrument)\b",
     "提示|方法|标志|仪器|备注",
 )
+METHOD = _compile(
+    r"^\W*(?:e?c[lm]ia|eia|elisa|elfa|ria|lc.?ms|(?:electro|chemi|immuno)\w*(?:lumin|assay|metri))",
+    "^[电化直].{0,3}发光|^免疫",
+)
 COUNTER_HEADING = _compile(
     r"^\W*(?:s\W*)?(?:no|nr|#)\W*$", r"\b(?:code|loinc|cd|day|time|dose)\b", "序号|编号|周期"
 )
@@ -49,7 +56,7 @@ BIRTH_DATE = _compile(
     r"|nacim|nascita|出生|生日"
 )
 COLLECTION_DATE = _compile(
-    r"co[l1i|]{1,2}ect|\bcoll\b|\bdrawn?\b|\btaken\b|\bsampl(?:ed|ing)|obtained",
+    r"co[l1i|]{1,2}ect|\bcoll\b|\bdrawn?\b|\btaken\b|\bsampl(?:ed|ing)|obtained|phlebotom|\bbled\b",
     r"(?:sample|specimen) ?(?:date|time)|date of (?:sample|specimen)",
     r"ntnahme|abnahme|entnommen|prelev|\btoma\b|extracci|recogida|muestra|prelievo|coleta|afname",
     "[采抽取][样集血]|采.[时日]|.样[时日]",
@@ -58,7 +65,7 @@ UNRELATED_DATE = _compile(
     r"report|print|rece[ip]|regist|resulted|result date|releas|authori|verif"
     r"|approv|valid|issue|sign",
     r"order|request|enter|updat|generat|complet|final|review|export|\b(?:next|lmp|due|start|sent)\b",
-    r"\b(?:recd|rcvd|back|again|return|fax)\b",
+    r"\b(?:recd|rcvd|back|again|return|fax|run|analy[sz]ed|processed)\b|of analysis|analysis date",
     r"period|appoint|transfer|retriev|expir|eingang|ausgang|befund|druck|\bedit|\brecu|rendu",
     r"informe|emisi|impres|refert|报告|打印|审核|接收|签收|收样|申请|核收|末次|告[时日]",
 )
@@ -103,7 +110,7 @@ COMPOUND_HEADING = _compile(
 REFERENCE_HEADING = _compile(
     REFERENCE.pattern,
     r"follicular|luteal|mid.?cyc|ovulat|menopaus|卵泡期|黄体期|排卵期",
-    r"^\W*(?:min|max|low|high|lower|upper)\W*$",
+    r"^\W*(?:min|max|low|high|lower|upper|from|to)\W*$",
 )
 UNRELATED_DATE_HEADING = _compile(
     r"\b(?:reported|printed|received|registered|resulted|released|authori[sz]ed|verified)\b",

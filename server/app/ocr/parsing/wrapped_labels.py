@@ -5,13 +5,16 @@ from collections.abc import Mapping, Sequence
 from itertools import pairwise, product
 
 from app.ocr.markers import Marker
+from app.ocr.parsing import vocabulary
 from app.ocr.parsing.analytes import identify_analyte
 from app.ocr.parsing.entries import Entry
-from app.ocr.parsing.lines import Line
+from app.ocr.parsing.lines import Line, select_tokens
 from app.ocr.parsing.normalization import CHINESE_CHARACTER, fold_text
+from app.ocr.parsing.tokens import TokenKind
+from app.ocr.parsing.units import match_unit
 
 _CONTINUATION = re.compile(
-    r"^(?:\(|hormon|stimul|gonadotr|serum|plasma|total|quant|level|subunit|by |e?c[lm]ia\b)"
+    r"^(?:\(|hormon|stimul|gonadotr|serum|plasma|total|quant|level|subunit|by )"
 )
 _QUALIFIER = re.compile(r"(?:(?:17|b|beta|total|serum|plasma|human|quantitative|anti)\W*)+")
 _HYDROXY_ONLY = re.compile(r"^\W*(?:17)?\W*(?:alpha|a)?\W*(?:[o0]h|hydroxy)?\W*$")
@@ -45,8 +48,22 @@ def _join_labels(upper: Entry, lower: Entry) -> None:
     is_translation = CHINESE_CHARACTER.search(upper.label) and lower.label.isascii()
     if is_translation and upper.marker is None and upper.has_number:
         upper.marker, upper.has_conflicting_labels = lower.marker, True
-    if lower.marker is None and _CONTINUATION.match(fold_text(lower.label)):
+    lower_text = fold_text(lower.label)
+    is_continuation = _CONTINUATION.match(lower_text) or vocabulary.METHOD.match(lower_text)
+    if lower.marker is None and is_continuation:
         holder = lower if lower.has_number else upper
         if holder.marker is None:
             holder.marker = identify_analyte(f"{upper.label} {lower.label}")
             holder.wrapped_label = f"{upper.label} {lower.label}"
+    elif lower.marker is None and _may_hold_result_of(lower, upper):
+        lower.marker, lower.has_conflicting_labels = upper.marker, True
+        lower.wrapped_label = f"{upper.label} {lower.label}"
+
+
+def _may_hold_result_of(lower: Entry, upper: Entry) -> bool:
+    """True if `upper` is a marker's name alone, and `lower` has a value in one of its units."""
+    marker = upper.marker
+    if marker is None or marker is Marker.OTHER or upper.tokens or not lower.has_number:
+        return False
+    units = select_tokens(lower.tokens, TokenKind.UNIT)
+    return any(match_unit(unit.text, marker) for unit in units)

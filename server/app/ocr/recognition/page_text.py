@@ -103,7 +103,17 @@ def _reread_as_chinese(page: Page, box: Box, english: Cell | None) -> Cell | Non
     has_characters = chinese and len(CHINESE_CHARACTER.findall(chinese.text)) >= 2
     if _count_chinese_characters(chinese) >= 2 or (has_characters and not has_number):
         return chinese
+    # The Chinese model reads "/L" and "1" as characters.
+    if english and _is_measurement(english):
+        return english
     return _reread_as_english(page, box, max(english, chinese, key=_score_cell))
+
+
+def _is_measurement(cell: Cell) -> bool:
+    """True for a limit such as `<1`, or a number with its unit."""
+    if re.fullmatch(r"[<>] ?\d+", cell.text):
+        return True
+    return cell.text[0] in "<>0123456789" and resembles_unit(cell.words[-1].text)
 
 
 def _retry_until_legible(

@@ -1,0 +1,116 @@
+from tests.ocr.text_layout import describe_results
+
+
+def test_value_before_its_label_without_a_header():
+    report = """
+        412.5 pmol/L    Estradiol    45 - 854
+    """
+
+    assert describe_results(report) == ["E2 412.5 pmol/L"]
+
+
+def test_value_on_the_method_line_belongs_to_the_name_above():
+    report = """
+        LH
+        Chemiluminescence    5.1    IU/L
+    """
+
+    assert describe_results(report) == ["LH 5.1 IU/L"]
+
+
+def test_value_under_an_unknown_caption_is_doubtful():
+    report = """
+        LH
+        Atellica    5.1    IU/L
+    """
+
+    assert describe_results(report) == ["LH 5.1 IU/L ?"]
+
+
+def test_value_in_another_unit_does_not_belong_to_the_name_above():
+    report = """
+        LH
+        Sodium    140    mmol/L
+    """
+
+    assert describe_results(report) == ["other 140 mmol/L"]
+
+
+def test_previous_row_is_left_out_when_analytes_run_across():
+    report = """
+        Test         Estradiol    LH
+        Unit         pmol/L       IU/L
+        Previous     300.1        4.4
+        Current      412.5        5.1
+    """
+
+    assert describe_results(report) == ["E2 412.5 pmol/L", "LH 5.1 IU/L"]
+
+
+def test_baseline_result_column_is_left_out():
+    report = """
+        Test         Baseline result   Present   Units
+        Estradiol    388.0             412.5     pmol/L
+    """
+
+    assert describe_results(report) == ["E2 412.5 pmol/L"]
+
+
+def test_arrow_between_two_numbers_is_not_a_comparator():
+    report = """
+        LH     4.4 -> 5.1 IU/L
+    """
+
+    assert describe_results(report) == ["LH 4.4 IU/L ?"]
+
+
+def test_first_of_two_limits_is_doubtful_without_a_header():
+    report = """
+        P4     < 3.0     < 0.5    nmol/L
+    """
+
+    assert describe_results(report) == ["P4 < 3.0 nmol/L ?"]
+
+
+def test_number_after_up_to_is_a_limit():
+    report = """
+        E2     412 pmol/L    up to 854
+    """
+
+    assert describe_results(report) == ["E2 412 pmol/L"]
+
+
+def test_dates_and_values_on_alternate_lines():
+    report = """
+        Estradiol (pmol/L)
+        14 March 2026
+        412.5
+        17 March 2026
+        888.0
+    """
+
+    assert describe_results(report) == ["E2 412.5 pmol/L 2026-03-14", "E2 888.0 pmol/L 2026-03-17"]
+
+
+def test_repeated_label_starts_a_new_card():
+    report = """
+        Estradiol
+        412.5 pmol/L
+        14 March 2026
+        Estradiol
+        888.0 pmol/L
+        17 March 2026
+    """
+
+    assert describe_results(report) == ["E2 412.5 pmol/L 2026-03-14", "E2 888.0 pmol/L 2026-03-17"]
+
+
+def test_date_with_a_status_is_not_a_header():
+    report = """
+        Estradiol     412.5 pmol/L
+        14/03/2026    Normal
+        LH            5.1 IU/L
+        17/03/2026    Normal
+    """
+
+    assert describe_results(report) == ["E2 412.5 pmol/L 2026-03-14", "LH 5.1 IU/L 2026-03-17"]
