@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { StackScreen } from './Screen';
 import { ErrorState, LoadingState } from './States';
@@ -13,9 +13,7 @@ interface QueryScreenProps<Data> {
 
 /** Stands in for a screen until `query` has data. A failed refresh keeps the screen and its input. */
 export function QueryScreen<Data>({ query, title, children }: QueryScreenProps<Data>) {
-  // Deferred, as in `QueryState`.
-  const canMountContent = useDeferredValue(query.data !== undefined, false);
-  return query.data === undefined || !canMountContent ? (
+  return query.data === undefined ? (
     <StackScreen title={title}>
       {query.isError ? <ErrorState onRetry={query.refetch} /> : <LoadingState />}
     </StackScreen>

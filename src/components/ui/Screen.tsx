@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -32,16 +32,18 @@ interface BodyProps {
 }
 
 function Body({ children, isScrollable = true }: BodyProps) {
+  // Deferred, so that React mounts the content in slices and touches are answered meanwhile.
+  const content = useDeferredValue(true, false) ? children : null;
   return isScrollable ? (
     <ScrollView
       tabIndex={0}
       contentContainerStyle={SCREEN_CONTENT_STYLE}
       keyboardShouldPersistTaps="handled"
     >
-      {children}
+      {content}
     </ScrollView>
   ) : (
-    <Column isFlexible>{children}</Column>
+    <Column isFlexible>{content}</Column>
   );
 }
 

@@ -100,8 +100,8 @@ interface QueryStateProps<Data> {
 
 /** Renders the loading and error states of `query`, and `children` once it has data. */
 export function QueryState<Data>({ query, children }: QueryStateProps<Data>) {
-  // Deferred, so that React mounts the content in slices and touches are answered meanwhile.
-  const canMountContent = useDeferredValue(!query.isPending, false);
+  // Deferred, so that content whose data arrives after the screen is mounted in slices too.
+  const canMountContent = useDeferredValue(!query.isPending);
   if (query.isError) {
     return <ErrorState onRetry={query.refetch} />;
   }
