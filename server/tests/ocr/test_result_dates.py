@@ -202,3 +202,14 @@ def test_nearest_of_two_dates_in_a_row_is_doubtful():
     """
 
     assert describe_results(report) == ["E2 412.5 pmol/L 2026-03-14 ?"]
+
+
+def test_collection_date_is_doubtful_under_a_previous_results_title():
+    report = """
+        Collected 14/03/2026
+        LH     5.1    IU/L
+        Previous results (01/02/2026)
+        FSH    4.4    IU/L
+    """
+
+    assert describe_results(report) == ["LH 5.1 IU/L 2026-03-14", "FSH 4.4 IU/L 2026-03-14 ?"]

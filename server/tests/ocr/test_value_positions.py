@@ -114,3 +114,43 @@ def test_date_with_a_status_is_not_a_header():
     """
 
     assert describe_results(report) == ["E2 412.5 pmol/L 2026-03-14", "LH 5.1 IU/L 2026-03-17"]
+
+
+def test_number_under_a_previous_result_caption_is_left_out():
+    report = """
+        Estradiol
+        Previous result
+        412.5 pmol/L
+        Current result
+        888.0 pmol/L
+    """
+
+    assert describe_results(report) == ["E2 888.0 pmol/L"]
+
+
+def test_limit_after_the_unit_column_is_doubtful_without_a_header():
+    report = """
+        hCG           IU/L      <5
+    """
+
+    assert describe_results(report) == ["HCG <5 IU/L ?"]
+
+
+def test_unit_in_a_section_title():
+    report = """
+        GONADOTROPINS (IU/L)
+        LH     5.1
+        FSH    6.2
+    """
+
+    assert describe_results(report) == ["LH 5.1 IU/L", "FSH 6.2 IU/L"]
+
+
+def test_unit_in_another_label_is_not_used():
+    report = """
+        Progesterone (ng/mL)
+        1.1
+        AMH    2.2
+    """
+
+    assert describe_results(report) == ["P4 1.1 ng/mL", "AMH 2.2"]

@@ -156,7 +156,12 @@ def _choose_best_number(entry: Entry, rows: Sequence[Sequence[Token]]) -> ValueC
         for token in select_tokens(tokens, TokenKind.NUMBER)
         if _is_candidate(token, tokens) and token.box.height > 0.5 * entry.box.height
     ]
-    scores = {choice: _score_number(entry, choice, candidates) for choice in candidates}
+    rows_above = {token: above for above, tokens in pairwise(rows) for token in tokens}
+    scores = {
+        choice: _score_number(entry, choice, candidates)
+        + _score_caption_above(choice.token, rows_above.get(choice.token, ()))
+        for choice in candidates
+    }
     if not scores:
         return None
     best = max(scores, key=scores.__getitem__)
@@ -187,6 +192,19 @@ def _score_number(entry: Entry, choice: ValueChoice, candidates: Sequence[ValueC
         + (1 if len(select_tokens(tokens, TokenKind.NUMBER)) == 1 else 0)
         - (1 if token.text[0] in "<>" else 0)
     )
+
+
+def _score_caption_above(token: Token, row_above: Sequence[Token]) -> int:
+    """Penalize a number under a `Previous result` caption that has no number of its own."""
+    if select_tokens(row_above, TokenKind.NUMBER, TokenKind.RANGE):
+        return 0
+    is_previous = any(
+        vocabulary.PREVIOUS.search(caption.folded_text)
+        and vocabulary.RESULT_HEADING.search(caption.folded_text)
+        and caption.box.get_horizontal_overlap(token.box) > 0
+        for caption in row_above
+    )
+    return -4 if is_previous else 0
 
 
 def _is_prominent(token: Token, entry: Entry) -> bool:

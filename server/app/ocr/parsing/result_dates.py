@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from app.ocr.parsing import vocabulary
 from app.ocr.parsing.columns import ColumnKind, Header, find_column
 from app.ocr.parsing.date_roles import DateRole
 from app.ocr.parsing.dates import parse_date
@@ -42,8 +43,9 @@ def choose_dates(
         else:
             choice = _choose_report_date(entry.labels[0], labels, free_dates)
             # Where other rows have dates of their own, this row's may have been unreadable.
+            is_doubtful = any(own_dates) or _is_under_history_title(entry, layout)
             choices.append(
-                choice and DateChoice(choice.token, choice.is_certain and not any(own_dates))
+                choice and DateChoice(choice.token, choice.is_certain and not is_doubtful)
             )
     return choices
 
@@ -74,6 +76,15 @@ def _find_own_date(value: ValueChoice, header: Header, layout: Layout) -> DateCh
         return None
     nearest = min(dates, key=lambda token: abs(tokens.index(token) - value_index))
     return DateChoice(nearest, len({parse_date(token.text) for token in dates}) == 1)
+
+
+def _is_under_history_title(entry: Entry, layout: Layout) -> bool:
+    """True below a line such as `Previous results (01/02/2026)`."""
+    return any(
+        [token.kind for token in line.tokens] == [TokenKind.TEXT, TokenKind.DATE]
+        and vocabulary.HISTORY_TITLE.search(line.tokens[0].folded_text)
+        for line in layout.lines[: layout.lines.index(entry.line)]
+    )
 
 
 def _has_blank_date_cell(entry: Entry, header: Header) -> bool:

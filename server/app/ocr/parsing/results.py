@@ -104,7 +104,23 @@ def _find_unit(entry: Entry, value: ValueChoice, layout: Layout) -> Token | None
             return token
     block = list(layout.iterate_block(entry))[:MAX_CARD_LINE_COUNT]
     below = (token for block_line in block for token in block_line.tokens)
-    return next(iter(select_tokens(below, TokenKind.UNIT)), None)
+    return next(iter(select_tokens(below, TokenKind.UNIT)), _find_section_unit(entry, layout))
+
+
+def _find_section_unit(entry: Entry, layout: Layout) -> Token | None:
+    """Return the unit of the nearest title above, such as `Gonadotropins (IU/L)`.
+
+    The search ends at the first line with a unit, so that another analyte's is never taken.
+    """
+    for line in reversed(layout.lines[: layout.lines.index(entry.line)]):
+        if select_tokens(line.tokens, TokenKind.UNIT):
+            title, *rest = line.tokens
+            is_title = (
+                len(rest) == 1 and title.kind is TokenKind.TEXT and title.cell is rest[0].cell
+            )
+            names_analyte = any(other.marker for other in layout.entries[line])
+            return rest[0] if is_title and not names_analyte else None
+    return None
 
 
 def _is_remark(result: ParsedResult, earlier: Sequence[ParsedResult]) -> bool:

@@ -60,11 +60,15 @@ def choose_inline_values(entry: Entry, header: Header) -> list[ValueChoice]:
     # With the header unread, a dated number before another number may be a previous result.
     between = tokens[tokens.index(value) : tokens.index(numbers[-1])]
     may_be_previous = bool(select_tokens(between, TokenKind.DATE))
-    # Of two limits, either may be the reference range.
-    has_rival_limit = len(numbers) > 1 and not exact and not has_unit and not has_result_column
+    # A limit beside another, or after the unit column, may be the reference range.
+    follows_unit = any(
+        unit.cell is not entry.labels[-1].cell
+        for unit in select_tokens(tokens[: tokens.index(value)], TokenKind.UNIT)
+    )
+    may_be_reference = not exact and not has_unit and (len(numbers) > 1 or follows_unit)
     is_doubtful = (
         has_rival
-        or has_rival_limit
+        or may_be_reference
         or may_be_previous
         or is_outside_table
         or _is_followed_by_prose(value, tokens)

@@ -32,6 +32,7 @@ REFERENCE = _compile(
     r"\b(?:riferimento|richtwert\w*|sensitivity|detection|cut.?off|threshold|standard values?)\b",
     "参考|范围|区间|正常值",
 )
+HISTORY_TITLE = _compile(r"^(?:previous|prior|earlier|past) (?:results|values)\b")
 LIMIT_CAPTION = _compile(r"\b(?:up to|max|min|median)\W*$")
 REFERENCE_GROUP = _compile(
     r"phase|fol+i[ck]ul|luteal|lutea|mid.?cyc|ovula|menopaus|pregnan|trimest|\b(?:weeks?|wks?)\b",

@@ -22,7 +22,7 @@ _HYDROXY_ONLY = re.compile(r"^\W*(?:17)?\W*(?:alpha|a)?\W*(?:[o0]h|hydroxy)?\W*$
 
 def join_wrapped_labels(lines: Sequence[Line], entries: Mapping[Line, list[Entry]]) -> None:
     second_lines: set[Entry] = set()
-    for upper_line, lower_line in pairwise(lines):
+    for upper_line, lower_line in pairwise(line for line in lines if entries[line]):
         for upper, lower in product(entries[upper_line], entries[lower_line]):
             is_two_results = upper.has_number and lower.has_number
             if upper in second_lines or is_two_results or not _is_stacked(upper, lower):
