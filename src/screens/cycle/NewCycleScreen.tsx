@@ -9,6 +9,7 @@ import { createStagePlan, getStageIndexOnDate, type PlanInput } from '@/domain/c
 import { useCreateCycle, useCycles } from '@/hooks/queries/useCycles';
 import { useEntitlement } from '@/hooks/queries/useEntitlement';
 import { useToday } from '@/hooks/useClock';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSingleSubmit } from '@/hooks/useSingleSubmit';
 import { useStepBack } from '@/hooks/useStepBack';
@@ -41,6 +42,12 @@ export function NewCycleScreen({ navigation }: ScreenProps<'NewCycle'>) {
 
   useStepBack(isAllowed && step.name !== 'protocol', () =>
     setStep({ name: step.name === 'plan' ? 'dates' : 'protocol' }),
+  );
+
+  const { startDate, expectedRetrievalDate } = form.formState.dirtyFields;
+  const hasEnteredDates = Boolean(startDate || expectedRetrievalDate);
+  const { discardSheet } = useDiscardGuard(
+    isAllowed && step.name === 'protocol' && hasEnteredDates,
   );
 
   const showPlan = form.handleSubmit((input) => {
@@ -114,6 +121,7 @@ export function NewCycleScreen({ navigation }: ScreenProps<'NewCycle'>) {
           />
         )}
       </StackScreen>
+      {discardSheet}
     </FormProvider>
   );
 }

@@ -213,7 +213,7 @@ describe('supplies', () => {
     await typeText('Amount you have now', amount);
     await press('Save');
     await press('Back');
-    await press('Close');
+    await press('Back');
   }
 
   it('shows the last day covered on Meds', async () => {

@@ -200,3 +200,16 @@ describe('a second active cycle', () => {
     expect(screen.getByText('Which protocol did your clinic choose?')).toBeOnTheScreen();
   });
 });
+
+it('asks before New Cycle discards an entered date', async () => {
+  await renderApp({ seed: seedProfile });
+  await press('Start cycle');
+  await press(/^Antagonist/, 'radio');
+  await press('Continue');
+  await pickValue(/^Start date/, '2027-01-10');
+  await press('Back');
+
+  await press('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});

@@ -106,7 +106,6 @@ export function MedicationForm({ cycleId, record }: MedicationFormProps) {
     <FormProvider {...form}>
       <StackScreen
         title={t(record ? 'medication.form.editTitle' : 'medication.form.addTitle')}
-        leadingButton="close"
         isScrollable={false}
         footer={
           <>
