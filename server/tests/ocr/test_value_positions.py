@@ -154,3 +154,24 @@ def test_unit_in_another_label_is_not_used():
     """
 
     assert describe_results(report) == ["P4 1.1 ng/mL", "AMH 2.2"]
+
+
+def test_normal_and_abnormal_columns_share_the_results():
+    report = """
+        Test    Normal    Abnormal    Range     Units
+        LH      5.1                   2 - 12    IU/L
+        FSH               16.2        3 - 12    IU/L
+    """
+
+    assert describe_results(report) == ["LH 5.1 IU/L", "FSH 16.2 IU/L"]
+
+
+def test_result_heading_above_a_range_heading():
+    report = """
+        Test     Units     Result
+                           Range
+        LH       IU/L      5.1
+                           2 - 12
+    """
+
+    assert describe_results(report) == ["LH 5.1 IU/L"]

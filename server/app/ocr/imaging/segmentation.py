@@ -90,7 +90,7 @@ def drop_faint_marks(segments: list[Box], image: MatLike) -> list[Box]:
 def _measure_background(darkness: MatLike, box: Box) -> int:
     top, left = max(0, box.top - box.height), max(0, box.left - box.height)
     levels = darkness[top : box.bottom + box.height : 2, left : box.right + box.height : 2]
-    return int(np.sort(levels, axis=None)[levels.size // 3])
+    return int(np.sort(levels, axis=None, kind="stable")[levels.size // 3])
 
 
 def _split_at_size_changes(components: list[Box], text_height: float) -> list[list[Box]]:

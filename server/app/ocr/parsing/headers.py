@@ -158,8 +158,20 @@ def _parse_headings(line: Line, roles: dict[Token, DateRole]) -> list[Column]:
         elif token.kind is TokenKind.DATE and roles[token] is not DateRole.UNRELATED:
             columns.append(Column(ColumnKind.RESULT, token.box, token))
     return _settle_date_columns(
-        columns, {roles[token] for token in select_tokens(line.tokens, TokenKind.DATE)}
+        _add_normality_columns(columns, line),
+        {roles[token] for token in select_tokens(line.tokens, TokenKind.DATE)},
     )
+
+
+def _add_normality_columns(columns: list[Column], line: Line) -> list[Column]:
+    """Without a result heading, adjacent `Normal` and `Abnormal` columns share the results."""
+    if any(column.kind is ColumnKind.RESULT for column in columns):
+        return columns
+    for pair in pairwise(line.tokens):
+        if {token.folded_text for token in pair} == {"normal", "abnormal"}:
+            results = [Column(ColumnKind.RESULT, token.box) for token in pair]
+            return [column for column in columns if not find_column(results, column.box)] + results
+    return columns
 
 
 def _settle_date_columns(columns: list[Column], roles: set[DateRole]) -> list[Column]:
@@ -219,7 +231,7 @@ def _merge_columns(columns: Sequence[Column]) -> list[Column]:
             continue
         upper, lower = sorted((other, column), key=lambda part: part.box.top)
         merged[-1] = Column(
-            _merge_kinds(upper, lower),
+            _merge_kinds(upper, lower, columns),
             merge_boxes((upper.box, lower.box)),
             upper.date or lower.date,
             upper.unit or lower.unit,
@@ -227,7 +239,14 @@ def _merge_columns(columns: Sequence[Column]) -> list[Column]:
     return merged
 
 
-def _merge_kinds(upper: Column, lower: Column) -> ColumnKind:
+def _merge_kinds(upper: Column, lower: Column, columns: Sequence[Column]) -> ColumnKind:
+    # "Result" over "Range" heads the results, unless another column can: "Values" over "normal".
+    has_rival = any(
+        column is not upper and column.kind in (ColumnKind.RESULT, ColumnKind.UNKNOWN)
+        for column in columns
+    )
+    if (upper.kind, lower.kind) == (ColumnKind.RESULT, ColumnKind.REFERENCE) and not has_rival:
+        return ColumnKind.RESULT
     kind = min(upper.kind, lower.kind)
     is_dated = _is_dated_result(upper) or _is_dated_result(lower)
     return ColumnKind.RESULT if is_dated and kind is ColumnKind.COLLECTION_DATE else kind

@@ -29,7 +29,8 @@ PREVIOUS = _compile(
 REFERENCE = _compile(
     r"(?<!in )(?<!in)(?<!of )(?<!of)(?<!outside )\branges?\b",
     r"\b(?:ref|refer\w+|interval\w*|limits?|expected|typical|target|normal\w*|norm\w*|usuelles|rango)\b",
-    r"\b(?:riferimento|richtwert\w*|sensitivity|detection|cut.?off|threshold|standard values?)\b",
+    r"\b(?:usual|desirable|riferimento|richtwert\w*|sensitivity|detection)\b",
+    r"\b(?:cut.?off|threshold|standard values?)\b",
     "参考|范围|区间|正常值",
 )
 HISTORY_TITLE = _compile(r"^(?:previous|prior|earlier|past) (?:results|values)\b")

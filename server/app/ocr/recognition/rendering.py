@@ -64,7 +64,8 @@ def render_region(image: MatLike, box: Box, rendering: Rendering) -> MatLike:
         scaled = cv2.addWeighted(
             scaled, 1 + rendering.sharpening, blurred, -rendering.sharpening, 0
         )
-    levels = np.sort(scaled[::2, ::2], axis=None)
+    # For 8-bit data the stable sort is a radix sort, which is faster than the default.
+    levels = np.sort(scaled[::2, ::2], axis=None, kind="stable")
     ink, paper = float(levels[len(levels) // 100]), float(levels[len(levels) * 7 // 10])
     ramp = np.clip((np.arange(256) - ink) / max(paper - ink, 1), 0, 1) ** rendering.gamma
     stretched = cv2.LUT(scaled, (255 * ramp).astype(np.uint8))
