@@ -6,7 +6,7 @@ from app.errors import ApiError
 class ImageTooLargeApiError(ApiError):
     status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
     code = "image_too_large"
-    description = "The image exceeds 10 MB or 50 megapixels."
+    description = "The image exceeds 10 MB or 50 megapixels, or needs too much memory to decode."
 
 
 class UnsupportedImageApiError(ApiError):

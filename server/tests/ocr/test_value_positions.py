@@ -175,3 +175,12 @@ def test_result_heading_above_a_range_heading():
     """
 
     assert describe_results(report) == ["LH 5.1 IU/L"]
+
+
+def test_threshold_of_an_interpretation_line_is_doubtful():
+    report = """
+        Estradiol    412.5    pmol/L
+        Low FSH < 3.0 IU/L
+    """
+
+    assert describe_results(report) == ["E2 412.5 pmol/L", "FSH < 3.0 IU/L ?"]

@@ -54,6 +54,10 @@ _DERIVED_ANALYTE = re.compile(
     r"|releasing|比值|游离|受体|抗体|尿",
     re.ASCII,
 )
+_INTERPRETATION_WORD = re.compile(
+    r"\b(?:low|high|normal|elevated|raised|reduced|optimal|suppressed|negative|positive)\b",
+    re.ASCII,
+)
 _HYDROXY_PREFIX = re.compile(
     r"[1il|]7|[o0]hp?\b|[o0]h-?prog|h[yi]dro|idrossi|alpha|羟|- ?[^孕 ]孕酮|medroxy", re.ASCII
 )
@@ -88,6 +92,11 @@ def find_markers(folded_text: str) -> set[Marker]:
 def has_unread_prefix(label: str) -> bool:
     """True if an unrecognized character precedes 孕酮, which may be a misread 羟 (hydroxy)."""
     return re.search(r"(?!清)[\u4e00-\u9fff]孕酮", label) is not None
+
+
+def has_interpretation_word(label: str) -> bool:
+    """True for a label such as `Low FSH`, which can name a band of an interpretation guide."""
+    return _INTERPRETATION_WORD.search(fold_text(label)) is not None
 
 
 def is_progesterone_initial(label: str) -> bool:

@@ -4,7 +4,11 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from app.ocr.markers import Marker
-from app.ocr.parsing.analytes import has_unread_prefix, is_progesterone_initial
+from app.ocr.parsing.analytes import (
+    has_interpretation_word,
+    has_unread_prefix,
+    is_progesterone_initial,
+)
 from app.ocr.parsing.entries import Entry
 from app.ocr.parsing.layout import Layout, build_layout
 from app.ocr.parsing.lines import Line, select_tokens
@@ -85,6 +89,7 @@ def _build_result(
         value.is_certain
         and not entry.has_conflicting_labels
         and not (marker is Marker.P4 and has_unread_prefix(entry.label))
+        and not (value.token.text[0] in "<>" and has_interpretation_word(entry.label))
     )
     unknown_label = entry.labels[0] if entry.marker is None else None
     return ParsedResult(marker, entry.label, value.token, unit, date, is_certain, unknown_label)
