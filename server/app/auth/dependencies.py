@@ -7,7 +7,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from app.auth.sessions import User, authenticate_token
 from app.auth.tokens import InvalidTokenError
-from app.context import Context
+from app.context import get_context
 from app.errors import ApiError
 
 bearer_scheme = HTTPBearer(auto_error=False)
@@ -20,11 +20,13 @@ class VipRequiredError(ApiError):
 
 
 async def get_current_user(
-    context: Context,
+    request: Request,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
 ) -> User:
     if credentials is None:
         raise InvalidTokenError
+    # A direct call: resolving one more dependency is a measurable part of `GET /entitlement`.
+    context = await get_context(request)
     return await authenticate_token(context, credentials.credentials)
 
 
