@@ -82,6 +82,7 @@ export const screenshots: Screenshot[] = [
     scenario: 'triggerNight',
     prepare: (page) => changeDevice(page, { zone: 'Europe/Athens' }),
   },
+  { name: 'loading', scenario: 'pendingToday', isLoading: true },
   {
     name: 'load-failed',
     scenario,
