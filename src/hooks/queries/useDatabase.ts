@@ -24,11 +24,15 @@ export function useDatabaseQuery<Data>(
   options: Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData'> = {},
 ): UseQueryResult<Data> {
   const { database } = useServices();
-  return useQuery({
+  const query = useQuery({
     queryKey: [DATABASE_KEY, ...key],
     queryFn: () => database.runExclusive(read),
     ...options,
   });
+  // TanStack Query reports changes only of fields that were read. A screen's deferred body reads
+  // the status later, and would keep loading after a failure that came before that.
+  void query.status;
+  return query;
 }
 
 /**
