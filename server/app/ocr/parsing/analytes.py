@@ -32,8 +32,8 @@ _NAMES = {
 }
 # The Chinese patterns leave out the characters that are most often misread.
 _SHORT_NAMES = {
-    Marker.E2: r"\b[e£]-?2(?:ii+)?\b|二醇|雌二|\bo?estrogen\b",
-    Marker.P4: r"\b(?:p4|prog|prg|prge|pgn)\b|[孕孚季孛子]酮|孕激素|黄体酮"
+    Marker.E2: r"(?:\be|[£€])-?2(?:ii+)?\b|二醇|雌二|\bo?estrogens?\b|\b(?:oest|oestr|estr|estrad)\b",
+    Marker.P4: r"\b(?:p4|prog|prg|prge|pgn|proges|progest)\b|[孕孚季孛子]酮|孕激素|黄体酮"
     r"|^孕[^周期妇早中晚产次前检](?:\W|$)",
     Marker.LH: r"\b[hs]?lh\b|\blu(?:teo)?tropin|促黄体|黄体生成|黄体.?激素",
     Marker.FSH: r"\b[hs]?fsh\b|\bfol+itropin|促卵泡|卵泡刺激|卵泡生成|促滤泡|卵泡.?激素",
@@ -61,12 +61,13 @@ _INTERPRETATION_WORD = re.compile(
 _HYDROXY_PREFIX = re.compile(
     r"[1il|]7|[o0]hp?\b|[o0]h-?prog|h[yi]dro|idrossi|alpha|羟|- ?[^孕 ]孕酮|medroxy", re.ASCII
 )
+_DOTTED_ABBREVIATION = re.compile(r"\b(?:[a-z]{1,2}\.){1,3}[a-z]\b")
 
 
 @lru_cache(maxsize=512)
 def identify_analyte(label: str) -> Marker | None:
     """Return the marker that `label` names, OTHER for another known analyte, or else None."""
-    folded = fold_text(label)
+    folded = _DOTTED_ABBREVIATION.sub(lambda match: match[0].replace(".", ""), fold_text(label))
     if _OTHER_ANALYTES.search(folded):
         return Marker.OTHER
     markers = find_markers(folded)

@@ -45,6 +45,10 @@ def find_column(header: Header, box: Box) -> Column | None:
     return column if column and column.box.get_horizontal_overlap(box) > 0 else None
 
 
+def has_result_before(header: Header, column: Column) -> bool:
+    return any(other.kind is ColumnKind.RESULT for other in header[: header.index(column)])
+
+
 def assign_columns(header: Header, tokens: Sequence[Token]) -> dict[Token, Column]:
     """Assign a row's numbers and ranges to columns.
 

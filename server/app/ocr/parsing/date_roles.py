@@ -11,13 +11,16 @@ from app.ocr.parsing.tokens import Token, TokenKind
 
 MIN_COLLECTION_YEAR = 2012
 """An earlier date is a date of birth, whatever its label was read as."""
-MAX_CAPTION_LENGTH = 28
+MAX_CAPTION_LENGTH = 32
+MIN_SENTENCE_WORD_COUNT = 6
 
 
 class DateRole(Enum):
     COLLECTION = auto()
+    TEST = auto()
+    """The date of a test, a visit or a service."""
     GENERIC = auto()
-    """Unlabelled, or labelled `Date` or `Test date`."""
+    """Unlabelled, or labelled `Date`."""
     UNKNOWN = auto()
     """Its label is not in the vocabulary, or was misread."""
     UNRELATED = auto()
@@ -33,7 +36,7 @@ def classify_dates(lines: Sequence[Line]) -> dict[Token, DateRole]:
         role = DateRole.GENERIC
         for token in select_tokens(line.tokens, TokenKind.DATE):
             # A date without a label of its own continues the series on its left.
-            role = _find_role(token, line, lines[max(0, index - 2) : index]) or role
+            role = _find_role(token, line, lines[max(0, index - 3) : index]) or role
             printed = parse_date(token.text)
             is_early = printed and printed.year and printed.year < MIN_COLLECTION_YEAR
             roles[token] = DateRole.UNRELATED if is_early else role
@@ -43,7 +46,8 @@ def classify_dates(lines: Sequence[Line]) -> dict[Token, DateRole]:
 def _find_role(token: Token, line: Line, lines_above: Sequence[Line]) -> DateRole | None:
     if paired_role := _find_trailing_role(token, line) or _find_combined_role(token, line):
         return paired_role
-    label = get_preceding_text(line.tokens, token)
+    # A colon that stands apart is read as any single character.
+    label = get_preceding_text([other for other in line.tokens if len(other.text) > 1], token)
     role = _classify_label(label.folded_text) if label else None
     if role in _EXPLICIT_ROLES:
         return role
@@ -53,10 +57,25 @@ def _find_role(token: Token, line: Line, lines_above: Sequence[Line]) -> DateRol
         for text in texts_before
     ):
         return DateRole.UNRELATED
+    if sentence := _get_wrapped_sentence(token, label, line, lines_above):
+        return _classify_label(sentence)
     if label and label.cell is token.cell:
         return role
     role_above = _find_role_above(token, lines_above)
     return role if role and role_above not in _EXPLICIT_ROLES else role_above
+
+
+def _get_wrapped_sentence(
+    token: Token, label: Token | None, line: Line, lines_above: Sequence[Line]
+) -> str | None:
+    """Return the words before `token`, if they begin on the line above."""
+    if not lines_above or line.tokens[0] not in (token, label) or line.tokens[0].text[0].isupper():
+        return None
+    above = lines_above[-1].tokens[-1]
+    is_unfinished = above.kind is TokenKind.TEXT and above.text[-1].islower()
+    if not is_unfinished or len(above.text.split()) < MIN_SENTENCE_WORD_COUNT:
+        return None
+    return f"{above.folded_text} {label.folded_text if label else ''}".rpartition(". ")[2]
 
 
 def _find_trailing_role(token: Token, line: Line) -> DateRole | None:
@@ -98,7 +117,7 @@ def _find_role_above(token: Token, lines_above: Sequence[Line]) -> DateRole | No
         for caption in captions:
             role = _classify_label(caption.folded_text)
             is_above = caption.box.get_horizontal_overlap(token.box) > 0
-            if is_caption_row and is_above and role is not DateRole.GENERIC:
+            if is_caption_row and is_above:
                 return role
     return None
 
@@ -113,6 +132,7 @@ def _is_date_caption(caption: Token) -> bool:
             vocabulary.UNRELATED_DATE_HEADING,
             vocabulary.BIRTH_DATE,
             vocabulary.PREVIOUS,
+            vocabulary.NEXT_VISIT,
         )
     )
 
@@ -131,5 +151,7 @@ def _classify_label(text: str) -> DateRole:
     ]
     if keywords:
         return max(keywords, key=lambda keyword: keyword[0])[1]
+    if vocabulary.TEST_DATE.search(text):
+        return DateRole.TEST
     is_generic = vocabulary.GENERIC_DATE.search(text) or vocabulary.NAME_HEADING.search(text)
     return DateRole.GENERIC if is_generic or identify_analyte(text) else DateRole.UNKNOWN

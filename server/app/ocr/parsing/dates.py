@@ -34,11 +34,12 @@ _FULL_YEAR = r"(?P<year>(?:19|20)\d\d)"
 # Recognition often drops the space between a date and its time.
 _END = r"(?:(?!\d)|(?=\d\d:\d\d))"
 _YEAR = r"(?P<year>(?:19|20)\d\d|\d\d(?!:?\d))"
+_WEEKDAY = r"(?:\b(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?[.,]{0,2} ?)?"
 
 DATE_PATTERNS = tuple(
-    re.compile(rf"(?<!\d)(?<!\d[.,]){pattern}{_END}")
+    re.compile(rf"{_WEEKDAY}(?<!\d)(?<!\d[.,]){pattern}{_END}")
     for pattern in (
-        rf"{_FULL_YEAR} ?[-/.年] ?(?P<month>[01]?\d) ?[-/.月] ?(?P<day>[0-3]?\d)日?",
+        rf"{_FULL_YEAR} ?[-/.年] ?(?P<month>[01]?\d) ?[-/.月] ?(?P<day>[0-3]?\d)(?: ?日)?",
         r"(?P<first>[0-3@o]?\d) ?(?P<separator>[-/]) ?(?P<second>[0-3@o]?\d) ?(?P=separator) ?"
         + _YEAR,
         rf"(?P<day>[0-3@o]?\d)[.,] ?(?P<month>[01@o]?\d)[.,] ?{_FULL_YEAR}",
@@ -49,7 +50,7 @@ DATE_PATTERNS = tuple(
     )
 )
 YEARLESS_DATE_PATTERNS = tuple(
-    re.compile(rf"(?<![\w./,-]){pattern}(?![\w/]|[.,]\d)")
+    re.compile(rf"{_WEEKDAY}(?<![\w./,-]){pattern}(?![\w/]|[.,]\d)")
     for pattern in (
         r"(?P<first>[0-3]?\d)/(?P<second>[0-3]?\d)",
         r"(?P<month>[01]?\d) ?月 ?(?P<day>[0-3]?\d) ?日",

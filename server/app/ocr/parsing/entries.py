@@ -7,9 +7,11 @@ from app.ocr.box import Box, merge_boxes
 from app.ocr.markers import Marker
 from app.ocr.parsing import vocabulary
 from app.ocr.parsing.analytes import identify_analyte, is_progesterone_initial
-from app.ocr.parsing.columns import ColumnKind, Header, find_column
+from app.ocr.parsing.columns import ColumnKind, Header, find_column, has_result_before
 from app.ocr.parsing.lines import Line, select_tokens
+from app.ocr.parsing.normalization import fold_text
 from app.ocr.parsing.tokens import Token, TokenKind
+from app.ocr.parsing.units import parse_unit
 
 MAX_LABEL_WORD_COUNT = 12
 _NON_ANALYTE_PATTERNS = (
@@ -22,6 +24,7 @@ _NON_ANALYTE_PATTERNS = (
     vocabulary.VALUE_CAPTION,
     vocabulary.DATE_HEADING,
     vocabulary.UNRELATED_DATE_HEADING,
+    vocabulary.FLAG,
 )
 
 
@@ -62,7 +65,9 @@ def find_entries(line: Line, header: Header) -> list[Entry]:
         marker = _identify_label(token, header) if token.kind is TokenKind.TEXT else None
         if current and not current.has_number and _continues_label(current, token, marker):
             _extend_label(current, token, marker)
-        elif marker or _starts_unknown_entry(token, header, is_first=current is None):
+        elif marker or _starts_unknown_entry(
+            token, header, is_first=current is None and not select_tokens(leading, TokenKind.UNIT)
+        ):
             if current and current.marker is None and not current.has_number:
                 leading = [*entries.pop().labels, *current.tokens]
             entries.append(Entry(line, marker, [token], leading))
@@ -128,7 +133,9 @@ def _starts_unknown_entry(token: Token, header: Header, *, is_first: bool) -> bo
         return False
     column = find_column(header, token.box)
     if column is None or column.kind is ColumnKind.UNKNOWN:
-        return is_first
+        # Results that stand before the name column belong to the name after them.
+        names = [column for column in header if column.kind is ColumnKind.NAME]
+        return is_first and not (names and has_result_before(header, names[0]))
     return column.kind is ColumnKind.NAME
 
 
@@ -141,7 +148,14 @@ def _is_prose(entry: Entry) -> bool:
         for token in select_tokens(entry.line.tokens, TokenKind.TEXT)
         if token.cell in label_cells
     )
-    is_dose = not select_tokens(entry.tokens, TokenKind.UNIT) and any(
-        vocabulary.DOSE.search(token.folded_text) for token in entry.labels + entry.tokens[:2]
+    units = select_tokens(entry.tokens, TokenKind.UNIT)
+    following = [token for token in entry.tokens if token.box.left >= entry.box.left]
+    is_measured = any(parse_unit(unit.text) for unit in units)
+    has_value = any(token.kind is TokenKind.NUMBER for token in following[:1])
+    is_dose = not is_measured and any(
+        vocabulary.DOSE.search(token.folded_text)
+        for token in entry.labels + following[:2]
+        if has_value or token.cell in label_cells
     )
-    return is_interpretation or is_dose or len(entry.label.split()) > MAX_LABEL_WORD_COUNT
+    is_range_title = entry.marker is not None and vocabulary.RANGE_TITLE.search(fold_text(entry.label))
+    return is_interpretation or is_dose or bool(is_range_title) or len(entry.label.split()) > MAX_LABEL_WORD_COUNT

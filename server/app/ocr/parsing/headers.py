@@ -83,6 +83,10 @@ def _is_dated_result(column: Column) -> bool:
     return column.date is not None and column.kind is ColumnKind.RESULT
 
 
+def _is_bare_date(column: Column) -> bool:
+    return column.date is not None and column.box == column.date.box
+
+
 def _select_continued_dates(open_header: Header, columns: Header, line: Line) -> list[Column]:
     """Return the date columns above `line` that belong to the same table as its `columns`.
 
@@ -114,9 +118,9 @@ def _is_under(column: Column, header: Header) -> bool:
 def _is_header(columns: Sequence[Column], line: Line, open_header: Header) -> bool:
     if sum(map(_is_dated_result, columns)) >= 2 and not _has_captioned_dates(line):
         return True
-    kinds = {column.kind for column in columns} & _TABLE_KINDS
+    kinds = {column.kind for column in columns if not _is_bare_date(column)} & _TABLE_KINDS
     numbers = select_tokens(line.tokens, TokenKind.NUMBER, TokenKind.RANGE)
-    is_stray_mark = len(kinds) >= 3 and [len(number.text) for number in numbers] == [1]
+    is_stray_mark = len(kinds) >= 2 and len(columns) >= 3 and [len(number.text) for number in numbers] == [1]
     if numbers and not is_stray_mark:
         # A cumulative report can put its other headings beside the specimen numbers.
         has_headings = {ColumnKind.UNIT, ColumnKind.REFERENCE} <= kinds

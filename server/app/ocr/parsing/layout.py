@@ -11,6 +11,7 @@ from app.ocr.parsing.headers import find_headers
 from app.ocr.parsing.lines import Line, select_tokens
 from app.ocr.parsing.normalization import fold_text
 from app.ocr.parsing.tokens import Token, TokenKind
+from app.ocr.parsing.values import choose_inline_values
 from app.ocr.parsing.wrapped_labels import join_wrapped_labels
 from app.ocr.text import Cell
 
@@ -36,16 +37,18 @@ class Layout:
         previous = entry.line
         for line in self.lines[self.lines.index(entry.line) + 1 :]:
             tokens = self.select_aligned_tokens(entry, line)
-            if not tokens:
-                continue
             gap = line.box.top - previous.box.bottom
+            if not tokens:
+                # A dated row continues a table, even where this column is blank.
+                previous = line if select_tokens(line.tokens, TokenKind.DATE) else previous
+                continue
             others = [other for other in self.entries[line] if other.labels[0] in tokens]
             if gap > MAX_LINE_GAP_IN_TEXT_HEIGHTS * entry.box.height or any(
                 self._is_next_analyte(other, entry) for other in others
             ):
                 return
             # A line such as "Lot: 1042" is part of the block, but its number is not a result.
-            if not any(other.has_number for other in others):
+            if not any(other.has_number and other.marker is None for other in others):
                 yield BlockLine(line, tokens)
             previous = line
 
@@ -55,14 +58,18 @@ class Layout:
             is_repeated = other.label == entry.label and other.box.top > (
                 entry.box.bottom + 1.5 * entry.box.height
             )
-            return other.has_number or other.marker is not entry.marker or is_repeated
+            has_value = bool(choose_inline_values(other, self.headers[other.line]))
+            return has_value or other.marker is not entry.marker or is_repeated
         has_unit = bool(select_tokens(other.tokens, TokenKind.UNIT))
         return other.has_number and (has_unit or bool(self.headers[other.line]))
 
     def select_aligned_tokens(self, entry: Entry, line: Line) -> list[Token]:
         """Return the tokens of `line` that belong to `entry` and not to an entry beside it."""
         siblings = [other for other in self.entries[entry.line] if other.marker or other.has_number]
-        if any(sibling.has_number for sibling in siblings):
+        is_panel = any(sibling.has_number for sibling in siblings) or (
+            len(siblings) > 1 and self._are_card_titles(siblings)
+        )
+        if is_panel:
             return [token for token in line.tokens if _find_panel_owner(siblings, token) is entry]
         headings = self._find_headings(entry)
         is_column_heading = len(siblings) > 1 or any(
@@ -72,6 +79,19 @@ class Layout:
         if is_column_heading:
             return [token for token in line.tokens if _is_nearest_heading(entry, headings, token)]
         return list(line.tokens)
+
+    def _are_card_titles(self, siblings: Sequence[Entry]) -> bool:
+        """True if each of `siblings` has a caption under it that starts at its left edge."""
+        index = self.lines.index(siblings[0].line)
+        below = [token for line in self.lines[index + 1 : index + 3] for token in line.tokens]
+        return all(
+            any(
+                abs(token.box.left - sibling.box.left) < 0.5 * sibling.box.height
+                for token in select_tokens(below, TokenKind.TEXT)
+                if len(token.text) > 3
+            )
+            for sibling in siblings
+        )
 
     def _find_headings(self, entry: Entry) -> list[Cell]:
         """Return the cells beside `entry`, including those centred between two header lines."""

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from app.ocr.box import Box, merge_boxes
 from app.ocr.parsing.dates import DATE_PATTERNS
 from app.ocr.parsing.normalization import fold_text
+from app.ocr.parsing.side_panels import find_side_panels
 from app.ocr.parsing.tokens import Token, TokenKind, tokenize_cell
 from app.ocr.text import Cell
 
@@ -31,27 +32,35 @@ def get_preceding_text(tokens: Sequence[Token], token: Token) -> Token | None:
 
 
 def build_lines(cells: Iterable[Cell]) -> list[Line]:
-    """Return the lines from top to bottom, each with its tokens from left to right."""
-    groups: list[list[tuple[Box, Cell]]] = []
+    """Return the lines of any side panels, then the rest. Each part runs from top to bottom."""
+    tokenized = [
+        tokens
+        for row in _group_rows(cells)
+        for cell in _rejoin_cells(row)
+        if (tokens := tokenize_cell(cell))
+    ]
+    tokens_by_cell = {tokens[0].cell: tokens for tokens in tokenized}
+    panel_cells = [tokens[0].cell for tokens in find_side_panels(tokenized)]
+    main_cells = [cell for cell in tokens_by_cell if cell not in panel_cells]
+    lines = []
+    for row in (*_group_rows(panel_cells), *_group_rows(main_cells)):
+        row_tokens = tuple(token for cell in row for token in tokens_by_cell[cell])
+        lines.append(Line(row_tokens, merge_boxes(token.box for token in row_tokens)))
+    return lines
+
+
+def _group_rows(cells: Iterable[Cell]) -> list[list[Cell]]:
+    """Return the rows from top to bottom, each with its cells from left to right."""
+    rows: list[list[tuple[Box, Cell]]] = []
     for box, cell in sorted(((cell.box, cell) for cell in cells), key=lambda pair: pair[0].left):
-        # Comparing with the nearest cell alone lets a line follow the curl of a page.
-        best = max(groups, key=lambda group: _measure_continuity(group[-1][0], box), default=None)
+        # Comparing with the nearest cell alone lets a row follow the curl of a page.
+        best = max(rows, key=lambda row: _measure_continuity(row[-1][0], box), default=None)
         if best is not None and _measure_continuity(best[-1][0], box) > 0:
             best.append((box, cell))
         else:
-            groups.append([(box, cell)])
-    lines = [
-        Line(tokens, merge_boxes(token.box for token in tokens))
-        for group in groups
-        if (
-            tokens := tuple(
-                token
-                for cell in _rejoin_cells([cell for _, cell in group])
-                for token in tokenize_cell(cell)
-            )
-        )
-    ]
-    return sorted(lines, key=lambda line: line.box.center_y)
+            rows.append([(box, cell)])
+    rows.sort(key=lambda row: merge_boxes(box for box, _ in row).center_y)
+    return [[cell for _, cell in row] for row in rows]
 
 
 def _rejoin_cells(cells: Sequence[Cell]) -> list[Cell]:

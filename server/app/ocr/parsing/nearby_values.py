@@ -1,10 +1,12 @@
 """Finds the results of a label that has none on its own line: cards, tiles and dated lists."""
 
 import math
+import re
 from collections.abc import Collection, Sequence
 from dataclasses import replace
-from itertools import pairwise
+from itertools import chain, pairwise
 
+from app.ocr.markers import PLAUSIBLE_RANGES
 from app.ocr.parsing import vocabulary
 from app.ocr.parsing.columns import ColumnKind
 from app.ocr.parsing.date_roles import DateRole
@@ -150,11 +152,15 @@ def _choose_value_below(
 
 
 def _choose_best_number(entry: Entry, rows: Sequence[Sequence[Token]]) -> ValueChoice | None:
+    scale_labels = _select_scale_labels(rows, entry)
     candidates = [
         ValueChoice(token, tokens)
         for tokens in rows
         for token in select_tokens(tokens, TokenKind.NUMBER)
-        if _is_candidate(token, tokens) and token.box.height > 0.5 * entry.box.height
+        if _is_candidate(token, tokens)
+        and token.box.height > 0.5 * entry.box.height
+        and token not in scale_labels
+        and not _has_foreign_unit(token, tokens, entry)
     ]
     rows_above = {token: above for above, tokens in pairwise(rows) for token in tokens}
     scores = {
@@ -209,6 +215,26 @@ def _score_caption_above(token: Token, row_above: Sequence[Token]) -> int:
 
 def _is_prominent(token: Token, entry: Entry) -> bool:
     return token.box.height > PROMINENT_HEIGHT_RATIO * entry.box.height
+
+
+def _select_scale_labels(rows: Sequence[Sequence[Token]], entry: Entry) -> list[Token]:
+    """Return the numbers that label a range bar: several bare ones on a line of their own."""
+    ranges = select_tokens([*entry.tokens, *chain(*rows)], TokenKind.RANGE)
+    limits = {limit for token in ranges for limit in re.findall(r"\d[\d.,]*", token.text)}
+    return [
+        token
+        for tokens in rows
+        if len(tokens) > 1 and len(select_tokens(tokens, TokenKind.NUMBER)) == len(tokens)
+        for token in tokens
+        if token.text in limits
+    ]
+
+
+def _has_foreign_unit(token: Token, tokens: Sequence[Token], entry: Entry) -> bool:
+    """True if the unit after `token` is one of another marker's."""
+    unit = get_following_unit(token, tokens)
+    markers = [marker for marker, ranges in PLAUSIBLE_RANGES.items() if unit in ranges]
+    return bool(markers) and entry.marker in PLAUSIBLE_RANGES and entry.marker not in markers
 
 
 def _is_candidate(token: Token, tokens: Sequence[Token]) -> bool:

@@ -14,6 +14,8 @@ _REPLACEMENTS = {
     **dict.fromkeys("\u00df\u03b2", "b"),
     "\u3002": ".",
     "_": " ",
+    # The Chinese model reads the L of a unit as this character.
+    "\u513f": "l",
 }
 
 

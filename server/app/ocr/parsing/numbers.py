@@ -11,7 +11,7 @@ Comparator = Literal["<", ">"]
 DecimalMark = Literal[".", ","]
 
 _NUMBER = re.compile(r"(?P<comparator>[<>]|less than|(?:greater|more) than)?=?\s*(?P<digits>.*)")
-_DIGIT_LOOKALIKES = str.maketrans("o@\u00a7li|", "005111", " '")
+_DIGIT_LOOKALIKES = str.maketrans("o@\u00a7li|]", "0051111", " '")
 _AMBIGUOUS_DIGITS = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
 _PLAIN_DIGITS = re.compile(r"(?:0|[1-9]\d*)(?:[.,]\d+)?|[.,]\d+")
 # The two-digit groups are Indian: 1,23,456.

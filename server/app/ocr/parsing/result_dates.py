@@ -5,8 +5,8 @@ from dataclasses import dataclass
 
 from app.ocr.parsing import vocabulary
 from app.ocr.parsing.columns import ColumnKind, Header, find_column
-from app.ocr.parsing.date_roles import DateRole
-from app.ocr.parsing.dates import parse_date
+from app.ocr.parsing.date_roles import MAX_CAPTION_LENGTH, DateRole
+from app.ocr.parsing.dates import DateOrder, parse_date
 from app.ocr.parsing.entries import Entry
 from app.ocr.parsing.layout import Layout
 from app.ocr.parsing.lines import select_tokens
@@ -27,7 +27,7 @@ def choose_dates(
     own_dates = [
         _find_own_date(value, layout.headers[entry.line], layout) for entry, value in results
     ]
-    free_dates = _find_free_dates({value.token for _, value in results}, layout)
+    free_dates = _find_free_dates([value for _, value in results], layout)
     labels = [entry.labels[0] for entry, _ in results]
     has_collection_date = DateRole.COLLECTION in free_dates.values()
     choices: list[DateChoice | None] = []
@@ -43,7 +43,11 @@ def choose_dates(
         else:
             choice = _choose_report_date(entry.labels[0], labels, free_dates)
             # Where other rows have dates of their own, this row's may have been unreadable.
-            is_doubtful = any(own_dates) or _is_under_history_title(entry, layout)
+            is_doubtful = (
+                any(own_dates)
+                or _is_under_history_title(entry, layout)
+                or (not has_collection_date and _has_collection_caption(layout))
+            )
             choices.append(
                 choice and DateChoice(choice.token, choice.is_certain and not is_doubtful)
             )
@@ -78,6 +82,15 @@ def _find_own_date(value: ValueChoice, header: Header, layout: Layout) -> DateCh
     return DateChoice(nearest, len({parse_date(token.text) for token in dates}) == 1)
 
 
+def _has_collection_caption(layout: Layout) -> bool:
+    """True if a short text names the collection date, whether or not its date could be read."""
+    return any(
+        len(token.text) <= MAX_CAPTION_LENGTH and vocabulary.COLLECTION_DATE.search(token.folded_text)
+        for line in layout.lines
+        for token in select_tokens(line.tokens, TokenKind.TEXT)
+    )
+
+
 def _is_under_history_title(entry: Entry, layout: Layout) -> bool:
     """True below a line such as `Previous results (01/02/2026)`."""
     return any(
@@ -97,13 +110,15 @@ def _has_blank_date_cell(entry: Entry, header: Header) -> bool:
     )
 
 
-def _find_free_dates(values: set[Token], layout: Layout) -> dict[Token, DateRole]:
+def _find_free_dates(values: Sequence[ValueChoice], layout: Layout) -> dict[Token, DateRole]:
     """Return the possible collection dates that belong to no single row or column."""
+    value_tokens = {value.token for value in values}
     column_dates = {
         column.date
-        for header in layout.headers.values()
+        for line, header in layout.headers.items()
         for column in header
-        if column.kind in (ColumnKind.RESULT, ColumnKind.PREVIOUS)
+        if column.kind is ColumnKind.PREVIOUS
+        or (column.kind is ColumnKind.RESULT and value_tokens & set(line.tokens))
     }
     free_dates: dict[Token, DateRole] = {}
     for line in layout.lines:
@@ -115,7 +130,7 @@ def _find_free_dates(values: set[Token], layout: Layout) -> dict[Token, DateRole
                 and column.kind is ColumnKind.PREVIOUS
                 and role is not DateRole.COLLECTION
             )
-            is_bound = values & set(line.tokens) or (
+            is_bound = value_tokens & set(line.tokens) or (
                 token in column_dates and role is not DateRole.COLLECTION
             )
             printed = parse_date(token.text)
@@ -131,20 +146,31 @@ def _find_free_dates(values: set[Token], layout: Layout) -> dict[Token, DateRole
 def _choose_report_date(
     label: Token, labels: Sequence[Token], free_dates: dict[Token, DateRole]
 ) -> DateChoice | None:
-    for role in (DateRole.COLLECTION, DateRole.GENERIC, DateRole.UNKNOWN):
+    for role in (DateRole.COLLECTION, DateRole.TEST, DateRole.GENERIC, DateRole.UNKNOWN):
         if dates := [token for token in free_dates if free_dates[token] is role]:
-            choice = _choose_section_date(label, labels, dates)
-            is_certain = role is DateRole.COLLECTION or not _has_unknown_date(free_dates)
+            choice = _choose_section_date(label, labels, sorted(dates, key=lambda token: token.box.top))
+            rivals = [token for token in free_dates if token not in dates]
+            # A sample is collected before anything else is done with it.
+            is_certain = role is DateRole.COLLECTION or (
+                role is not DateRole.UNKNOWN
+                and not any(_is_earlier(rival, choice.token) for rival in rivals)
+            )
             return DateChoice(choice.token, choice.is_certain and is_certain)
     return None
 
 
-def _has_unknown_date(free_dates: dict[Token, DateRole]) -> bool:
-    """True if a date with an unfamiliar caption, which may mean collection, is not a repeat."""
-    known = {
-        parse_date(token.text) for token, role in free_dates.items() if role is DateRole.GENERIC
-    }
-    return any(parse_date(token.text) not in known for token in free_dates)
+def _is_earlier(first: Token, second: Token) -> bool:
+    """True if `first` is the earlier date, under the day and month order that makes them nearest."""
+    first_date, second_date = parse_date(first.text), parse_date(second.text)
+    if first_date is None or second_date is None:
+        return False
+    differences = [
+        (start - end).days
+        for order in DateOrder
+        if (start := first_date.resolve(order, second_date.year))
+        and (end := second_date.resolve(order, first_date.year))
+    ]
+    return min(differences, key=abs, default=0) < 0
 
 
 def _choose_section_date(label: Token, labels: Sequence[Token], dates: list[Token]) -> DateChoice:
@@ -160,9 +186,12 @@ def _choose_section_date(label: Token, labels: Sequence[Token], dates: list[Toke
     before = [token for token in dates if token.box.center_y < label.box.top]
     after = [token for token in dates if token not in before]
     nearest = before[-1] if before and (has_leading_date or not after) else after[0]
-    has_rival = any(
-        get_section_index(token) == get_section_index(nearest)
-        and parse_date(token.text) != parse_date(nearest.text)
+    rivals = [
+        token
         for token in dates
-    )
-    return DateChoice(nearest, has_leading_date != has_trailing_date and not has_rival)
+        if get_section_index(token) == get_section_index(nearest)
+        and parse_date(token.text) != parse_date(nearest.text)
+    ]
+    for rival in rivals:
+        nearest = rival if _is_earlier(rival, nearest) else nearest
+    return DateChoice(nearest, has_leading_date != has_trailing_date and not rivals)

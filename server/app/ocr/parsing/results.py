@@ -9,6 +9,7 @@ from app.ocr.parsing.analytes import (
     has_unread_prefix,
     is_progesterone_initial,
 )
+from app.ocr.parsing.dates import PrintedDate, parse_date
 from app.ocr.parsing.entries import Entry
 from app.ocr.parsing.layout import Layout, build_layout
 from app.ocr.parsing.lines import Line, select_tokens
@@ -44,9 +45,7 @@ def parse_results(lines: Sequence[Line]) -> list[ParsedResult]:
         _build_result(entry, value, date, layout)
         for (entry, value), date in zip(pairs, choose_dates(pairs, layout), strict=True)
     ]
-    return [
-        result for index, result in enumerate(results) if not _is_remark(result, results[:index])
-    ]
+    return [result for result in results if not _is_remark(result, results)]
 
 
 def _choose_values(
@@ -97,6 +96,11 @@ def _build_result(
 
 def _find_unit(entry: Entry, value: ValueChoice, layout: Layout) -> Token | None:
     """Look after the value, then in its heading, its row, its label, and the lines below."""
+    next_lines = layout.lines[layout.lines.index(entry.line) + 1 :]
+    is_last = value.token is entry.line.tokens[-1] and value.token.cell is entry.labels[-1].cell
+    if is_last and next_lines and next_lines[0].tokens[0].kind is TokenKind.UNIT:
+        # A sentence wraps between the value and its unit.
+        return next_lines[0].tokens[0]
     index = value.row_tokens.index(value.token)
     row = [*value.row_tokens[index:], *reversed(value.row_tokens[:index])]
     heading = [value.column.unit] if value.column and value.column.unit else []
@@ -128,15 +132,25 @@ def _find_section_unit(entry: Entry, layout: Layout) -> Token | None:
     return None
 
 
-def _is_remark(result: ParsedResult, earlier: Sequence[ParsedResult]) -> bool:
-    """True for a threshold or a doubtful number in a note on a marker that already has a result."""
+def _is_remark(result: ParsedResult, results: Sequence[ParsedResult]) -> bool:
+    """True for a threshold or a doubtful number in a note on a marker that has a better result."""
+    index = results.index(result)
+    if result.marker is Marker.OTHER:
+        return False
+    others = [other for other in results if other.marker is result.marker and other is not result]
+    rivals = [other for other in others if _get_printed_date(other) == _get_printed_date(result)]
+    if not _has_unit(result) and any(map(_has_unit, rivals)):
+        return True
     is_threshold = result.value.text[0] in "<>"
-    return (
-        result.marker is not Marker.OTHER
-        and (is_threshold or not result.is_layout_certain)
-        and any(
-            other.marker is result.marker
-            and (other.date and other.date.token) == (result.date and result.date.token)
-            for other in earlier
-        )
+    return (is_threshold or not result.is_layout_certain) and any(
+        results.index(rival) < index and (_has_unit(rival) or not _has_unit(result))
+        for rival in rivals
     )
+
+
+def _has_unit(result: ParsedResult) -> bool:
+    return result.unit is not None and match_unit(result.unit.text, result.marker) is not None
+
+
+def _get_printed_date(result: ParsedResult) -> PrintedDate | None:
+    return parse_date(result.date.token.text) if result.date else None

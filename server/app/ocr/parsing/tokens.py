@@ -39,24 +39,25 @@ _DIGITS = r"\d+(?:[.,]\d+)*"
 _COMPARATOR = r"(?:(?:[<>]=?|less than|greater than|more than) ?)"
 _TIME = re.compile(r"(?<![\d.,])[0-2]?\d[:h][0-5]\d(?::\d\d)?(?: ?[ap]m\b)?(?![\d.,]\d)")
 _UNIT_CANDIDATE = re.compile(
-    r"(?<![a-z])(?:[a-z][a-z1|!0]{0,5}|(?<![\d.,])[1|]u) ?/ ?[a-z1|!]{1,3}(?![a-z])"
-    r"|(?<![a-z])[a-z]{4,6}(?![a-z])"
+    r"(?<![a-z])(?:[a-z][a-z1|!0]{0,5}|(?<![\d.,])[1|][ue]) ?/ ?[a-z1|!]{1,3}(?![a-z])"
+    r"|(?<![a-z])[a-z]{4,7}1?(?![a-z])"
 )
 # Digits that belong to a name or a description: 17-OH, Day 3, 2nd generation, 5 weeks.
 _DESCRIPTIVE_DIGITS = re.compile(
-    r"(?<![\d.,])(?:17|25)\W{0,3}(?:a|b|[o0]h|h[yi]dro|o?estr|羟|.孕)|(?<!\d)[68] ?-(?= ?hcg)"
-    r"|\b(?:day|cd|week|tag|jour|dia|page|gen|ca)[ -]?\d{1,3}(?:-\d+)?(?![\d.,])"
+    r"(?<![\d.,])(?:17|25)\W{0,3}(?:a|b|[o0]h|h[yi]dro|o?estr|羟|.孕)|(?<!\d)\d ?[-=](?= ?hcg)"
+    r"|[£€]2(?![.,]?\d)"
+    r"|\b(?:day|cd|week|tag|jour|dia|page|gen|ca)[ -]?\d{1,3}(?:-\d+)?(?![.,]?\d)"
     rf"|(?<![\d.,]){_DIGITS}(?: ?- ?\d+)? ?"
-    r"(?:(?:st|nd|rd|th|years?|yrs?|weeks?|wks?|days?)\b|[岁周天])"
+    r"(?:(?:st|nd|rd|th|years?|yrs?|months?|weeks?|wks?|days?|hours?|hrs?|[ap]m)\b|[岁周天楼号])"
 )
-_RANGE = re.compile(rf"(?<![a-z\d]){_DIGITS} ?(?:[-~]{{1,2}}|to|bis|a|\.\.+|至) ?{_DIGITS}")
+_RANGE = re.compile(rf"(?<![a-z\d])(?:{_DIGITS}|o) ?(?:[-~]{{1,2}}|to|bis|a|\.\.+|[至一]) ?{_DIGITS}")
 _GROUPED_NUMBER = r"[1-9]\d{0,2}(?:[ ']\d{3})+(?:[.,]\d+)?(?![\d.,])"
 # Some letters and signs are digits misread: o and @ for 0, l and i for 1, the section sign for 5.
 _NUMBER_START = r"(?:[o@\u00a7li|][.,]|[@\u00a7]|(?<![\w.])[.,])?\d"
 _NUMBER_REST = r"(?:[\d@\u00a7]|o(?![a-z])| ?[.,] ?(?=[\d@])|[.,]o\b)*"
 _NUMBER = re.compile(
     # A cell of two digit groups is one number whose decimal mark was read as a space.
-    r"^\d+ \d{1,2}$|[<>] ?[il|](?!\w)"
+    r"^\d+ \d{1,2}$|[<>] ?[il|\]](?!\w)"
     rf"|{_COMPARATOR}?(?<![a-z\d])(?<![a-z]-)(?:{_GROUPED_NUMBER}|{_NUMBER_START}{_NUMBER_REST})"
     r"(?![a-z]{3}|\d)"
 )

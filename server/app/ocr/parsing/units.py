@@ -63,8 +63,11 @@ def parse_unit(text: str) -> str | None:
 def resembles_unit(text: str) -> bool:
     shape = _get_shape(text)
     if "/" not in text:
-        return len(shape) >= 4 and shape in _UNITS_BY_SHAPE and not re.fullmatch(r"[a-z]ull", text)
-    max_distance = 2 if len(shape) >= 6 else 1
+        if not re.search(r"mo[l1iv]|m[l1it]$|^[il]u.l$", fold_text(text)):
+            return False
+        max_distance = 1 if len(shape) >= 5 else 0
+    else:
+        max_distance = 2 if len(shape) >= 6 else 1
     return any(Levenshtein.distance(shape, known) <= max_distance for known in _UNITS_BY_SHAPE)
 
 

@@ -52,10 +52,13 @@ def choose_inline_values(entry: Entry, header: Header) -> list[ValueChoice]:
     # A bare limit such as "<5" beside an exact number is that number's reference range.
     exact = [token for token in numbers if token.text[0] not in "<>"]
     value = numbers[0] if not exact or get_following_unit(numbers[0], tokens) else exact[0]
-    has_rival = any(
-        other is not value and not _is_conversion(value, other, tokens) for other in exact
-    )
     has_unit = get_following_unit(value, tokens) is not None
+    has_rival = any(
+        other is not value
+        and not _is_conversion(value, other, tokens)
+        and not (has_unit and _is_followed_by_date(other, tokens))
+        for other in exact
+    )
     is_outside_table = has_result_column and (not has_unit or value.cell is entry.labels[-1].cell)
     # With the header unread, a dated number before another number may be a previous result.
     between = tokens[tokens.index(value) : tokens.index(numbers[-1])]
@@ -138,12 +141,18 @@ def choose_column_values(tokens: Sequence[Token], header: Header) -> list[ValueC
 
 
 def is_reference_number(token: Token, tokens: Sequence[Token]) -> bool:
-    """True for a number in brackets, or after a caption such as `Normal` or `Previous`."""
+    """True for a number in brackets, or with a caption such as `Normal` or `Operator:`."""
     if re.search(rf"[(\[] ?{re.escape(token.text)}[^()\[\]]*[)\]]", token.cell.text):
+        return True
+    following = tokens[tokens.index(token) + 1 :]
+    if following and vocabulary.LIMIT_SUFFIX.search(following[0].folded_text):
         return True
     caption = get_preceding_text(tokens, token)
     if caption is None:
         return False
+    is_own_caption = caption.cell is token.cell and caption.folded_text.endswith(":")
+    if is_own_caption and not get_following_unit(token, tokens):
+        return not vocabulary.VALUE_CAPTION.search(caption.folded_text)
     if caption.cell is not token.cell and not caption.text.endswith(":"):
         # In a cell of its own, "Normal" is a flag and "Luteal phase" may be the sample's phase.
         is_first = caption is tokens[0] and not vocabulary.FLAG.search(caption.folded_text)
@@ -172,11 +181,16 @@ def _is_conversion(first: Token, second: Token, tokens: Sequence[Token]) -> bool
     return len(units) == 2 and None not in units
 
 
+def _is_followed_by_date(token: Token, tokens: Sequence[Token]) -> bool:
+    following = [other for other in tokens[tokens.index(token) + 1 :] if other.kind is not TokenKind.UNIT]
+    return bool(select_tokens(following[:1], TokenKind.DATE))
+
+
 def _is_followed_by_prose(value: Token, tokens: Sequence[Token]) -> bool:
     """True for a threshold in a note, such as `>25 IU/L: positive`."""
     following = select_tokens(tokens[tokens.index(value) :], TokenKind.TEXT)
     return any(
         len(token.text.split()) >= 3 or (value.text[0] in "<>" and len(token.text) > 6)
         for token in following
-        if token.cell is value.cell
+        if token.cell is value.cell and not vocabulary.REFERENCE.search(token.folded_text)
     )

@@ -23,7 +23,7 @@ RESULT_HEADING = _compile(
 PREVIOUS = _compile(
     r"\b(?:prev\w*|prior|last(?! name)|earlier|histor\w+|change|delta|vorwert\w*|vorbefund\w*)\b",
     r"\b(?:anterio\w+|anterieur\w*|antecedent\w*|preceden\w+|vorige)\b",
-    r"^(?:old|past|former)$|\b(?:old|past|former|baseline) (?:result|value|level)",
+    r"^(?:old|past|former|was)$|\b(?:old|past|former|baseline) (?:result|value|level)",
     "上次|前次|历史|上一次",
 )
 REFERENCE = _compile(
@@ -33,8 +33,13 @@ REFERENCE = _compile(
     r"\b(?:cut.?off|threshold|standard values?)\b",
     "参考|范围|区间|正常值",
 )
+RANGE_TITLE = _compile(
+    r"^(?!.*\()(?=.*(?:reference|expected|normal|typical) (?:range|interval|value|level))",
+    "不同|各.?期|孕周",
+)
 HISTORY_TITLE = _compile(r"^(?:previous|prior|earlier|past) (?:results|values)\b")
-LIMIT_CAPTION = _compile(r"\b(?:up to|max|min|median)\W*$")
+LIMIT_CAPTION = _compile(r"\b(?:up to|max|min|median|from|between)\W*$")
+LIMIT_SUFFIX = _compile(r"^(?:or|and) (?:less|lower|below|more|greater|higher|above)|^以[上下]")
 REFERENCE_GROUP = _compile(
     r"phase|fol+i[ck]ul|luteal|lutea|mid.?cyc|ovula|menopaus|pregnan|trimest|\b(?:weeks?|wks?)\b",
     r"\b(?:males?|females?|women|men|adults?|child\w*|\w*pubert\w+|years?|yrs?|peak|fase)\b",
@@ -61,7 +66,8 @@ COLLECTION_DATE = _compile(
     r"co[l1i|]{1,2}ect|\bcoll\b|\bdrawn?\b|\btaken\b|\bsampl(?:ed|ing)|obtained|phlebotom|\bbled\b",
     r"(?:sample|specimen) ?(?:date|time)|date of (?:sample|specimen)",
     r"ntnahme|abnahme|entnommen|prelev|\btoma\b|extracci|recogida|muestra|prelievo|coleta|afname",
-    "[采抽取][样集血]|采.[时日]|.样[时日]",
+    r"extraction|venipunct|venepunct|\bspec\W* ?(?:date|dt)\b|\bcoll?n\b|\bdoc\b|probe",
+    "[采抽取][样集血]|采.[时日]|[^收接送]样[时日]",
 )
 UNRELATED_DATE = _compile(
     r"report|print|rece[ip]|regist|resulted|result date|releas|authori|verif"
@@ -69,13 +75,17 @@ UNRELATED_DATE = _compile(
     r"order|request|enter|updat|generat|complet|final|review|export|\b(?:next|lmp|due|start|sent)\b",
     r"\b(?:recd|rcvd|back|again|return|fax|run|analy[sz]ed|processed)\b|of analysis|analysis date",
     r"period|appoint|transfer|retriev|expir|eingang|ausgang|befund|druck|\bedit|\brecu|rendu",
+    r"prescri|consult|follow.?up|answered|\bfiled\b|publish|download|accession|admi[st]|trigger",
+    r"\b(?:referr\w+|logged|arriv\w+|booked|billed|typed|dictated|checked|calibr\w+|cycle day 1)\b",
+    "复诊|下次|预约|开单|医嘱|移植|取卵|发布|校准|效期",
     r"informe|emisi|impres|refert|报告|打印|审核|接收|签收|收样|申请|核收|末次|告[时日]",
 )
-GENERIC_DATE = _compile(
-    r"\b(?:dated?|datum|fecha|data|test\w*|visit|panel|results?|labs?|blood\w*|specimen|sample)\b",
-    r"\b(?:day|mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?\b|monitoring|profile",
-    "日期|送检|检[验查测]",
+NEXT_VISIT = _compile(r"\bnext\b|appointment|复诊|下次")
+TEST_DATE = _compile(
+    r"\b(?:test\w*|visit|service|dos|panel|labs?|blood\w*|specimen|samples?|exam\w*|observ\w+)\b",
+    "monitoring|profile|performed|送检|检[验查测]|监测|就诊",
 )
+GENERIC_DATE = _compile(r"\b(?:dated?|datum|fecha|data|results?|day|today)\b|日期|时间")
 
 INTERPRETATION = _compile(
     r"\b(?:above|below|over|under|between|exceed\w*|suggest\w*|indicat\w+|consistent|confirms?)\b",
@@ -85,7 +95,8 @@ INTERPRETATION = _compile(
 )
 DOSE = _compile(
     r"\b(?:doses?|dosage|trigger|inject\w*|tablets?|pessar\w+|patch\w*|valerate|daily|mg|mcg|oil)\b",
-    r"^\W*(?:[il1]u|units)\b(?!/)|\(iu\)|剂量|注射",
+    r"tropin (?:al[fp]h?a|beta|delta)|\br-?h?(?:fsh|lh|hcg)\b|\b(?:gel|capsules?|vaginal\w*)\b",
+    r"^\W*(?:[il1]u|units)\b(?!/)|\(iu\)|剂量|注射|戊酸|地屈|胶囊|凝胶|口服",
 )
 NO_RESULT = _compile(
     r"pending|progress|to follow|cancel|not (?:done|performed|available)|insufficient|\btnp\b",
@@ -101,7 +112,7 @@ VALUE_CAPTION = _compile(
     r"(?: value| result)?(?: is| was)?\W*$"
 )
 FLAG = _compile(
-    r"^\W*(?:[hlan]{1,2}|t|high|low|normal|abnormal|final)\W*$",
+    r"^\W*(?:[hlan]{1,2}|t|hi|lo|high|low|normal|abnormal|final|optimal|elevated|raised)\W*$",
     r"^\W*(?:in|out of|within|above|below) (?:normal )?range\W*$",
     r"^\W*(?:个|偏?[高低]|正常)\W*$",
 )

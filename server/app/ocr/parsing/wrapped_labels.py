@@ -33,7 +33,7 @@ def join_wrapped_labels(lines: Sequence[Line], entries: Mapping[Line, list[Entry
 
 
 def _is_stacked(upper: Entry, lower: Entry) -> bool:
-    is_close = lower.box.top - upper.box.bottom < 1.2 * upper.box.height
+    is_close = lower.box.top - upper.box.bottom < 1.3 * max(upper.box.height, lower.box.height)
     return is_close and upper.box.get_horizontal_overlap(lower.box) > 0
 
 
