@@ -32,8 +32,8 @@ _NAMES = {
 }
 # The Chinese patterns leave out the characters that are most often misread.
 _SHORT_NAMES = {
-    Marker.E2: r"(?:\be|[£€])-?2(?:ii+)?\b|二醇|雌二|\bo?estrogens?\b|\b(?:oest|oestr|estr|estrad)\b",
-    Marker.P4: r"\b(?:p4|prog|prg|prge|pgn|proges|progest)\b|[孕孚季孛子]酮|孕激素|黄体酮"
+    Marker.E2: r"(?:\be|[£€])-?2(?:ii+)?\b|二[醇酵酶醉配]|雌二|\bo?estrogens?\b|\b(?:oest|oestr|estr|estrad)\b",
+    Marker.P4: r"\b(?:p4|prog|prg|prge|pgn|proges|progest)\b|[孕孚季孛子]酮|孕[柄酬桐铜醒醐]|孕激素|黄体酮"
     r"|^孕[^周期妇早中晚产次前检](?:\W|$)",
     Marker.LH: r"\b[hs]?lh\b|\blu(?:teo)?tropin|促黄体|黄体生成|黄体.?激素",
     Marker.FSH: r"\b[hs]?fsh\b|\bfol+itropin|促卵泡|卵泡刺激|卵泡生成|促滤泡|卵泡.?激素",
@@ -92,7 +92,7 @@ def find_markers(folded_text: str) -> set[Marker]:
 
 def has_unread_prefix(label: str) -> bool:
     """True if an unrecognized character precedes 孕酮, which may be a misread 羟 (hydroxy)."""
-    return re.search(r"(?!清)[\u4e00-\u9fff]孕酮", label) is not None
+    return re.search(r"(?!清)[\u4e00-\u9fff]孕[^激]", label) is not None
 
 
 def has_interpretation_word(label: str) -> bool:

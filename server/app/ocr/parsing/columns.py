@@ -25,6 +25,7 @@ class ColumnKind(IntEnum):
 
 
 NUMERIC_KINDS = (ColumnKind.PREVIOUS, ColumnKind.REFERENCE, ColumnKind.RESULT, ColumnKind.COUNTER)
+DATE_KINDS = (ColumnKind.DATE, ColumnKind.COLLECTION_DATE)
 
 
 @dataclass(frozen=True, slots=True)

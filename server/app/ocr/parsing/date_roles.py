@@ -31,16 +31,26 @@ _EXPLICIT_ROLES = (DateRole.COLLECTION, DateRole.UNRELATED)
 
 
 def classify_dates(lines: Sequence[Line]) -> dict[Token, DateRole]:
+    """A date without a caption continues the series on its left, or else the column above it."""
     roles: dict[Token, DateRole] = {}
+    dates_above: list[Token] = []
     for index, line in enumerate(lines):
-        role = DateRole.GENERIC
-        for token in select_tokens(line.tokens, TokenKind.DATE):
-            # A date without a label of its own continues the series on its left.
-            role = _find_role(token, line, lines[max(0, index - 3) : index]) or role
+        dates = select_tokens(line.tokens, TokenKind.DATE)
+        series_role = None
+        for token in dates:
+            series_role = _find_role(token, line, lines[max(0, index - 3) : index]) or series_role
+            column_roles = (roles[above] for above in dates_above if _is_in_column(token, above))
+            role = series_role or next(column_roles, DateRole.GENERIC)
             printed = parse_date(token.text)
             is_early = printed and printed.year and printed.year < MIN_COLLECTION_YEAR
             roles[token] = DateRole.UNRELATED if is_early else role
+        dates_above = dates if len(dates) > 1 else []
     return roles
+
+
+def _is_in_column(token: Token, above: Token) -> bool:
+    is_cell_start = above.words[0] is above.cell.words[0]
+    return is_cell_start and token.box.get_horizontal_overlap(above.box) > 0.7 * token.box.width
 
 
 def _find_role(token: Token, line: Line, lines_above: Sequence[Line]) -> DateRole | None:

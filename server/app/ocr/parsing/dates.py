@@ -42,10 +42,13 @@ DATE_PATTERNS = tuple(
         rf"{_FULL_YEAR} ?[-/.年] ?(?P<month>[01]?\d) ?[-/.月] ?(?P<day>[0-3]?\d)(?: ?日)?",
         r"(?P<first>[0-3@o]?\d) ?(?P<separator>[-/]) ?(?P<second>[0-3@o]?\d) ?(?P=separator) ?"
         + _YEAR,
-        rf"(?P<day>[0-3@o]?\d)[.,] ?(?P<month>[01@o]?\d)[.,] ?{_FULL_YEAR}",
+        rf"(?P<day>[0-3@o]?\d)[.,] ?(?P<month>[0-3@o]?\d)[.,] ?{_FULL_YEAR}",
+        rf"(?P<first>[0-3]\d) (?P<second>[0-3]\d) {_FULL_YEAR}",
+        r"(?<![\w-])(?P<year>20[2-4]\d)(?P<month>0[1-9]|1[0-2])(?P<day>[0-3]\d)(?= [0-2]\d:?[0-5]\d)",
         r"(?P<day>[0-3]\d)\.(?P<month>[01]\d)\.(?P<year>\d\d)",
-        rf"{_DAY}(?: de |[-/. ]{{0,2}}){_MONTH}(?: de |[-/,' ]{{0,2}}){_YEAR}",
-        rf"(?<![a-z]){_MONTH}[- ]?{_DAY}[-,. ]{{1,2}}{_FULL_YEAR}",
+        rf"{_DAY}(?: de | of |[-/. ]{{0,2}}){_MONTH}(?: de |[-/,' ]{{0,2}}){_YEAR}",
+        rf"(?<![a-z]){_MONTH}[-/ ]?{_DAY}[-/,. ]{{1,2}}{_FULL_YEAR}",
+        rf"(?<![a-z]){_MONTH} {_DAY},? '{_YEAR}",
         rf"{_FULL_YEAR}[-/ ]{_MONTH}[-/ ]{_DAY}",
     )
 )
@@ -55,7 +58,7 @@ YEARLESS_DATE_PATTERNS = tuple(
         r"(?P<first>[0-3]?\d)/(?P<second>[0-3]?\d)",
         r"(?P<month>[01]?\d) ?月 ?(?P<day>[0-3]?\d) ?日",
         rf"{_DAY}[- ]?{_MONTH}",
-        rf"{_MONTH} ?{_DAY}",
+        rf"(?!gen){_MONTH} ?{_DAY}",
     )
 )
 
@@ -103,7 +106,9 @@ def _build_date(groups: dict[str, str]) -> PrintedDate:
     month = (
         _parse_integer(groups["month"]) if "month" in groups else _parse_month(groups["month_name"])
     )
-    return PrintedDate(year, _parse_integer(groups["day"]), month, DateOrder.DAY_FIRST)
+    # Dates with points put the day first, except in the rare form 03.17.2026.
+    order = DateOrder.MONTH_FIRST if month > 12 else DateOrder.DAY_FIRST
+    return PrintedDate(year, _parse_integer(groups["day"]), month, order)
 
 
 def _parse_integer(text: str) -> int:

@@ -7,7 +7,7 @@ from app.ocr.box import Box, merge_boxes
 from app.ocr.markers import Marker
 from app.ocr.parsing import vocabulary
 from app.ocr.parsing.analytes import identify_analyte, is_progesterone_initial
-from app.ocr.parsing.columns import ColumnKind, Header, find_column, has_result_before
+from app.ocr.parsing.columns import NUMERIC_KINDS, ColumnKind, Header, find_column, has_result_before
 from app.ocr.parsing.lines import Line, select_tokens
 from app.ocr.parsing.normalization import fold_text
 from app.ocr.parsing.tokens import Token, TokenKind
@@ -81,11 +81,8 @@ def _identify_label(token: Token, header: Header) -> Marker | None:
     marker = identify_analyte(token.text)
     if marker is None and is_progesterone_initial(token.text):
         column = find_column(header, token.box)
-        return (
-            Marker.P4
-            if column is None or column.kind in (ColumnKind.NAME, ColumnKind.UNKNOWN)
-            else None
-        )
+        is_flag = column is not None and column.kind in (*NUMERIC_KINDS, ColumnKind.NOTE)
+        return None if is_flag else Marker.P4
     return marker
 
 
@@ -132,9 +129,9 @@ def _starts_unknown_entry(token: Token, header: Header, *, is_first: bool) -> bo
     if any(pattern.search(text) for pattern in _NON_ANALYTE_PATTERNS):
         return False
     column = find_column(header, token.box)
-    if column is None or column.kind is ColumnKind.UNKNOWN:
+    names = [column for column in header if column.kind is ColumnKind.NAME]
+    if column is None or column.kind is ColumnKind.UNKNOWN or (column is header[0] and not names):
         # Results that stand before the name column belong to the name after them.
-        names = [column for column in header if column.kind is ColumnKind.NAME]
         return is_first and not (names and has_result_before(header, names[0]))
     return column.kind is ColumnKind.NAME
 

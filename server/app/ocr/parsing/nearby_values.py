@@ -116,12 +116,15 @@ def _choose_value_above(
 ) -> list[ValueChoice]:
     """Return a value set just above its label: in a tile, or centred beside a two-line label."""
     index = layout.lines.index(entry.line)
-    line = layout.lines[index - 1]
-    has_label = any(other.marker or other.has_number for other in layout.entries[line])
-    if index == 0 or has_label or entry.box.top - line.box.bottom > 1.3 * entry.box.height:
+    above = layout.lines[max(0, index - 2) : index]
+    if not above or entry.box.top - above[-1].box.bottom > 1.3 * entry.box.height:
         return []
-    tokens = layout.select_aligned_tokens(entry, line)
-    if any(token in used_values for token in tokens):
+    units = layout.select_aligned_tokens(entry, above[-1])
+    is_unit_line = len(above) == 2 and len(units) == 1 and units[0].kind is TokenKind.UNIT
+    line = above[0] if is_unit_line else above[-1]
+    tokens = layout.select_aligned_tokens(entry, line) + (units if is_unit_line else [])
+    has_label = any(other.marker or other.has_number for other in layout.entries[line])
+    if has_label or any(token in used_values for token in tokens):
         return []
     is_beside = line.box.get_vertical_overlap(entry.box) > 0
     if is_beside and (choices := choose_column_values(tokens, layout.headers[line])):
@@ -133,8 +136,9 @@ def _choose_value_above(
         (other.box.top - entry.box.bottom for other in layout.lines[index + 1 : index + 2]),
         default=math.inf,
     )
-    is_nearer = entry.box.top - line.box.bottom < 0.7 * gap_below
-    return [choice] if is_nearer and _is_prominent(choice.token, entry) else []
+    is_nearer = entry.box.top - above[-1].box.bottom < 0.7 * gap_below
+    has_unit = get_following_unit(choice.token, tokens) is not None
+    return [choice] if is_nearer and (has_unit or _is_prominent(choice.token, entry)) else []
 
 
 def _choose_value_below(

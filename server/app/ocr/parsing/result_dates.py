@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from app.ocr.parsing import vocabulary
-from app.ocr.parsing.columns import ColumnKind, Header, find_column
+from app.ocr.parsing.columns import DATE_KINDS, ColumnKind, Header, find_column
 from app.ocr.parsing.date_roles import MAX_CAPTION_LENGTH, DateRole
 from app.ocr.parsing.dates import DateOrder, parse_date
 from app.ocr.parsing.entries import Entry
@@ -27,6 +27,7 @@ def choose_dates(
     own_dates = [
         _find_own_date(value, layout.headers[entry.line], layout) for entry, value in results
     ]
+    own_dates = _spread_centered_dates(results, own_dates, layout)
     free_dates = _find_free_dates([value for _, value in results], layout)
     labels = [entry.labels[0] for entry, _ in results]
     has_collection_date = DateRole.COLLECTION in free_dates.values()
@@ -52,6 +53,41 @@ def choose_dates(
                 choice and DateChoice(choice.token, choice.is_certain and not is_doubtful)
             )
     return choices
+
+
+def _spread_centered_dates(
+    results: Sequence[tuple[Entry, ValueChoice]],
+    own_dates: list[DateChoice | None],
+    layout: Layout,
+) -> list[DateChoice | None]:
+    """Date each row of a table whose date cells span several rows, with the date in the middle."""
+    if not results or own_dates[0]:
+        return own_dates
+    first_line = results[0][0].line
+    header = layout.headers[first_line]
+    columns = [column for column in header if column.kind in DATE_KINDS]
+    dates = [
+        token
+        for line in layout.lines[layout.lines.index(first_line) :]
+        for token in select_tokens(line.tokens, TokenKind.DATE)
+        if layout.headers[line] is header
+        and find_column(columns, token.box)
+        and layout.date_roles[token] is not DateRole.UNRELATED
+    ]
+    if len(dates) < 2 or columns[0].box.left > first_line.box.left:
+        return own_dates
+    choices = list(own_dates)
+    index = 0
+    for token in dates:
+        if index == len(results):
+            break
+        # A group ends as far below its date as it starts above it.
+        start = results[index][1].token.box
+        end_y = 2 * token.box.center_y - start.center_y + start.height
+        while index < len(results) and results[index][1].token.box.center_y < end_y:
+            choices[index] = DateChoice(token)
+            index += 1
+    return choices if index == len(results) else [c and DateChoice(c.token, False) for c in choices]
 
 
 def _find_own_date(value: ValueChoice, header: Header, layout: Layout) -> DateChoice | None:
@@ -102,9 +138,7 @@ def _is_under_history_title(entry: Entry, layout: Layout) -> bool:
 
 def _has_blank_date_cell(entry: Entry, header: Header) -> bool:
     """True in a table that prints each date once, on the first of its rows."""
-    columns = [
-        column for column in header if column.kind in (ColumnKind.DATE, ColumnKind.COLLECTION_DATE)
-    ]
+    columns = [column for column in header if column.kind in DATE_KINDS]
     return bool(columns) and not any(
         find_column(tuple(columns), token.box) for token in entry.line.tokens
     )

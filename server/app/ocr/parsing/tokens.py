@@ -40,13 +40,13 @@ _COMPARATOR = r"(?:(?:[<>]=?|less than|greater than|more than) ?)"
 _TIME = re.compile(r"(?<![\d.,])[0-2]?\d[:h][0-5]\d(?::\d\d)?(?: ?[ap]m\b)?(?![\d.,]\d)")
 _UNIT_CANDIDATE = re.compile(
     r"(?<![a-z])(?:[a-z][a-z1|!0]{0,5}|(?<![\d.,])[1|][ue]) ?/ ?[a-z1|!]{1,3}(?![a-z])"
-    r"|(?<![a-z])[a-z]{4,7}1?(?![a-z])"
+    r"|(?<![a-z])(?:[a-z]{4,7}1?|[il1]ua)(?![a-z])"
 )
 # Digits that belong to a name or a description: 17-OH, Day 3, 2nd generation, 5 weeks.
 _DESCRIPTIVE_DIGITS = re.compile(
     r"(?<![\d.,])(?:17|25)\W{0,3}(?:a|b|[o0]h|h[yi]dro|o?estr|羟|.孕)|(?<!\d)\d ?[-=](?= ?hcg)"
     r"|[£€]2(?![.,]?\d)"
-    r"|\b(?:day|cd|week|tag|jour|dia|page|gen|ca)[ -]?\d{1,3}(?:-\d+)?(?![.,]?\d)"
+    r"|\b(?:day|cd|week|tag|jour|dia|page|gen|ca|note)[ -]?\d{1,3}(?:-\d+)?(?![.,]?\d)"
     rf"|(?<![\d.,]){_DIGITS}(?: ?- ?\d+)? ?"
     r"(?:(?:st|nd|rd|th|years?|yrs?|months?|weeks?|wks?|days?|hours?|hrs?|[ap]m)\b|[岁周天楼号])"
 )

@@ -63,7 +63,7 @@ def parse_unit(text: str) -> str | None:
 def resembles_unit(text: str) -> bool:
     shape = _get_shape(text)
     if "/" not in text:
-        if not re.search(r"mo[l1iv]|m[l1it]$|^[il]u.l$", fold_text(text)):
+        if not re.search(r"mo[l1iv]|m[l1it]$|^[il1]u(?:.l|a)$", fold_text(text)):
             return False
         max_distance = 1 if len(shape) >= 5 else 0
     else:

@@ -41,6 +41,8 @@ def choose_inline_values(entry: Entry, header: Header) -> list[ValueChoice]:
     ]
     has_result_column = any(column.kind is ColumnKind.RESULT for column in header)
     numbers = [token for token in candidates if not _is_in_excluded_column(token, header)]
+    # A footnote or a site code such as 01 can stand before the result.
+    numbers = [token for token in numbers if not re.fullmatch(r"0\d+", token.text)] or numbers
     if not candidates and not has_result_column:
         return _choose_leading_value(entry)
     if not numbers:
