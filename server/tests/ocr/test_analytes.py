@@ -4,11 +4,34 @@ from app.ocr.markers import Marker
 from app.ocr.parsing.analytes import identify_analyte
 
 LABELS = {
-    Marker.E2: ["Oestradiol", "17-beta estradiol", "Östradiol", "Estradlol", "E2", "雌二醇"],
+    Marker.E2: [
+        "Oestradiol",
+        "17-beta estradiol",
+        "Östradiol",
+        "Estradlol",
+        "E2",
+        "OEST",
+        "雌二醇",
+    ],
     Marker.P4: ["Progesteron", "PRG", "Day 21 Progesterone", "孕酮", "孕激素", "黄体酮"],
-    Marker.LH: ["Luteinising hormone", "Lutropin", "S_LH", "促黄体生成素", "黄体生成激素"],
+    Marker.LH: [
+        "Luteinising hormone",
+        "Lutropin",
+        "S_LH",
+        "L.H.",
+        "LHi.S.",
+        "促黄体生成素",
+        "黄体生成激素",
+    ],
     Marker.FSH: ["FollicleStimulating hormone", "Follitropin", "卵泡刺激素", "促卵泡激素"],
-    Marker.HCG: ["β-hCG", "BHCG", "hCG+β", "Chorionic gonadotropin", "人绒毛膜促性腺激素"],
+    Marker.HCG: [
+        "β-hCG",
+        "BHCG",
+        "hCG+β",
+        "hCG (intact + free beta)",
+        "Chorionic gonadotropin",
+        "人绒毛膜促性腺激素",
+    ],
     Marker.AMH: ["Anti-Müllerian hormone", "Müllerian inhibiting substance", "抗缪勒管激素"],
     Marker.OTHER: [
         "17-OH Progesterone",

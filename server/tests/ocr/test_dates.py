@@ -20,6 +20,9 @@ UNAMBIGUOUS_FORMATS = [
     "%d-%b-%y",
     "%d/%b/%Y",
     "%b %d, %Y",
+    "%a %d %b %Y",
+    "%dth of %B, %Y",
+    "%b/%d/%Y",
 ]
 
 

@@ -184,3 +184,65 @@ def test_threshold_of_an_interpretation_line_is_doubtful():
     """
 
     assert describe_results(report) == ["E2 412.5 pmol/L", "FSH < 3.0 IU/L ?"]
+
+
+def test_low_normal_and_high_columns_share_the_results():
+    report = """
+        Test    Low    Normal    High    Reference
+        LH      1.1                      2 - 12 IU/L
+        FSH                      16.2    3 - 12 IU/L
+    """
+
+    assert describe_results(report) == ["LH 1.1 IU/L", "FSH 16.2 IU/L"]
+
+
+def test_tiles_with_the_value_and_unit_above_the_label():
+    report = """
+        250            4.2
+        pg/mL          mIU/mL
+        Estradiol      LH
+    """
+
+    assert describe_results(report) == ["E2 250 pg/mL", "LH 4.2 mIU/mL"]
+
+
+def test_value_at_the_right_edge_of_a_card_beside_another():
+    report = """
+        Estradiol                         LH
+        Normal range: 27 - 433 pg/mL      Normal range: 2 - 11 IU/L
+                              1224.9                           10.5
+    """
+
+    assert describe_results(report) == ["E2 1224.9 pg/mL", "LH 10.5 IU/L"]
+
+
+def test_unit_beside_the_abbreviation_on_the_second_line():
+    report = """
+        Test          Result     Range
+        Lutropin      2.84
+        LH            IU/L       2 - 11
+    """
+
+    assert describe_results(report) == ["LH 2.84 IU/L"]
+
+
+def test_sentence_that_wraps_before_the_unit():
+    report = """
+        Today your estradiol is 64
+        pg/mL, LH is 1.0 mIU/mL
+    """
+
+    assert describe_results(report) == ["E2 64 pg/mL", "LH 1.0 mIU/mL"]
+
+
+def test_analyte_column_continues_after_several_blank_rows():
+    report = """
+        Date          Dose    E2 (pg/mL)
+        14/03/2026    225     250
+        15/03/2026    225
+        16/03/2026    225
+        17/03/2026    225
+        18/03/2026    300     900
+    """
+
+    assert describe_results(report) == ["E2 250 pg/mL 2026-03-14", "E2 900 pg/mL 2026-03-18"]

@@ -32,9 +32,10 @@ _NAMES = {
 }
 # The Chinese patterns leave out the characters that are most often misread.
 _SHORT_NAMES = {
-    Marker.E2: r"(?:\be|[£€])-?2(?:ii+)?\b|二[醇酵酶醉配]|雌二|\bo?estrogens?\b|\b(?:oest|oestr|estr|estrad)\b",
-    Marker.P4: r"\b(?:p4|prog|prg|prge|pgn|proges|progest)\b|[孕孚季孛子]酮|孕[柄酬桐铜醒醐]|孕激素|黄体酮"
-    r"|^孕[^周期妇早中晚产次前检](?:\W|$)",
+    Marker.E2: r"(?:\be|[£€])-?2(?:ii+)?\b|二[醇酵酶醉配]|雌二"
+    r"|\bo?estrogens?\b|\b(?:oest|oestr|estr|estrad)\b",
+    Marker.P4: r"\b(?:p4|prog|prg|prge|pgn|proges|progest)\b"
+    r"|[孕孚季孛子]酮|孕[柄酬桐铜醒醐]|孕激素|黄体酮|^孕[^周期妇早中晚产次前检](?:\W|$)",
     Marker.LH: r"\b[hs]?lh\b|\blu(?:teo)?tropin|促黄体|黄体生成|黄体.?激素",
     Marker.FSH: r"\b[hs]?fsh\b|\bfol+itropin|促卵泡|卵泡刺激|卵泡生成|促滤泡|卵泡.?激素",
     Marker.HCG: r"\b(?:beta|[bpt8]{0,2})h[c¢]{1,2}[g6]b?\b|绒毛|绒促|毛膜促",
@@ -50,24 +51,27 @@ _OTHER_ANALYTES = re.compile(
     re.ASCII,
 )
 _DERIVED_ANALYTE = re.compile(
-    r"\b(?:ratio|quotient|rapport|cociente|index|free|libre|freies|urine|mom)\b|receptor|antibod"
-    r"|releasing|比值|游离|受体|抗体|尿",
+    r"\b(?:ratio|quotient|rapport|cociente|index|(?<![+&] )(?<!and )(?<![+&])free|libre)\b"
+    r"|\b(?:freies|urine|mom)\b|receptor|antibod|releasing|比值|游离|受体|抗体|尿",
     re.ASCII,
 )
 _INTERPRETATION_WORD = re.compile(
     r"\b(?:low|high|normal|elevated|raised|reduced|optimal|suppressed|negative|positive)\b",
     re.ASCII,
 )
+_INDIRECT_WORD = re.compile(r"\b(?:target|goal|aim|last|previous|prior)\b|上次|目标", re.ASCII)
 _HYDROXY_PREFIX = re.compile(
     r"[1il|]7|[o0]hp?\b|[o0]h-?prog|h[yi]dro|idrossi|alpha|羟|- ?[^孕 ]孕酮|medroxy", re.ASCII
 )
+_UNSPACED_ABBREVIATION = re.compile(r"\b(?:LH|FSH|AMH|HCG)(?=[a-z])")
 _DOTTED_ABBREVIATION = re.compile(r"\b(?:[a-z]{1,2}\.){1,3}[a-z]\b")
 
 
 @lru_cache(maxsize=512)
 def identify_analyte(label: str) -> Marker | None:
     """Return the marker that `label` names, OTHER for another known analyte, or else None."""
-    folded = _DOTTED_ABBREVIATION.sub(lambda match: match[0].replace(".", ""), fold_text(label))
+    folded = fold_text(_UNSPACED_ABBREVIATION.sub(r"\g<0> ", label))
+    folded = _DOTTED_ABBREVIATION.sub(lambda match: match[0].replace(".", ""), folded)
     if _OTHER_ANALYTES.search(folded):
         return Marker.OTHER
     markers = find_markers(folded)
@@ -75,9 +79,15 @@ def identify_analyte(label: str) -> Marker | None:
         return Marker.OTHER if re.search(r"17.{0,3}[o0]h|hydroxy", folded) else None
     if len(markers) > 1 or _DERIVED_ANALYTE.search(folded):
         return Marker.OTHER
-    if Marker.P4 in markers and _HYDROXY_PREFIX.search(folded):
+    if Marker.P4 in markers and (_HYDROXY_PREFIX.search(folded) or _has_hydroxy_letters(folded)):
         return Marker.OTHER
     return markers.pop()
+
+
+def _has_hydroxy_letters(folded_text: str) -> bool:
+    """True despite stray spaces or one misread letter, as in `HY DROXYPROGESTERONE`."""
+    letters = re.sub("[^a-z]", "", folded_text)
+    return _contains_name(letters, "hydroxy") or re.search("(?:oh|xy)prog", letters) is not None
 
 
 def find_markers(folded_text: str) -> set[Marker]:
@@ -98,6 +108,11 @@ def has_unread_prefix(label: str) -> bool:
 def has_interpretation_word(label: str) -> bool:
     """True for a label such as `Low FSH`, which can name a band of an interpretation guide."""
     return _INTERPRETATION_WORD.search(fold_text(label)) is not None
+
+
+def has_indirect_word(label: str) -> bool:
+    """True for a label such as `Target E2` or `Last AMH`, whose value is not of this sample."""
+    return _INDIRECT_WORD.search(fold_text(label)) is not None
 
 
 def is_progesterone_initial(label: str) -> bool:

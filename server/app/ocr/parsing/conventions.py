@@ -41,7 +41,9 @@ def infer_conventions(lines: Sequence[Line], locale: str | None) -> Conventions:
     years = {date.year for date in dates.values() if date.year and date.year >= MIN_COLLECTION_YEAR}
     numbers = select_tokens(tokens, TokenKind.NUMBER, TokenKind.RANGE)
     # The year of a narrow column's date wraps to the next line.
-    years = years or {int(token.text) for token in numbers if re.fullmatch(r"20[2-4]\d", token.text)}
+    years = years or {
+        int(token.text) for token in numbers if re.fullmatch(r"20[2-4]\d", token.text)
+    }
     printed_mark = infer_decimal_mark(token.folded_text for token in numbers)
     is_point_locale = not locale or locale.lower().startswith(_DECIMAL_POINT_LANGUAGES)
     return Conventions(

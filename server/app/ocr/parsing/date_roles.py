@@ -1,5 +1,6 @@
 """Decides what each date on a report means, and which one applies to a result."""
 
+import re
 from collections.abc import Sequence
 from enum import Enum, auto
 
@@ -7,6 +8,7 @@ from app.ocr.parsing import vocabulary
 from app.ocr.parsing.analytes import identify_analyte
 from app.ocr.parsing.dates import parse_date
 from app.ocr.parsing.lines import Line, get_preceding_text, select_tokens
+from app.ocr.parsing.spelling import correct_spelling
 from app.ocr.parsing.tokens import Token, TokenKind
 
 MIN_COLLECTION_YEAR = 2012
@@ -48,6 +50,16 @@ def classify_dates(lines: Sequence[Line]) -> dict[Token, DateRole]:
     return roles
 
 
+def has_collection_caption(lines: Sequence[Line]) -> bool:
+    """True if a short text names the collection date, whether or not its date could be read."""
+    return any(
+        _classify_label(token.folded_text) is DateRole.COLLECTION
+        for line in lines
+        for token in select_tokens(line.tokens, TokenKind.TEXT)
+        if len(token.text) <= MAX_CAPTION_LENGTH
+    )
+
+
 def _is_in_column(token: Token, above: Token) -> bool:
     is_cell_start = above.words[0] is above.cell.words[0]
     return is_cell_start and token.box.get_horizontal_overlap(above.box) > 0.7 * token.box.width
@@ -57,7 +69,8 @@ def _find_role(token: Token, line: Line, lines_above: Sequence[Line]) -> DateRol
     if paired_role := _find_trailing_role(token, line) or _find_combined_role(token, line):
         return paired_role
     # A colon that stands apart is read as any single character.
-    label = get_preceding_text([other for other in line.tokens if len(other.text) > 1], token)
+    tokens = [other for other in line.tokens if not re.fullmatch(r".|on|at", other.text)]
+    label = get_preceding_text(tokens, token)
     role = _classify_label(label.folded_text) if label else None
     if role in _EXPLICIT_ROLES:
         return role
@@ -67,7 +80,7 @@ def _find_role(token: Token, line: Line, lines_above: Sequence[Line]) -> DateRol
         for text in texts_before
     ):
         return DateRole.UNRELATED
-    if sentence := _get_wrapped_sentence(token, label, line, lines_above):
+    if sentence := _get_wrapped_sentence(token, label, tokens[0], lines_above):
         return _classify_label(sentence)
     if label and label.cell is token.cell:
         return role
@@ -76,10 +89,10 @@ def _find_role(token: Token, line: Line, lines_above: Sequence[Line]) -> DateRol
 
 
 def _get_wrapped_sentence(
-    token: Token, label: Token | None, line: Line, lines_above: Sequence[Line]
+    token: Token, label: Token | None, first: Token, lines_above: Sequence[Line]
 ) -> str | None:
     """Return the words before `token`, if they begin on the line above."""
-    if not lines_above or line.tokens[0] not in (token, label) or line.tokens[0].text[0].isupper():
+    if not lines_above or first not in (token, label) or (label and label.text[0].isupper()):
         return None
     above = lines_above[-1].tokens[-1]
     is_unfinished = above.kind is TokenKind.TEXT and above.text[-1].islower()
@@ -148,6 +161,7 @@ def _is_date_caption(caption: Token) -> bool:
 
 
 def _classify_label(text: str) -> DateRole:
+    text = correct_spelling(text)
     # The keyword nearest to the date decides: "Final report, collected 3 May".
     keywords = [
         (match.end(), role)

@@ -44,7 +44,6 @@ DATE_PATTERNS = tuple(
         + _YEAR,
         rf"(?P<day>[0-3@o]?\d)[.,] ?(?P<month>[0-3@o]?\d)[.,] ?{_FULL_YEAR}",
         rf"(?P<first>[0-3]\d) (?P<second>[0-3]\d) {_FULL_YEAR}",
-        r"(?<![\w-])(?P<year>20[2-4]\d)(?P<month>0[1-9]|1[0-2])(?P<day>[0-3]\d)(?= [0-2]\d:?[0-5]\d)",
         r"(?P<day>[0-3]\d)\.(?P<month>[01]\d)\.(?P<year>\d\d)",
         rf"{_DAY}(?: de | of |[-/. ]{{0,2}}){_MONTH}(?: de |[-/,' ]{{0,2}}){_YEAR}",
         rf"(?<![a-z]){_MONTH}[-/ ]?{_DAY}[-/,. ]{{1,2}}{_FULL_YEAR}",

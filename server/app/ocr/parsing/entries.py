@@ -7,7 +7,13 @@ from app.ocr.box import Box, merge_boxes
 from app.ocr.markers import Marker
 from app.ocr.parsing import vocabulary
 from app.ocr.parsing.analytes import identify_analyte, is_progesterone_initial
-from app.ocr.parsing.columns import NUMERIC_KINDS, ColumnKind, Header, find_column, has_result_before
+from app.ocr.parsing.columns import (
+    NUMERIC_KINDS,
+    ColumnKind,
+    Header,
+    find_column,
+    has_result_before,
+)
 from app.ocr.parsing.lines import Line, select_tokens
 from app.ocr.parsing.normalization import fold_text
 from app.ocr.parsing.tokens import Token, TokenKind
@@ -49,6 +55,11 @@ class Entry:
     @property
     def box(self) -> Box:
         return merge_boxes(token.box for token in self.labels)
+
+    @property
+    def has_single_number(self) -> bool:
+        """Unlike `has_number`, false for a line that has only ranges."""
+        return self.has_number and bool(select_tokens(self.tokens, TokenKind.NUMBER))
 
     @property
     def has_number(self) -> bool:
@@ -154,5 +165,12 @@ def _is_prose(entry: Entry) -> bool:
         for token in entry.labels + following[:2]
         if has_value or token.cell in label_cells
     )
-    is_range_title = entry.marker is not None and vocabulary.RANGE_TITLE.search(fold_text(entry.label))
-    return is_interpretation or is_dose or bool(is_range_title) or len(entry.label.split()) > MAX_LABEL_WORD_COUNT
+    is_range_title = entry.marker is not None and vocabulary.RANGE_TITLE.search(
+        fold_text(entry.label)
+    )
+    return (
+        is_interpretation
+        or is_dose
+        or bool(is_range_title)
+        or len(entry.label.split()) > MAX_LABEL_WORD_COUNT
+    )

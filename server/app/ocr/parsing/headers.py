@@ -12,6 +12,7 @@ from app.ocr.parsing.columns import Column, ColumnKind, Header, find_column
 from app.ocr.parsing.date_roles import DateRole
 from app.ocr.parsing.lines import Line, select_tokens
 from app.ocr.parsing.normalization import fold_text
+from app.ocr.parsing.spelling import correct_spelling
 from app.ocr.parsing.tokens import Token, TokenKind
 from app.ocr.text import Word
 
@@ -35,6 +36,7 @@ _TABLE_KINDS = {
     ColumnKind.REFERENCE,
     ColumnKind.PREVIOUS,
 }
+_NORMALITY_HEADINGS = (("normal", "abnormal"), ("abnormal", "normal"), ("low", "normal", "high"))
 
 
 def find_headers(lines: Sequence[Line], roles: dict[Token, DateRole]) -> dict[Line, Header]:
@@ -48,12 +50,15 @@ def find_headers(lines: Sequence[Line], roles: dict[Token, DateRole]) -> dict[Li
         open_header = () if has_body else header
         if _names_analyte(line):
             has_body, columns = True, []
-        elif _is_header(columns, line, open_header):
+        elif _is_header(columns, line, open_header) or (
+            not header and _is_lone_previous_heading(columns, line, lines)
+        ):
             dated = _select_continued_dates(open_header, columns, line)
             stacked = [
                 column
                 for column in (*open_header, *columns_above)
-                if _is_stacked(column, line, columns)
+                if _is_just_above(column, line)
+                and (column in open_header or find_column(columns, column.box))
             ]
             # An unread heading still marks a column, whose values belong to no neighbour.
             unread = [
@@ -104,10 +109,8 @@ def _select_continued_dates(open_header: Header, columns: Header, line: Line) ->
     return dated if is_close and is_over_results else []
 
 
-def _is_stacked(column: Column, line: Line, columns: Sequence[Column]) -> bool:
-    """True if `column` is the upper half of one of the `columns` of `line`."""
-    is_close = line.box.top - column.box.bottom < 1.2 * line.box.height
-    return is_close and not column.date and find_column(columns, column.box) is not None
+def _is_just_above(column: Column, line: Line) -> bool:
+    return line.box.top - column.box.bottom < 1.2 * line.box.height and not column.date
 
 
 def _is_under(column: Column, header: Header) -> bool:
@@ -120,7 +123,9 @@ def _is_header(columns: Sequence[Column], line: Line, open_header: Header) -> bo
         return True
     kinds = {column.kind for column in columns if not _is_bare_date(column)} & _TABLE_KINDS
     numbers = select_tokens(line.tokens, TokenKind.NUMBER, TokenKind.RANGE)
-    is_stray_mark = len(kinds) >= 2 and len(columns) >= 3 and [len(number.text) for number in numbers] == [1]
+    is_stray_mark = (
+        len(kinds) >= 2 and len(columns) >= 3 and [len(number.text) for number in numbers] == [1]
+    )
     if numbers and not is_stray_mark:
         # A cumulative report can put its other headings beside the specimen numbers.
         has_headings = {ColumnKind.UNIT, ColumnKind.REFERENCE} <= kinds
@@ -131,6 +136,17 @@ def _is_header(columns: Sequence[Column], line: Line, open_header: Header) -> bo
         for token in select_tokens(line.tokens, TokenKind.TEXT)
     )
     return len(kinds) >= 2 and not is_status_line
+
+
+def _is_lone_previous_heading(columns: Header, line: Line, lines: Sequence[Line]) -> bool:
+    """True for `Previous results` at the top right of a list that has no other heading."""
+    if [column.kind for column in columns] != [ColumnKind.PREVIOUS]:
+        return False
+    is_on_right = line.box.left > 0.55 * max(other.box.right for other in lines)
+    has_number = bool(select_tokens(line.tokens, TokenKind.NUMBER))
+    return (
+        is_on_right and not has_number and not any(map(_names_analyte, lines[: lines.index(line)]))
+    )
 
 
 def _has_captioned_dates(line: Line) -> bool:
@@ -168,13 +184,16 @@ def _parse_headings(line: Line, roles: dict[Token, DateRole]) -> list[Column]:
 
 
 def _add_normality_columns(columns: list[Column], line: Line) -> list[Column]:
-    """Without a result heading, adjacent `Normal` and `Abnormal` columns share the results."""
+    """Without a result heading, columns such as `Low`, `Normal` and `High` share the results."""
     if any(column.kind is ColumnKind.RESULT for column in columns):
         return columns
-    for pair in pairwise(line.tokens):
-        if {token.folded_text for token in pair} == {"normal", "abnormal"}:
-            results = [Column(ColumnKind.RESULT, token.box) for token in pair]
-            return [column for column in columns if not find_column(results, column.box)] + results
+    texts = tuple(token.folded_text for token in line.tokens)
+    for headings in _NORMALITY_HEADINGS:
+        for start in range(len(texts)):
+            if texts[start : start + len(headings)] == headings:
+                tokens = line.tokens[start : start + len(headings)]
+                results = [Column(ColumnKind.RESULT, token.box) for token in tokens]
+                return [other for other in columns if not find_column(results, other.box)] + results
     return columns
 
 
@@ -214,6 +233,7 @@ def _parse_heading_text(token: Token) -> list[Column]:
 
 def _classify_heading(words: Sequence[Word]) -> ColumnKind | None:
     text = re.sub(r"(?<=[^\x00-\x7f]) ", "", fold_text(" ".join(word.text for word in words)))
+    text = correct_spelling(text)
     if re.search(r": ?[a-z]{2}", text):
         # "Test: Hormone panel" is a caption with its content.
         return None

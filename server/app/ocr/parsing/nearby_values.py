@@ -18,7 +18,7 @@ from app.ocr.parsing.values import (
     ValueChoice,
     choose_column_values,
     get_following_unit,
-    is_reference_number,
+    is_excluded_number,
 )
 
 MAX_CARD_LINE_COUNT = 6
@@ -97,7 +97,7 @@ def _choose_dated_values(block: Sequence[BlockLine], layout: Layout) -> list[Val
         numbers = [
             token
             for token in select_tokens(row.tokens, TokenKind.NUMBER)
-            if not is_reference_number(token, row.tokens)
+            if not is_excluded_number(token, row.tokens)
         ]
         if len(dates) != 1 or not numbers:
             continue
@@ -244,7 +244,7 @@ def _has_foreign_unit(token: Token, tokens: Sequence[Token], entry: Entry) -> bo
 def _is_candidate(token: Token, tokens: Sequence[Token]) -> bool:
     caption = get_preceding_text(tokens, token)
     if caption is None or len(caption.text) <= 2:
-        return not is_reference_number(token, tokens)
+        return not is_excluded_number(token, tokens)
     text = caption.folded_text
     is_flag = vocabulary.FLAG.search(text) and caption.cell is not token.cell
     return bool(is_flag or vocabulary.VALUE_CAPTION.search(text))

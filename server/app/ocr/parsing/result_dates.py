@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from app.ocr.parsing import vocabulary
 from app.ocr.parsing.columns import DATE_KINDS, ColumnKind, Header, find_column
-from app.ocr.parsing.date_roles import MAX_CAPTION_LENGTH, DateRole
+from app.ocr.parsing.date_roles import DateRole, has_collection_caption
 from app.ocr.parsing.dates import DateOrder, parse_date
 from app.ocr.parsing.entries import Entry
 from app.ocr.parsing.layout import Layout
@@ -31,6 +31,7 @@ def choose_dates(
     free_dates = _find_free_dates([value for _, value in results], layout)
     labels = [entry.labels[0] for entry, _ in results]
     has_collection_date = DateRole.COLLECTION in free_dates.values()
+    is_collection_date_unread = not has_collection_date and has_collection_caption(layout.lines)
     choices: list[DateChoice | None] = []
     date_above: Token | None = None
     for (entry, value), own_date in zip(results, own_dates, strict=True):
@@ -45,9 +46,9 @@ def choose_dates(
             choice = _choose_report_date(entry.labels[0], labels, free_dates)
             # Where other rows have dates of their own, this row's may have been unreadable.
             is_doubtful = (
-                any(own_dates)
+                (any(own_dates))
                 or _is_under_history_title(entry, layout)
-                or (not has_collection_date and _has_collection_caption(layout))
+                or is_collection_date_unread
             )
             choices.append(
                 choice and DateChoice(choice.token, choice.is_certain and not is_doubtful)
@@ -95,7 +96,9 @@ def _find_own_date(value: ValueChoice, header: Header, layout: Layout) -> DateCh
         return DateChoice(value.column.date)
     tokens = value.row_tokens
     value_index = tokens.index(value.token)
-    collected, others = [], []
+    collected: list[Token] = []
+    in_date_column: list[Token] = []
+    others: list[Token] = []
     for token in select_tokens(tokens, TokenKind.DATE):
         column = find_column(header, token.box)
         kind = column.kind if column else None
@@ -110,21 +113,12 @@ def _find_own_date(value: ValueChoice, header: Header, layout: Layout) -> DateCh
         if kind is ColumnKind.COLLECTION_DATE or is_collection:
             collected.append(token)
         elif not is_unrelated:
-            others.append(token)
-    dates = collected or others
+            (in_date_column if kind is ColumnKind.DATE else others).append(token)
+    dates = collected or in_date_column or others
     if not dates:
         return None
     nearest = min(dates, key=lambda token: abs(tokens.index(token) - value_index))
     return DateChoice(nearest, len({parse_date(token.text) for token in dates}) == 1)
-
-
-def _has_collection_caption(layout: Layout) -> bool:
-    """True if a short text names the collection date, whether or not its date could be read."""
-    return any(
-        len(token.text) <= MAX_CAPTION_LENGTH and vocabulary.COLLECTION_DATE.search(token.folded_text)
-        for line in layout.lines
-        for token in select_tokens(line.tokens, TokenKind.TEXT)
-    )
 
 
 def _is_under_history_title(entry: Entry, layout: Layout) -> bool:
@@ -170,7 +164,7 @@ def _find_free_dates(values: Sequence[ValueChoice], layout: Layout) -> dict[Toke
             printed = parse_date(token.text)
             # Without a year or a caption, "1/2" is more likely a page number.
             is_date = role is DateRole.COLLECTION or (
-                printed is not None and printed.year is not None
+                printed is not None and (printed.year is not None or "/" not in token.text)
             )
             if is_date and role is not DateRole.UNRELATED and not is_history and not is_bound:
                 free_dates[token] = role
@@ -182,7 +176,9 @@ def _choose_report_date(
 ) -> DateChoice | None:
     for role in (DateRole.COLLECTION, DateRole.TEST, DateRole.GENERIC, DateRole.UNKNOWN):
         if dates := [token for token in free_dates if free_dates[token] is role]:
-            choice = _choose_section_date(label, labels, sorted(dates, key=lambda token: token.box.top))
+            choice = _choose_section_date(
+                label, labels, sorted(dates, key=lambda token: token.box.top)
+            )
             rivals = [token for token in free_dates if token not in dates]
             # A sample is collected before anything else is done with it.
             is_certain = role is DateRole.COLLECTION or (
@@ -194,7 +190,7 @@ def _choose_report_date(
 
 
 def _is_earlier(first: Token, second: Token) -> bool:
-    """True if `first` is the earlier date, under the day and month order that makes them nearest."""
+    """True if `first` is earlier, under the day and month order that makes the dates nearest."""
     first_date, second_date = parse_date(first.text), parse_date(second.text)
     if first_date is None or second_date is None:
         return False

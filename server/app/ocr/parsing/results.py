@@ -4,7 +4,9 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from app.ocr.markers import Marker
+from app.ocr.parsing import vocabulary
 from app.ocr.parsing.analytes import (
+    has_indirect_word,
     has_interpretation_word,
     has_unread_prefix,
     is_progesterone_initial,
@@ -88,10 +90,23 @@ def _build_result(
         value.is_certain
         and not entry.has_conflicting_labels
         and not (marker is Marker.P4 and has_unread_prefix(entry.label))
-        and not (value.token.text[0] in "<>" and has_interpretation_word(entry.label))
+        and not has_indirect_word(entry.label)
+        and not (value.token.text[0] in "<>" and _may_be_threshold(entry, layout))
     )
     unknown_label = entry.labels[0] if entry.marker is None else None
     return ParsedResult(marker, entry.label, value.token, unit, date, is_certain, unknown_label)
+
+
+def _may_be_threshold(entry: Entry, layout: Layout) -> bool:
+    """True for a band of a guide: `Low FSH`, or a limit listed under `Reference values`."""
+    for line in reversed(layout.lines[: layout.lines.index(entry.line)]):
+        if len(line.tokens) == 1 and vocabulary.GUIDE_TITLE.search(line.tokens[0].folded_text):
+            return True
+        numbers = select_tokens(line.tokens, TokenKind.NUMBER)
+        has_marker = any(other.marker for other in layout.entries[line])
+        if not has_marker or any(number.text[0] not in "<>" for number in numbers):
+            break
+    return has_interpretation_word(entry.label)
 
 
 def _find_unit(entry: Entry, value: ValueChoice, layout: Layout) -> Token | None:

@@ -17,7 +17,7 @@ MIN_TEXT_SHARE = 0.5
 
 
 def find_side_panels(cells: Sequence[TokenizedCell]) -> list[TokenizedCell]:
-    """Return the cells that a gutter separates from the markers, and that share no rows with them."""
+    """Return the cells beyond a gutter from the markers that have rows of their own."""
     labels = [cell for cell in cells if any(map(_is_marker_label, cell))]
     if not labels:
         return []

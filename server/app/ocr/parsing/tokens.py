@@ -40,17 +40,19 @@ _COMPARATOR = r"(?:(?:[<>]=?|less than|greater than|more than) ?)"
 _TIME = re.compile(r"(?<![\d.,])[0-2]?\d[:h][0-5]\d(?::\d\d)?(?: ?[ap]m\b)?(?![\d.,]\d)")
 _UNIT_CANDIDATE = re.compile(
     r"(?<![a-z])(?:[a-z][a-z1|!0]{0,5}|(?<![\d.,])[1|][ue]) ?/ ?[a-z1|!]{1,3}(?![a-z])"
-    r"|(?<![a-z])(?:[a-z]{4,7}1?|[il1]ua)(?![a-z])"
+    r"|(?<![a-z])(?:[a-z]{4,7}1?|[il1]ua|[uv][il1]l)(?![a-z])"
 )
 # Digits that belong to a name or a description: 17-OH, Day 3, 2nd generation, 5 weeks.
 _DESCRIPTIVE_DIGITS = re.compile(
     r"(?<![\d.,])(?:17|25)\W{0,3}(?:a|b|[o0]h|h[yi]dro|o?estr|羟|.孕)|(?<!\d)\d ?[-=](?= ?hcg)"
-    r"|[£€]2(?![.,]?\d)"
-    r"|\b(?:day|cd|week|tag|jour|dia|page|gen|ca|note)[ -]?\d{1,3}(?:-\d+)?(?![.,]?\d)"
+    r"|(?<![\d.,])17(?: *[\w-][\w -]{0,16}(?=prog)|(?= ?- ?[a-z]))|[£€]2(?![.,]?\d)"
+    r"|\b(?:day|cd|week|tag|jour|dia|page|gen|ca|note|aged?)[ -]?\d{1,3}(?:-\d+)?(?![.,]?\d)"
     rf"|(?<![\d.,]){_DIGITS}(?: ?- ?\d+)? ?"
     r"(?:(?:st|nd|rd|th|years?|yrs?|months?|weeks?|wks?|days?|hours?|hrs?|[ap]m)\b|[岁周天楼号])"
 )
-_RANGE = re.compile(rf"(?<![a-z\d])(?:{_DIGITS}|o) ?(?:[-~]{{1,2}}|to|bis|a|\.\.+|[至一]) ?{_DIGITS}")
+_RANGE = re.compile(
+    rf"(?<![a-z\d])(?:{_DIGITS}|o) ?(?:[-~]{{1,2}}|to|bis|a|\.\.+|[至一]) ?{_DIGITS}"
+)
 _GROUPED_NUMBER = r"[1-9]\d{0,2}(?:[ ']\d{3})+(?:[.,]\d+)?(?![\d.,])"
 # Some letters and signs are digits misread: o and @ for 0, l and i for 1, the section sign for 5.
 _NUMBER_START = r"(?:[o@\u00a7li|][.,]|[@\u00a7]|(?<![\w.])[.,])?\d"

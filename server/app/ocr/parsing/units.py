@@ -11,8 +11,8 @@ _ALTERNATIVE_SPELLINGS = {
     "pg/mL": ("pgml",),
     "ng/mL": ("ngml",),
     "ng/L": (),
-    "pmol/L": ("pmol",),
-    "nmol/L": ("nmol",),
+    "pmol/L": ("pmol", "pmolL"),
+    "nmol/L": ("nmol", "nmolL"),
     # The English model has no µ, and reads it as p, y or H.
     "µg/L": ("mcg/L", "pg/L", "yg/L", "Hg/L", "pug/L"),
     "mIU/mL": ("mUI/mL", "mU/mL", "mIE/mL", "mIUmL"),
@@ -37,7 +37,8 @@ _LOOKALIKES = str.maketrans("i1|!/tjf[]09qv", "lllllllllloggu", " .,:;'()-_")
 _LIGATURES = (
     (re.compile("rn|in(?=l)"), "m"),
     (re.compile("ov"), "ol/"),
-    (re.compile("(?<=[ugl])a$"), "/l"),
+    (re.compile("^c(?=[pnmu])"), "("),
+    (re.compile("(?<=[ugl])al?$"), "/l"),
 )
 
 
@@ -63,7 +64,7 @@ def parse_unit(text: str) -> str | None:
 def resembles_unit(text: str) -> bool:
     shape = _get_shape(text)
     if "/" not in text:
-        if not re.search(r"mo[l1iv]|m[l1it]$|^[il1]u(?:.l|a)$", fold_text(text)):
+        if not re.search(r"mo[l1iv]|m[l1it]$|^[il1]u(?:.l|a)$|^[uv][il1]l$", fold_text(text)):
             return False
         max_distance = 1 if len(shape) >= 5 else 0
     else:

@@ -37,12 +37,11 @@ def choose_inline_values(entry: Entry, header: Header) -> list[ValueChoice]:
     candidates = [
         token
         for token in select_tokens(tokens, TokenKind.NUMBER)
-        if token.box.left >= entry.box.left and not is_reference_number(token, tokens)
+        if token.box.left >= entry.box.left and not is_excluded_number(token, tokens)
     ]
     has_result_column = any(column.kind is ColumnKind.RESULT for column in header)
     numbers = [token for token in candidates if not _is_in_excluded_column(token, header)]
-    # A footnote or a site code such as 01 can stand before the result.
-    numbers = [token for token in numbers if not re.fullmatch(r"0\d+", token.text)] or numbers
+    numbers = [token for token in numbers if not _is_footnote(token, entry)] or numbers
     if not candidates and not has_result_column:
         return _choose_leading_value(entry)
     if not numbers:
@@ -83,6 +82,14 @@ def choose_inline_values(entry: Entry, header: Header) -> list[ValueChoice]:
     ]
 
 
+def _is_footnote(token: Token, entry: Entry) -> bool:
+    """True for a site code such as `01`, and for a bare digit at the end of the label."""
+    is_in_label = token.cell is entry.labels[-1].cell and not get_following_unit(
+        token, entry.tokens
+    )
+    return re.fullmatch(r"0?\d" if is_in_label else r"0\d", token.text) is not None
+
+
 def _choose_leading_value(entry: Entry) -> list[ValueChoice]:
     """Return a value with its unit that starts the line, in a cell to the left of the label."""
     first = entry.line.tokens[0]
@@ -115,7 +122,7 @@ def choose_column_values(tokens: Sequence[Token], header: Header) -> list[ValueC
         for token in select_tokens(tokens, TokenKind.NUMBER)
         if token in columns
         and columns[token].kind is ColumnKind.RESULT
-        and not is_reference_number(token, tokens)
+        and not is_excluded_number(token, tokens)
     ]
     occupied = [columns[token] for token in numbers]
 
@@ -124,14 +131,18 @@ def choose_column_values(tokens: Sequence[Token], header: Header) -> list[ValueC
         return heading is None or heading.kind is not ColumnKind.UNKNOWN
 
     if any(column.date for column in occupied):
+        # Beside an undated result, the dated ones may be its history.
+        has_undated = any(column.date is None for column in occupied)
         return [
             ValueChoice(
                 token,
                 tokens,
-                columns[token],
-                occupied.count(columns[token]) == 1 and is_placed_clearly(token),
+                column,
+                occupied.count(column) == 1
+                and is_placed_clearly(token)
+                and not (column.date and has_undated),
             )
-            for token in numbers
+            for token, column in zip(numbers, occupied, strict=True)
         ]
     is_only_value = all(
         columns[other].unit or _is_conversion(numbers[0], other, tokens) for other in numbers[1:]
@@ -142,12 +153,16 @@ def choose_column_values(tokens: Sequence[Token], header: Header) -> list[ValueC
     ]
 
 
-def is_reference_number(token: Token, tokens: Sequence[Token]) -> bool:
+def is_excluded_number(token: Token, tokens: Sequence[Token]) -> bool:
     """True for a number in brackets, or with a caption such as `Normal` or `Operator:`."""
     if re.search(rf"[(\[] ?{re.escape(token.text)}[^()\[\]]*[)\]]", token.cell.text):
         return True
     following = tokens[tokens.index(token) + 1 :]
     if following and vocabulary.LIMIT_SUFFIX.search(following[0].folded_text):
+        return True
+    next_numbers = select_tokens(following[:1], TokenKind.NUMBER)
+    if len(token.text) == 1 and any(other.cell is token.cell for other in next_numbers):
+        # A colon or an arrow before the value is read as a digit.
         return True
     caption = get_preceding_text(tokens, token)
     if caption is None:
@@ -184,7 +199,9 @@ def _is_conversion(first: Token, second: Token, tokens: Sequence[Token]) -> bool
 
 
 def _is_followed_by_date(token: Token, tokens: Sequence[Token]) -> bool:
-    following = [other for other in tokens[tokens.index(token) + 1 :] if other.kind is not TokenKind.UNIT]
+    following = [
+        other for other in tokens[tokens.index(token) + 1 :] if other.kind is not TokenKind.UNIT
+    ]
     return bool(select_tokens(following[:1], TokenKind.DATE))
 
 

@@ -24,18 +24,22 @@ PREVIOUS = _compile(
     r"\b(?:prev\w*|prior|last(?! name)|earlier|histor\w+|change|delta|vorwert\w*|vorbefund\w*)\b",
     r"\b(?:anterio\w+|anterieur\w*|antecedent\w*|preceden\w+|vorige)\b",
     r"^(?:old|past|former|was)$|\b(?:old|past|former|baseline) (?:result|value|level)",
-    "上次|前次|历史|上一次",
+    "上次|前次|前回|历史|上一次|既往",
 )
 REFERENCE = _compile(
     r"(?<!in )(?<!in)(?<!of )(?<!of)(?<!outside )\branges?\b",
     r"\b(?:ref|refer\w+|interval\w*|limits?|expected|typical|target|normal\w*|norm\w*|usuelles|rango)\b",
-    r"\b(?:usual|desirable|riferimento|richtwert\w*|sensitivity|detection)\b",
+    r"\b(?:usual|desirable|riferimento|richtwert\w*|sensitivity|detection|control|percentile|average)\b",
     r"\b(?:cut.?off|threshold|standard values?)\b",
     "参考|范围|区间|正常值",
 )
 RANGE_TITLE = _compile(
     r"^(?!.*\()(?=.*(?:reference|expected|normal|typical) (?:range|interval|value|level))",
     "不同|各.?期|孕周",
+)
+GUIDE_TITLE = _compile(
+    r"^\W*(?:(?:reference|expected|normal) \w+|interpret\w+(?: \w+)?|参考.{1,2})\W*$",
+    r"^\W*(?:comments?|notes?)\W*$",
 )
 HISTORY_TITLE = _compile(r"^(?:previous|prior|earlier|past) (?:results|values)\b")
 LIMIT_CAPTION = _compile(r"\b(?:up to|max|min|median|from|between)\W*$")
@@ -63,10 +67,11 @@ BIRTH_DATE = _compile(
     r"|nacim|nascita|出生|生日"
 )
 COLLECTION_DATE = _compile(
-    r"co[l1i|]{1,2}ect|\bcoll\b|\bdrawn?\b|\btaken\b|\bsampl(?:ed|ing)|obtained|phlebotom|\bbled\b",
+    r"co[l1i|]{1,2}ect(?!\w* (?:cent|site|loc|point))",
+    r"\bcoll\b|\bdrawn?\b|\btaken\b|\bsampl(?:ed|ing)|obtained|phlebotom|\bbled\b",
     r"(?:sample|specimen) ?(?:date|time)|date of (?:sample|specimen)",
     r"ntnahme|abnahme|entnommen|prelev|\btoma\b|extracci|recogida|muestra|prelievo|coleta|afname",
-    r"extraction|venipunct|venepunct|\bspec\W* ?(?:date|dt)\b|\bcoll?n\b|\bdoc\b|probe",
+    r"extraction|venipunct|venepunct|\bspec\W* ?(?:date|dt)\b|\bcoll?n\b|probe",
     "[采抽取][样集血]|采.[时日]|[^收接送]样[时日]",
 )
 UNRELATED_DATE = _compile(
@@ -83,7 +88,7 @@ UNRELATED_DATE = _compile(
 )
 NEXT_VISIT = _compile(r"\bnext\b|appointment|复诊|下次")
 TEST_DATE = _compile(
-    r"\b(?:test\w*|visit|service|dos|panel|labs?|blood\w*|specimen|samples?|exam\w*|observ\w+)\b",
+    r"\b(?:test\w*|visit|service|dos|panel|labs?|blood\w*|specimen|samples?|exam\w*|obs|observ\w+)\b",
     "monitoring|profile|performed|送检|检[验查测]|监测|就诊",
 )
 GENERIC_DATE = _compile(r"\b(?:dated?|datum|fecha|data|results?|day|today)\b|日期|时间")

@@ -1,0 +1,106 @@
+"""Which of a report's dates is the collection date."""
+
+import pytest
+
+from tests.ocr.text_layout import describe_results
+
+
+@pytest.mark.parametrize(
+    "details",
+    [
+        "Collected    Sat 14 Mar 2026      Issued    Mon 16 Mar 2026",
+        "Collected at: 08:10 on 14/03/2026      Date: 16/03/2026",
+        "Collectod: 14/03/2026      Date Prlnted: 16/03/2026",
+        "16/03/2026      Date of service: 14/03/2026",
+        "Blood test on 14/03/2026      Egg collection: 20/03/2026",
+        "采样日期: 2026年03月14日      收样日期: 2026年03月15日",
+    ],
+)
+def test_caption_selects_the_collection_date(details):
+    assert describe_results(f"{details}\nLH    5.1 IU/L") == ["LH 5.1 IU/L 2026-03-14"]
+
+
+def test_date_of_service_in_a_row_of_captions():
+    report = """
+        Patient          Date of Birth    Date of Service    Reported On
+        TEST, PATIENT    1984-06-30       2026-03-14         2026-03-15
+        LH    5.1 IU/L
+    """
+
+    assert describe_results(report) == ["LH 5.1 IU/L 2026-03-14"]
+
+
+def test_caption_on_the_previous_line_of_a_sentence():
+    report = """
+        22 March 2026
+        Here are the results of the samples that were collected
+        on 14 March 2026:
+        LH    5.1 IU/L
+    """
+
+    assert describe_results(report) == ["LH 5.1 IU/L 2026-03-14"]
+
+
+def test_earlier_of_two_dates_with_the_same_caption_is_doubtful():
+    report = """
+        Date: 14/03/2026
+        Date: 16/03/2026
+        LH    5.1 IU/L
+    """
+
+    assert describe_results(report) == ["LH 5.1 IU/L 2026-03-14 ?"]
+
+
+def test_other_date_is_doubtful_when_the_collection_date_is_unreadable():
+    report = """
+        Collected: 1#/O3/2O2      Date: 16/03/2026
+        LH    5.1 IU/L
+    """
+
+    assert describe_results(report) == ["LH 5.1 IU/L 2026-03-16 ?"]
+
+
+def test_date_centred_beside_the_rows_that_it_spans():
+    report = """
+        Date          Test    Result
+                      E2      250 pmol/L
+        14/03/2026    LH      4.2 IU/L
+                      P4      0.8 nmol/L
+                      E2      980 pmol/L
+        16/03/2026    LH      3.1 IU/L
+                      P4      1.8 nmol/L
+    """
+
+    assert [row.split()[-1] for row in describe_results(report)] == [
+        *["2026-03-14"] * 3,
+        *["2026-03-16"] * 3,
+    ]
+
+
+def test_every_row_of_a_report_date_column_is_ignored():
+    report = """
+        Collected      Reported       Estradiol (pg/mL)
+        14/03/2026     15/03/2026     250
+        17/03/2026     18/03/2026     900
+    """
+
+    assert describe_results(report) == ["E2 250 pg/mL 2026-03-14", "E2 900 pg/mL 2026-03-17"]
+
+
+def test_year_on_the_line_under_a_heading_date():
+    report = """
+        Test          Unit       14 Mar     17 Mar
+                                 2026       2026
+        Estradiol     pg/mL      250        900
+    """
+
+    assert describe_results(report) == ["E2 250 pg/mL 2026-03-14", "E2 900 pg/mL 2026-03-17"]
+
+
+def test_assay_generation_is_not_a_date():
+    report = """
+        Collected 14/03/2026
+        LH Gen 2      5.1 IU/L
+    """
+
+    assert describe_results(report) == ["LH 5.1 IU/L 2026-03-14"]
