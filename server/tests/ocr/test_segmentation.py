@@ -21,3 +21,16 @@ def test_a_large_value_is_separated_from_its_small_unit():
 
 def test_a_large_comparator_stays_with_its_larger_value():
     assert find_segment_lefts((20, 32), (46, 56), (63, 56)) == [20]
+
+
+def test_a_large_number_is_not_split_at_its_decimal_point():
+    glyphs = (20, 32), (42, 7), (64, 32), (92, 48), (108, 48)
+
+    assert find_segment_lefts(*glyphs) == [20, 92]
+
+
+def test_a_comma_below_the_line_is_not_a_segment():
+    ink = np.zeros((120, 400), np.uint8)
+    ink[70:96, 20:40] = ink[70:96, 56:76] = ink[92:104, 44:50] = 255
+
+    assert len(find_segments(ink, 22)) == 1

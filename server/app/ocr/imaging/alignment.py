@@ -101,6 +101,11 @@ def fit_columns(lefts: Vector, rights: Vector, y: Vector, text_height: float) ->
     return ColumnModel(shears[best].item(), convergences[best].item())
 
 
+def measure_alignment(y: Vector, text_height: float) -> float:
+    """Return how closely the values of `y` gather on a few lines."""
+    return float(_measure_sharpness(y[np.newaxis] / (0.05 * text_height))[0]) / len(y) ** 2
+
+
 def _combine_terms(terms: Vector, weights: Vector) -> Vector:
     # Unlike `@`, einsum starts no BLAS threads, which would spin on the cores that the API needs.
     return np.asarray(np.einsum("...i,i->...", terms, weights))

@@ -6,8 +6,16 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 from cv2.typing import MatLike
+from numpy.typing import NDArray
 
-from app.ocr.imaging.alignment import ColumnModel, RowModel, Vector, fit_columns, fit_rows
+from app.ocr.imaging.alignment import (
+    ColumnModel,
+    RowModel,
+    Vector,
+    fit_columns,
+    fit_rows,
+    measure_alignment,
+)
 from app.ocr.imaging.ink import flatten_illumination, threshold_ink
 
 ANALYSIS_PIXEL_COUNT = 2_500_000
@@ -49,32 +57,59 @@ def estimate_text_geometry(image: MatLike) -> TextGeometry | None:
     starts = np.cumsum([0, *map(len, outlines[:-1])])
     centers = np.add.reduceat(points, starts) / [len(outline) for outline in outlines]
     origin, direction = complex(centers.mean()), _estimate_text_direction(centers)
-    points = (points - origin) / direction
-    lefts, rights, tops, bottoms = (
-        extreme.reduceat(values, starts)
-        for values in (points.real, points.imag)
-        for extreme in (np.minimum, np.maximum)
-    )
+
+    def measure_glyphs(direction: complex) -> Vector:
+        """Return the lefts, rights, tops and bottoms of the shapes that are as high as text."""
+        rotated = (points - origin) / direction
+        edges = np.stack(
+            [
+                extreme.reduceat(values, starts)
+                for values in (rotated.real, rotated.imag)
+                for extreme in (np.minimum, np.maximum)
+            ]
+        )
+        return edges[:, _select_text_sized(edges[1] - edges[0], edges[3] - edges[2])]
+
+    lefts, rights, tops, bottoms = measure_glyphs(direction)
     text_height = float(np.percentile(bottoms - tops, 65)) + 1 / scale
+    rows = fit_rows((lefts + rights) / 2, tops, bottoms, text_height)
+    # A screenshot is level already, and a fit to its few lines would only bend it.
+    axis = 1 if abs(direction.real) > abs(direction.imag) else 1j
+    axis_edges = measure_glyphs(axis)
+    fitted_bottoms = rows.level((lefts + rights) / 2, bottoms)
+    if measure_alignment(axis_edges[3], text_height) > 0.85 * measure_alignment(
+        fitted_bottoms, text_height
+    ):
+        direction, rows = axis, RowModel(np.zeros_like(rows.coefficients), rows.extent)
+        lefts, rights, tops, bottoms = axis_edges
 
     x = (lefts + rights) / 2
-    rows = fit_rows(x, tops, bottoms, text_height)
     y = rows.level(x, (tops + bottoms) / 2)
     columns = fit_columns(lefts, rights, y, text_height)
-    x = columns.straighten(x, y)
-    return TextGeometry(
-        origin, direction, rows, columns, text_height, _find_bounds(x, y, text_height)
-    )
+    bounds = _find_bounds(columns.straighten(x, y), y, rights - lefts, text_height)
+    return TextGeometry(origin, direction, rows, columns, text_height, bounds)
 
 
-def _find_bounds(x: Vector, y: Vector, text_height: float) -> tuple[float, float, float, float]:
+def _select_text_sized(widths: Vector, heights: Vector) -> NDArray[np.bool_]:
+    """Dashes, specks and wood grain can outnumber the characters, but they are thinner."""
+    thicknesses = np.minimum(widths, heights) * (heights < 3 * widths)
+    # The cap stops a few large shapes from outweighing the text.
+    weights = np.minimum(thicknesses, np.sort(thicknesses)[-3 * MIN_GLYPH_COUNT :][0]) ** 2 + 1
+    typical_height = np.quantile(heights, 0.5, weights=weights, method="inverted_cdf")
+    return (heights >= 0.33 * typical_height) & (heights <= 4 * typical_height)
+
+
+def _find_bounds(
+    x: Vector, y: Vector, widths: Vector, text_height: float
+) -> tuple[float, float, float, float]:
     """Return the extent of the text, leaving out stray marks above and below it."""
     grid_cells = x // (5 * text_height) + 1j * (y // text_height)
-    _, cell_indexes, counts = np.unique(grid_cells, return_inverse=True, return_counts=True)
-    word_y = y[counts[cell_indexes] >= min(3, counts.max())]
+    _, cell_indexes = np.unique(grid_cells, return_inverse=True)
+    coverage = np.bincount(cell_indexes, widths)
+    word_y = y[coverage[cell_indexes] >= min(1.8 * text_height, coverage.max())]
     is_near = (y > word_y.min() - 6 * text_height) & (y < word_y.max() + 6 * text_height)
-    x, y = x[is_near], y[is_near]
-    return float(x.min()), float(y.min()), float(x.max()), float(y.max())
+    x, y, widths = x[is_near], y[is_near], widths[is_near]
+    return (x - widths / 2).min(), y.min(), (x + widths / 2).max(), y.max()
 
 
 def _find_glyph_outlines(ink: MatLike) -> list[MatLike]:

@@ -1,53 +1,17 @@
-"""Separates ink from background: polarity, illumination and table rules."""
+"""Separates ink from background, under any illumination."""
 
 import cv2
 import numpy as np
 from cv2.typing import MatLike
 
-POLARITY_SAMPLE_PIXEL_COUNT = 200_000
+from app.ocr.box import Box
+
 MIN_INK_CONTRAST = 22
 
 
 def create_kernel(width: float, height: float) -> MatLike:
     """Return a rectangular kernel with odd sides, so that morphology shifts nothing."""
     return np.ones((int(height) | 1, int(width) | 1), np.uint8)
-
-
-def normalize_polarity(image: MatLike) -> MatLike:
-    """Invert `image` if its fine detail is lighter than its background, as in dark themes."""
-    step = max(1, round((image.size / POLARITY_SAMPLE_PIXEL_COUNT) ** 0.5))
-    sample = np.ascontiguousarray(image[::step, ::step])
-    detail = sample.astype(np.float32) - cv2.medianBlur(sample, 15)
-    return cv2.bitwise_not(image) if (detail * detail * detail).sum() > 0 else image
-
-
-def invert_dark_panels(image: MatLike, text_height: float) -> MatLike:
-    """Turn light text on a dark panel, such as a table header, into dark text on light."""
-    reduced = np.ascontiguousarray(image[::2, ::2])
-    unit = text_height / 2
-    surroundings = cv2.morphologyEx(reduced, cv2.MORPH_CLOSE, create_kernel(unit * 12, unit * 12))
-    dark = cv2.compare(reduced, cv2.convertScaleAbs(surroundings, alpha=0.72), cv2.CMP_LT)
-    solid = cv2.morphologyEx(dark, cv2.MORPH_CLOSE, create_kernel(unit * 0.35, unit * 0.35))
-    panels = cv2.morphologyEx(solid, cv2.MORPH_OPEN, create_kernel(unit * 2.5, unit * 1.3))
-    # Dense text interrupts a panel, so the parts on either side of it are rejoined.
-    panels = cv2.bitwise_and(
-        cv2.morphologyEx(panels, cv2.MORPH_CLOSE, create_kernel(unit * 20, 1)),
-        cv2.morphologyEx(dark, cv2.MORPH_CLOSE, create_kernel(unit, unit)),
-    )
-    result = image.copy()
-    for contour in cv2.findContours(panels, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)[0]:
-        left, top, width, height = cv2.boundingRect(contour)
-        if cv2.contourArea(contour) < 0.7 * width * height or min(width, height) < unit:
-            continue
-        panel = result[2 * top : 2 * (top + height), 2 * left : 2 * (left + width)]
-        paper = float(surroundings[top + height // 2, left + width // 2])
-        darkest, typical, lightest = np.percentile(panel[4:-4:2, 4:-4:2], [2, 60, 99.5])
-        if lightest - typical > max(0.1 * paper, 1.5 * (typical - darkest)):
-            text = cv2.morphologyEx(
-                panel, cv2.MORPH_TOPHAT, create_kernel(text_height, text_height)
-            )
-            panel[:] = paper * (1 - 0.85 * np.minimum(text / (lightest - typical), 1))
-    return result
 
 
 def flatten_illumination(image: MatLike, kernel_size: float) -> MatLike:
@@ -80,19 +44,17 @@ def _estimate_contrast_floor(darkness: MatLike, peak: MatLike) -> MatLike:
         return floor
     typical_peak = float(np.percentile(peak[is_ink], 75))
     paper_noise = float(np.percentile(noise[is_ink], 40))
-    texture = np.maximum(cv2.dilate(noise, create_kernel(15, 15)) - 1.3 * paper_noise, 0)
+    texture = np.maximum(cv2.dilate(noise, create_kernel(15, 15)) - 1.7 * paper_noise, 0)
     texture_floor = np.clip(floor + 12 * texture, 0.2 * typical_peak, 0.62 * typical_peak)
     return cv2.max(floor, texture_floor.astype(np.uint8))
 
 
-def find_rules(ink: MatLike, text_height: float) -> MatLike:
-    """Return a mask of the horizontal and vertical lines in `ink`, with their blurred edges."""
-    horizontal = cv2.morphologyEx(ink, cv2.MORPH_OPEN, create_kernel(text_height * 4, 1))
-    vertical = cv2.morphologyEx(ink, cv2.MORPH_OPEN, create_kernel(1, text_height * 2))
-    # The stems and bars of large type are as long as a short rule, but thicker.
-    thick = cv2.morphologyEx(
-        vertical, cv2.MORPH_OPEN, create_kernel(text_height * 0.25, text_height)
+def find_components(ink: MatLike) -> list[Box]:
+    """Return the bounding box of each connected shape in the mask `ink`."""
+    contours, hierarchy = cv2.findContours(ink, cv2.RETR_CCOMP, cv2.CHAIN_APPROX_SIMPLE)
+    rectangles = (
+        cv2.boundingRect(contour)
+        for index, contour in enumerate(contours)
+        if hierarchy[0, index, 3] < 0
     )
-    long = cv2.morphologyEx(vertical, cv2.MORPH_OPEN, create_kernel(1, text_height * 4))
-    vertical = cv2.subtract(vertical, cv2.dilate(thick, create_kernel(5, text_height * 2)))
-    return cv2.dilate(cv2.max(horizontal, cv2.max(vertical, long)), create_kernel(5, 5))
+    return [Box(left, top, left + width, top + height) for left, top, width, height in rectangles]

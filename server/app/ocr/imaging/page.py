@@ -8,14 +8,11 @@ from cv2.typing import MatLike
 
 from app.ocr.box import Box
 from app.ocr.imaging.geometry import TextGeometry, estimate_text_geometry
-from app.ocr.imaging.ink import (
-    find_rules,
-    flatten_illumination,
-    invert_dark_panels,
-    normalize_polarity,
-    threshold_ink,
-)
-from app.ocr.imaging.segmentation import drop_faint_marks, find_leaders, find_segments
+from app.ocr.imaging.graphics import find_graphics
+from app.ocr.imaging.ink import flatten_illumination, threshold_ink
+from app.ocr.imaging.noise import drop_noise_segments
+from app.ocr.imaging.polarity import invert_dark_panels, normalize_polarity
+from app.ocr.imaging.segmentation import find_segments
 
 TEXT_HEIGHT = 22
 """Pages are scaled until a typical character is this many pixels high."""
@@ -48,11 +45,10 @@ def prepare_page(image: MatLike) -> Page | None:
     level_image = invert_dark_panels(level_image, TEXT_HEIGHT)
     flat_image = flatten_illumination(level_image, TEXT_HEIGHT * 1.2)
     ink = cv2.bitwise_and(threshold_ink(flat_image, TEXT_HEIGHT * 0.7), is_inside)
-    rules = find_rules(ink, TEXT_HEIGHT)
-    rules = cv2.max(rules, find_leaders(cv2.subtract(ink, rules), TEXT_HEIGHT))
-    segments = find_segments(cv2.subtract(ink, rules), TEXT_HEIGHT)
-    text_image = cv2.max(flat_image, rules)
-    return Page(text_image, drop_faint_marks(segments, text_image))
+    graphics = find_graphics(ink, TEXT_HEIGHT)
+    segments = find_segments(cv2.subtract(ink, graphics), TEXT_HEIGHT)
+    text_image = cv2.max(flat_image, graphics)
+    return Page(text_image, drop_noise_segments(segments, text_image))
 
 
 def _warp_text_region(image: MatLike, geometry: TextGeometry) -> tuple[MatLike, MatLike]:
@@ -78,5 +74,6 @@ def _warp_text_region(image: MatLike, geometry: TextGeometry) -> tuple[MatLike, 
         for coordinates in geometry.map_to_image(grid_x, grid_y)
     )
     is_inside = (map_x >= 0) & (map_x < image.shape[1]) & (map_y >= 0) & (map_y < image.shape[0])
-    level_image = cv2.remap(image, map_x, map_y, cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE)
+    interpolation = cv2.INTER_CUBIC if scale > 0.85 else cv2.INTER_LINEAR
+    level_image = cv2.remap(image, map_x, map_y, interpolation, borderMode=cv2.BORDER_REPLICATE)
     return level_image, is_inside.astype(np.uint8) * np.uint8(255)

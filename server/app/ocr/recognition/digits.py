@@ -7,7 +7,7 @@ import numpy as np
 from cv2.typing import MatLike
 
 from app.ocr.box import Box
-from app.ocr.imaging.segmentation import find_components
+from app.ocr.imaging.ink import find_components
 
 MAX_SPREAD_SHAPE_COUNT = 16
 

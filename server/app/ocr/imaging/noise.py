@@ -1,0 +1,48 @@
+"""Tells text segments from remnants of rules, creases and the texture of a table top."""
+
+from itertools import compress
+
+import cv2
+import numpy as np
+from cv2.typing import MatLike
+from numpy.typing import NDArray
+
+from app.ocr.box import Box
+
+SURROUNDINGS_WIDTH = 14
+TEXTURE_PENALTY = 3
+
+
+def drop_noise_segments(segments: list[Box], image: MatLike) -> list[Box]:
+    """Keep the segments that stand out from their surroundings about as well as most text does."""
+    if not segments:
+        return []
+    darkness = cv2.bitwise_not(cv2.blur(image, (3, 3)))
+    is_background = np.ones(image.shape, np.bool_)
+    for box in segments:
+        is_background[_get_slices(box, 4)] = False
+    peaks = np.array([darkness[_get_slices(box, 0)].max() for box in segments], np.float64)
+    textures = np.array([_measure_texture(darkness, is_background, box) for box in segments])
+    paper_texture = np.percentile(textures, 10)
+    contrasts = peaks - TEXTURE_PENALTY * np.maximum(textures - 1.5 * paper_texture, 0)
+    is_on_paper = textures <= 2 * paper_texture + 5
+    widths = np.array([box.width for box in segments])
+    typical_peak = np.median(np.repeat(peaks[is_on_paper], widths[is_on_paper]))
+    is_wide = [box.width > 2 * box.height for box in segments]
+    # A screenshot has no noise, and its grey or coloured text can be much fainter than the rest.
+    min_ratios = np.where(textures < 2, 0.22, np.where(is_wide, 0.3, 0.42))
+    return list(compress(segments, contrasts >= typical_peak * min_ratios))
+
+
+def _get_slices(box: Box, margin: int) -> tuple[slice, slice]:
+    return (
+        slice(max(0, box.top - margin), box.bottom + margin),
+        slice(max(0, box.left - margin), box.right + margin),
+    )
+
+
+def _measure_texture(darkness: MatLike, is_background: NDArray[np.bool_], box: Box) -> int:
+    """Return the upper quartile of the darkness around `box`, outside every segment."""
+    slices = _get_slices(box, SURROUNDINGS_WIDTH)
+    levels = darkness[slices][::2, ::2][is_background[slices][::2, ::2]]
+    return int(np.sort(levels, kind="stable")[levels.size * 3 // 4]) if levels.size else 0

@@ -1,0 +1,89 @@
+"""Makes all text dark on light: whole dark themes, and banners, headers and badges."""
+
+import cv2
+import numpy as np
+from cv2.typing import MatLike
+
+from app.ocr.imaging.ink import create_kernel
+
+POLARITY_SAMPLE_PIXEL_COUNT = 120_000
+MAX_PANEL_BRIGHTNESS = 0.8
+"""Relative to the paper."""
+MAX_FINELY_SAMPLED_PIXEL_COUNT = 200_000
+
+
+def normalize_polarity(image: MatLike) -> MatLike:
+    """Invert `image` if its fine detail is lighter than its background, as in dark themes."""
+    step = max(1, round((image.size / POLARITY_SAMPLE_PIXEL_COUNT) ** 0.5))
+    sample = np.ascontiguousarray(image[::step, ::step])
+    detail = sample.astype(np.float32) - cv2.medianBlur(sample, 15)
+    return cv2.bitwise_not(image) if (detail * detail * detail).sum() > 0 else image
+
+
+def invert_dark_panels(image: MatLike, text_height: float) -> MatLike:
+    """Turn light text on a dark panel of any size or shape into dark text on light."""
+    reduced = np.ascontiguousarray(image[::2, ::2])
+    unit = text_height / 2
+    # Closing follows shadows but also tall panels; the brightest level follows neither.
+    local_paper = cv2.morphologyEx(reduced, cv2.MORPH_CLOSE, create_kernel(unit * 12, unit * 12))
+    brightest_paper = np.full_like(reduced, np.percentile(local_paper[::8, ::8], 95))
+    result = image.copy()
+    for paper in (brightest_paper, local_paper):
+        for contour in _find_panels(result[::2, ::2].copy(), paper, unit):
+            left, top, _, _ = cv2.boundingRect(contour)
+            _invert_light_text(result, contour * 2, int(paper[top, left]), text_height)
+    return result
+
+
+def _find_panels(image: MatLike, paper: MatLike, text_height: float) -> list[MatLike]:
+    """Return the outlines of the dark regions that are solid but for the strokes of their text."""
+    solid = cv2.compare(image, cv2.convertScaleAbs(paper, alpha=MAX_PANEL_BRIGHTNESS), cv2.CMP_LT)
+    contours, hierarchy = cv2.findContours(solid, cv2.RETR_CCOMP, cv2.CHAIN_APPROX_SIMPLE)
+    strokes = [
+        contour
+        for index, contour in enumerate(contours)
+        if hierarchy[0, index, 3] >= 0
+        and cv2.contourArea(contour) < 0.5 * text_height * cv2.arcLength(contour, closed=True)
+    ]
+    cv2.drawContours(solid, strokes, -1, 255, cv2.FILLED)
+    panel_kernel = create_kernel(text_height * 1.8, text_height * 1.2)
+    cores = cv2.morphologyEx(solid, cv2.MORPH_OPEN, panel_kernel)
+    # Opening cuts off the round ends of a badge.
+    panels = cv2.bitwise_and(solid, cv2.dilate(cores, create_kernel(text_height / 2, 1)))
+    return [
+        contour
+        for contour in cv2.findContours(panels, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)[0]
+        if _is_panel_shaped(contour, text_height)
+    ]
+
+
+def _is_panel_shaped(contour: MatLike, text_height: float) -> bool:
+    """False for large bold characters, whose counters would pass for light text."""
+    _, _, width, height = cv2.boundingRect(contour)
+    is_convex = cv2.contourArea(contour) > 0.93 * cv2.contourArea(cv2.convexHull(contour))
+    return height > 6 * text_height or (is_convex and width > 1.15 * height)
+
+
+def _invert_light_text(image: MatLike, contour: MatLike, paper: int, text_height: float) -> None:
+    """Repaint the inside of `contour` in place, if its detail is lighter than its background."""
+    left, top, width, height = cv2.boundingRect(contour)
+    left, top = max(0, left - 4), max(0, top - 4)
+    region = image[top : top + height + 10, left : left + width + 10]
+    mask = np.zeros_like(region)
+    cv2.drawContours(mask, [contour], 0, 255, cv2.FILLED, offset=(-left, -top))
+    inside = cv2.erode(mask, create_kernel(7, 7))
+    if not inside[::4, ::4].any():
+        return
+    typical = np.percentile(region[::4, ::4][inside[::4, ::4] > 0], 30)
+    panel = np.where(inside, region, np.uint8(typical))
+    step = 2 if panel.size < MAX_FINELY_SAMPLED_PIXEL_COUNT else 4
+    sample = np.ascontiguousarray(panel[::step, ::step])
+    detail = sample.astype(np.int16) - cv2.medianBlur(sample, int(2 * text_height / step) | 1)
+    darkest, lower, contrast = np.percentile(detail[inside[::step, ::step] > 0], [0.5, 20, 99.7])
+    if contrast < max(0.15 * paper, -2 * darkest, -8 * lower):
+        return
+    text = cv2.morphologyEx(panel, cv2.MORPH_TOPHAT, create_kernel(text_height, text_height))
+    inverted = cv2.subtract(
+        np.full_like(text, paper), cv2.convertScaleAbs(text, alpha=0.85 * paper / contrast)
+    )
+    cv2.copyTo(inverted, cv2.dilate(mask, create_kernel(9, 9)), region)

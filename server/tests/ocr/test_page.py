@@ -1,0 +1,76 @@
+import numpy as np
+import pytest
+from PIL import Image, ImageDraw, ImageFont
+
+from app.ocr.imaging.geometry import estimate_text_geometry
+from app.ocr.imaging.page import prepare_page
+from app.ocr.recognition.page_text import read_page
+
+FONT = ImageFont.load_default(30)
+BODY_LINES = ["Hormone panel results", "Estradiol in serum", "Reviewed by the laboratory"]
+
+
+def create_report():
+    """Return a page with BODY_LINES at the bottom, and a drawing context for the space above."""
+    image = Image.new("L", (800, 760), 255)
+    draw = ImageDraw.Draw(image)
+    draw.multiline_text((60, 540), "\n".join(BODY_LINES), 0, FONT, spacing=24)
+    return image, draw
+
+
+def read_added_text(image):
+    _, cells = read_page(prepare_page(np.asarray(image)))
+    return [cell.text for cell in sorted(cells, key=lambda cell: cell.box.top)[: -len(BODY_LINES)]]
+
+
+def test_dashed_rules_do_not_lower_the_text_height():
+    image, draw = create_report()
+    for top in range(40, 500, 60):
+        for left in range(40, 760, 14):
+            draw.rectangle((left, top, left + 7, top + 4), 0)
+
+    assert estimate_text_geometry(np.asarray(image)).text_height == pytest.approx(20, abs=4)
+
+
+def test_a_level_image_is_not_warped():
+    geometry = estimate_text_geometry(np.asarray(create_report()[0]))
+
+    assert (geometry.direction, geometry.rows.coefficients.any()) == (1, False)
+
+
+def test_reads_light_text_on_a_tall_banner_at_the_edge():
+    image, draw = create_report()
+    draw.rectangle((0, 0, 800, 480), 110)
+    draw.text((60, 400), "Collected 14 March 2026", 255, FONT)
+
+    assert read_added_text(image) == ["Collected 14 March 2026"]
+
+
+def test_reads_a_value_on_a_filled_badge():
+    image, draw = create_report()
+    draw.rounded_rectangle((60, 440, 170, 486), 23, 70)
+    draw.text((115, 463), "12.6", 255, FONT, anchor="mm")
+
+    assert read_added_text(image) == ["12.6"]
+
+
+def test_reads_a_value_inside_an_outline():
+    image, draw = create_report()
+    draw.rounded_rectangle((60, 440, 150, 490), 16, None, 0, 2)
+    draw.text((105, 465), "12.6", 0, FONT, anchor="mm")
+
+    assert read_added_text(image) == ["12.6"]
+
+
+def test_reads_text_much_fainter_than_the_rest_of_a_screenshot():
+    image, draw = create_report()
+    draw.text((60, 460), "48", 175, FONT)
+
+    assert read_added_text(image) == ["48"]
+
+
+def test_keeps_the_stems_of_large_digits():
+    image, draw = create_report()
+    draw.text((60, 420), "414", 0, ImageFont.load_default(70))
+
+    assert read_added_text(image) == ["414"]
