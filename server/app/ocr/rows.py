@@ -18,7 +18,7 @@ from app.ocr.parsing.numbers import Comparator, PrintedNumber, parse_number
 from app.ocr.parsing.results import ParsedResult
 from app.ocr.parsing.tokens import Token
 from app.ocr.parsing.units import match_unit, parse_unit
-from app.ocr.recognition.verification import verify_token
+from app.ocr.recognition.verification import may_hide_decimal_mark, verify_token
 from app.ocr.schemas import FLAG_THRESHOLD, OcrRow
 
 MAX_CONFIDENCE = 0.99
@@ -53,7 +53,7 @@ def build_rows(
         is_certain = (
             result.is_layout_certain
             and (result.date is None or result.date.is_certain)
-            and _is_format_certain(result, value, unit, conventions)
+            and _is_format_certain(image, result, value, unit, conventions)
         )
         confidence = min(
             number.agreement,
@@ -120,7 +120,7 @@ def _get_plausible_values(number: PrintedNumber, marker: Marker, unit: str | Non
 
 
 def _is_format_certain(
-    result: ParsedResult, value: float, unit: str | None, conventions: Conventions
+    image: MatLike, result: ParsedResult, value: float, unit: str | None, conventions: Conventions
 ) -> bool:
     """False for the forms that every reading can get wrong in the same way."""
     number = parse_number(result.value.text)
@@ -130,12 +130,15 @@ def _is_format_certain(
     if conventions.decimal_mark == "." and re.search(r"\d \d{3}", result.value.text):
         # Only reports with decimal commas group digits by spaces; these may be two numbers.
         return False
-    has_mark = re.search(r"\d ?[.,]", result.value.text) is not None
-    is_limit = result.value.text[0] in "<>"
-    may_have_lost_mark = (
-        result.marker in DECIMAL_MARKERS and value >= 10 and value.is_integer() and not is_limit
+    if result.value.text.endswith("1") and re.search(r"1[Uu]/", result.value.words[-1].text):
+        # The 1 may be the first letter of IU/L.
+        return False
+    if re.search(r"\d ?[.,]", result.value.text) or result.value.text[0] in "<>":
+        return True
+    is_usually_decimal = result.marker in DECIMAL_MARKERS and value >= 10 and value.is_integer()
+    return result.value.text[0] not in ".," and not (
+        is_usually_decimal and may_hide_decimal_mark(image, result.value)
     )
-    return has_mark or not (may_have_lost_mark or result.value.text[0] in ".,")
 
 
 def _read_date(image: MatLike, token: Token, conventions: Conventions) -> tuple[date | None, float]:

@@ -47,7 +47,7 @@ def estimate_text_geometry(image: MatLike) -> TextGeometry | None:
     """Return None if `image` has too few glyph-like shapes to hold text."""
     scale = min(1.0, math.sqrt(ANALYSIS_PIXEL_COUNT / image.size))
     size = (math.ceil(image.shape[1] * scale), math.ceil(image.shape[0] * scale))
-    ink = threshold_ink(flatten_illumination(cv2.resize(image, size), 21), 15)
+    ink = threshold_ink(flatten_illumination(cv2.resize(image, size), 21), 15, max_paper_noise=1.3)
     outlines = _find_glyph_outlines(ink)
     if len(outlines) < MIN_GLYPH_COUNT:
         return None

@@ -24,17 +24,20 @@ def flatten_illumination(image: MatLike, kernel_size: float) -> MatLike:
     return cv2.bitwise_not(darkness)
 
 
-def threshold_ink(flat_image: MatLike, window_size: float) -> MatLike:
-    """Return a mask of the pixels at least 40% as dark as the darkest ink within the window."""
+def threshold_ink(flat_image: MatLike, window_size: float, max_paper_noise: float) -> MatLike:
+    """Return a mask of the pixels at least 40% as dark as the darkest ink within the window.
+
+    An area with over `max_paper_noise` times the paper's usual noise counts as textured.
+    """
     darkness = cv2.bitwise_not(cv2.GaussianBlur(flat_image, (3, 3), 0))
     peak = cv2.dilate(darkness, create_kernel(window_size, window_size))
     is_dark = cv2.compare(darkness, cv2.convertScaleAbs(peak, alpha=0.4), cv2.CMP_GT)
-    floor = _estimate_contrast_floor(darkness[::6, ::6].copy(), peak[::6, ::6])
+    floor = _estimate_contrast_floor(darkness[::6, ::6].copy(), peak[::6, ::6], max_paper_noise)
     floor = cv2.resize(floor, darkness.shape[::-1], interpolation=cv2.INTER_NEAREST)
     return cv2.bitwise_and(is_dark, cv2.compare(peak, floor, cv2.CMP_GT))
 
 
-def _estimate_contrast_floor(darkness: MatLike, peak: MatLike) -> MatLike:
+def _estimate_contrast_floor(darkness: MatLike, peak: MatLike, max_paper_noise: float) -> MatLike:
     """Return the darkness that ink must reach: little on clean paper, much on a textured table."""
     # Most of a page is blank, so the local median measures noise or texture.
     noise = cv2.medianBlur(darkness, 25)
@@ -44,7 +47,8 @@ def _estimate_contrast_floor(darkness: MatLike, peak: MatLike) -> MatLike:
         return floor
     typical_peak = float(np.percentile(peak[is_ink], 75))
     paper_noise = float(np.percentile(noise[is_ink], 40))
-    texture = np.maximum(cv2.dilate(noise, create_kernel(15, 15)) - 1.7 * paper_noise, 0)
+    nearby_noise = cv2.dilate(noise, create_kernel(15, 15))
+    texture = np.maximum(nearby_noise - max_paper_noise * paper_noise, 0)
     texture_floor = np.clip(floor + 12 * texture, 0.2 * typical_peak, 0.62 * typical_peak)
     return cv2.max(floor, texture_floor.astype(np.uint8))
 

@@ -28,9 +28,9 @@ def drop_noise_segments(segments: list[Box], image: MatLike) -> list[Box]:
     is_on_paper = textures <= 2 * paper_texture + 5
     widths = np.array([box.width for box in segments])
     typical_peak = np.median(np.repeat(peaks[is_on_paper], widths[is_on_paper]))
-    is_wide = [box.width > 2 * box.height for box in segments]
+    is_wide = np.array([box.width > 2 * box.height for box in segments])
     # A screenshot has no noise, and its grey or coloured text can be much fainter than the rest.
-    min_ratios = np.where(textures < 2, 0.22, np.where(is_wide, 0.3, 0.42))
+    min_ratios = np.select([textures < 2, ~is_on_paper, is_wide], [0.22, 0.55, 0.3], 0.42)
     return list(compress(segments, contrasts >= typical_peak * min_ratios))
 
 

@@ -44,7 +44,9 @@ def prepare_page(image: MatLike) -> Page | None:
     level_image, is_inside = _warp_text_region(image, geometry)
     level_image = invert_dark_panels(level_image, TEXT_HEIGHT)
     flat_image = flatten_illumination(level_image, TEXT_HEIGHT * 1.2)
-    ink = cv2.bitwise_and(threshold_ink(flat_image, TEXT_HEIGHT * 0.7), is_inside)
+    # Paper in shadow is noisier. Texture that this lets through is dropped with its segments.
+    ink = threshold_ink(flat_image, TEXT_HEIGHT * 0.7, max_paper_noise=1.7)
+    ink = cv2.bitwise_and(ink, is_inside)
     graphics = find_graphics(ink, TEXT_HEIGHT)
     segments = find_segments(cv2.subtract(ink, graphics), TEXT_HEIGHT)
     text_image = cv2.max(flat_image, graphics)

@@ -5,6 +5,7 @@ from itertools import pairwise
 import cv2
 import numpy as np
 from cv2.typing import MatLike
+from numpy.typing import NDArray
 
 from app.ocr.box import Box
 from app.ocr.imaging.ink import find_components
@@ -60,7 +61,7 @@ def _hollow_zeros(image: MatLike, text_height: int) -> MatLike:
     _, ink = cv2.threshold(image, 140, 255, cv2.THRESH_BINARY_INV)
     for contour in cv2.findContours(ink, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)[0]:
         left, top, width, height = cv2.boundingRect(contour)
-        if height < 0.6 * text_height or not 0.5 < width / height < 0.95:
+        if height < 0.6 * text_height or not 0.42 < width / height < 0.95:
             continue
         area, center = cv2.contourArea(contour), (left + width // 2, top + height // 2)
         # A zero is the only digit with a convex outline; an 8 fills at most 93% of its hull.
@@ -74,14 +75,63 @@ def _hollow_zeros(image: MatLike, text_height: int) -> MatLike:
 def has_decimal_mark(image: MatLike, text_height: int) -> bool:
     """True if a point or comma stands between two characters, as a separate shape."""
     for level in (120, 170):
-        components = find_components(cv2.threshold(image, level, 255, cv2.THRESH_BINARY_INV)[1])
-        glyphs = sorted(
-            (box for box in components if box.height > 0.65 * text_height), key=lambda box: box.left
-        )
-        for before, after in pairwise(glyphs):
+        components = _find_shapes(image, level)
+        for before, after in pairwise(_select_glyphs(components, text_height)):
             if any(_is_mark_between(mark, before, after) for mark in components):
                 return True
     return False
+
+
+def has_room_for_decimal_mark(image: MatLike, text_height: int, digit_count: int) -> bool:
+    """False only if the shapes are `digit_count` distinct digits with nothing between them.
+
+    A point that blur has joined to a digit separates at a dark level, and one that it has faded
+    appears, or joins two digits, at a light level.
+    """
+    for level in (70, 120, 175):
+        components = _find_shapes(image, level)
+        glyphs = _select_glyphs(components, text_height)
+        if level > 70 and len(glyphs) != digit_count:
+            return True
+        for before, after in pairwise(glyphs):
+            if any(
+                before.center_x < mark.center_x < after.center_x
+                and mark.center_y > before.bottom - 0.25 * before.height
+                and mark.height > 0.08 * before.height
+                for mark in components
+            ):
+                return True
+    return False
+
+
+def has_comparator(image: MatLike, text_height: int) -> bool:
+    """True if a shape in `image` is a `<` or a `>`."""
+    for level in (150, 205):
+        ink = np.asarray(image <= level)
+        for box in _find_shapes(image, level):
+            is_sized = 0.4 * text_height < box.height < 1.1 * text_height
+            if is_sized and 0.65 < box.width / box.height < 1.6:
+                shape = ink[box.top : box.bottom, box.left : box.right]
+                if _is_less_than_sign(shape) or _is_less_than_sign(shape[:, ::-1]):
+                    return True
+    return False
+
+
+def _is_less_than_sign(shape: NDArray[np.bool_]) -> bool:
+    """True if the ink of each row lies further right, the further the row is from the middle."""
+    rows, columns = np.nonzero(shape)
+    distances = np.abs(rows - (len(shape) - 1) / 2) / len(shape) * 2
+    is_open = not shape[len(shape) // 2, -(shape.shape[1] // 5) :].any()
+    return is_open and bool(np.abs(columns / shape.shape[1] - distances).mean() < 0.2)
+
+
+def _find_shapes(image: MatLike, level: int) -> list[Box]:
+    return find_components(cv2.threshold(image, level, 255, cv2.THRESH_BINARY_INV)[1])
+
+
+def _select_glyphs(components: list[Box], text_height: int) -> list[Box]:
+    glyphs = (box for box in components if box.height > 0.65 * text_height)
+    return sorted(glyphs, key=lambda box: box.left)
 
 
 def _is_mark_between(mark: Box, before: Box, after: Box) -> bool:

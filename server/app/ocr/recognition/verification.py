@@ -4,7 +4,6 @@ import re
 from collections import defaultdict
 from collections.abc import Callable, Hashable, Sequence
 from dataclasses import dataclass, replace
-from itertools import pairwise
 from typing import Generic, TypeVar
 
 import numpy as np
@@ -13,8 +12,9 @@ from cv2.typing import MatLike
 from app.ocr.box import Box, merge_boxes
 from app.ocr.parsing.normalization import CHINESE_CHARACTER
 from app.ocr.parsing.tokens import Token, TokenKind, tokenize_cell
-from app.ocr.recognition.digits import has_decimal_mark
-from app.ocr.recognition.rendering import Rendering, read_region, render_region
+from app.ocr.recognition.digits import has_comparator, has_decimal_mark, has_room_for_decimal_mark
+from app.ocr.recognition.rendering import Rendering, render_region
+from app.ocr.recognition.spacing import find_gaps, find_ink, read_spaced_region
 from app.ocr.recognition.tesseract import Language, SegmentationMode
 
 Value = TypeVar("Value", bound=Hashable)
@@ -24,10 +24,12 @@ MIN_TOTAL_WEIGHT = 2.5
 """A token that few renderings can read at all gets low agreement."""
 OMISSION_WEIGHT = 0.35
 CONTRADICTED_WEIGHT = 0.1
-"""For a reading that lacks a decimal mark which is plainly in the image."""
-MIN_UNANIMOUS_WEIGHT = 3.2
+"""For a reading that lacks a decimal mark or a comparator which is plainly in the image."""
+MIN_UNANIMOUS_WEIGHT = 1.07
+"""The mean weight at which identical readings need no further witness."""
 MIN_CONFIRMING_CONFIDENCE = 0.9
 SHAPE_RENDERING = Rendering(height=48, sharpening=2.5)
+SIGN_RENDERING = Rendering(sharpening=1)
 
 
 @dataclass(frozen=True, slots=True)
@@ -69,30 +71,60 @@ def verify_token(
     image: MatLike, token: Token, parse: Callable[[str], Value | None]
 ) -> Verdict[Value] | None:
     """Return the value that most readings of `token` parse to, or None if none parses."""
+    is_number = token.kind is TokenKind.NUMBER
     second_reading = _reread_token(image, token, SECOND_WITNESS)
-    if _is_confirmed(token, second_reading) and (value := parse(token.text)) is not None:
+    has_sign = is_number and _is_preceded_by_comparator(image, token)
+    is_confirmed = _is_confirmed(token, second_reading) and (not has_sign or token.text[0] in "<>")
+    if is_confirmed and (value := parse(token.text)) is not None:
         return Verdict(value, 1)
 
-    has_mark = token.kind is TokenKind.NUMBER and has_decimal_mark(
-        render_region(image, _find_word_bounds(image, token), SHAPE_RENDERING),
-        SHAPE_RENDERING.height,
-    )
+    has_mark = is_number and has_decimal_mark(_render_shapes(image, token), SHAPE_RENDERING.height)
 
     def cast_vote(reading: Token | None, weight: float) -> list[Vote[Value]]:
         if reading is None or (value := parse(reading.text)) is None:
             return []
-        if has_mark and not re.search("[.,]", reading.text):
+        lacks_mark = has_mark and not re.search("[.,]", reading.text)
+        if lacks_mark or (has_sign and not re.search("[<>]", reading.folded_text)):
             weight *= CONTRADICTED_WEIGHT
+        if is_number and _has_unread_character(reading):
+            weight *= OMISSION_WEIGHT
         confidence = min(word.confidence for word in reading.words)
         return [Vote(value, reading.text.replace(" ", ""), weight * (0.3 + confidence))]
 
     votes = cast_vote(token, 1) + cast_vote(second_reading, SECOND_WITNESS.weight)
     votes += cast_vote(_reread_token(image, token, THIRD_WITNESS), THIRD_WITNESS.weight)
-    is_unanimous = len(votes) == 3 and len({vote.value for vote in votes}) == 1
-    if not is_unanimous or sum(vote.weight for vote in votes) < MIN_UNANIMOUS_WEIGHT:
-        for witness in TIE_BREAKING_WITNESSES:
-            votes += cast_vote(_reread_token(image, token, witness), witness.weight)
+    for reading_count, witness in enumerate(TIE_BREAKING_WITNESSES, start=3):
+        is_unanimous = len({vote.value for vote in votes}) == 1
+        if (
+            is_unanimous
+            and sum(vote.weight for vote in votes) >= MIN_UNANIMOUS_WEIGHT * reading_count
+        ):
+            break
+        votes += cast_vote(_reread_token(image, token, witness), witness.weight)
     return count_votes(votes)
+
+
+def may_hide_decimal_mark(image: MatLike, token: Token) -> bool:
+    """True unless the image of the whole number `token` rules out a point that no reading saw."""
+    shapes = _render_shapes(image, token)
+    return has_room_for_decimal_mark(shapes, SHAPE_RENDERING.height, len(token.text))
+
+
+def _has_unread_character(number: Token) -> bool:
+    """True for a word such as `9}`, whose other character is probably a digit."""
+    return any(re.search(r"\d[{}|!?$%&]|[{}|!?$%&]\d", word.text) for word in number.words)
+
+
+def _render_shapes(image: MatLike, token: Token) -> MatLike:
+    return render_region(image, _find_word_bounds(image, token), SHAPE_RENDERING)
+
+
+def _is_preceded_by_comparator(image: MatLike, token: Token) -> bool:
+    """Look beyond the token's segment too, since a thin sign can be too faint to be part of it."""
+    box = _find_word_bounds(image, token)
+    left = max(0, box.left - round(1.6 * box.height))
+    region = Box(left, box.top, min(box.right, box.left + round(1.2 * box.height)), box.bottom)
+    return has_comparator(render_region(image, region, SIGN_RENDERING), SIGN_RENDERING.height)
 
 
 def _is_confirmed(token: Token, second_reading: Token | None) -> bool:
@@ -141,7 +173,7 @@ def _reread_token(image: MatLike, token: Token, witness: Witness) -> Token | Non
         rendering = replace(rendering, language=Language.CHINESE, stretch=1, cleans_digits=False)
     elif token.kind is not TokenKind.NUMBER and not token.text[-1].isdigit():
         rendering = replace(rendering, cleans_digits=False)
-    cell = read_region(image, region, rendering)
+    cell = read_spaced_region(image, region, rendering)
     kinds = (
         (TokenKind.UNIT, TokenKind.TEXT)
         if token.kind in (TokenKind.UNIT, TokenKind.TEXT)
@@ -156,10 +188,7 @@ def _reread_token(image: MatLike, token: Token, witness: Witness) -> Token | Non
 def _find_word_bounds(image: MatLike, token: Token) -> Box:
     """Return the token's words, cut at the widest nearby gaps and fitted to their own height."""
     cell_box, box = token.cell.box, merge_boxes(word.box for word in token.words)
-    pixels = image[cell_box.top : cell_box.bottom, cell_box.left : cell_box.right]
-    ink = pixels <= (int(pixels.min()) + 255) // 2
-    columns = (np.flatnonzero(ink.any(axis=0)) + cell_box.left).tolist()
-    gaps = [(start + 1, end) for start, end in pairwise(columns) if end - start > 1]
+    ink, gaps = find_ink(image, cell_box), find_gaps(image, cell_box)
 
     def find_widest_gap(min_x: float, max_x: float) -> tuple[int, int] | None:
         nearby = [(start, end) for start, end in gaps if end >= min_x and start <= max_x]

@@ -1,0 +1,104 @@
+"""Tells Chinese from Latin text, and re-reads the Latin parts of a Chinese cell."""
+
+import re
+from collections.abc import Iterator, Sequence
+from itertools import accumulate, compress
+
+import cv2
+import numpy as np
+from cv2.typing import MatLike
+from rapidfuzz import fuzz
+
+from app.ocr.box import Box, merge_boxes
+from app.ocr.parsing.normalization import CHINESE_CHARACTER, fold_text
+from app.ocr.parsing.units import resembles_unit
+from app.ocr.recognition.rendering import Rendering, read_region
+from app.ocr.text import Cell, Word
+
+SAMPLE_HEIGHT = 32
+LATIN_RENDERING = Rendering(height=30, stretch=0.9)
+MIN_TRUSTED_CONFIDENCE = 0.92
+MIN_RUN_SIMILARITY = 55
+# The Chinese model reads the "/L" of a unit as one of these characters.
+_LATIN_RUN = re.compile(
+    r"(?:[^\u4e00-\u9fff]|(?<=[A-Za-z\d/])[儿几凡作](?![\u4e00-\u9fff]))+", re.ASCII
+)
+
+
+def measure_stroke_count(image: MatLike, box: Box) -> float:
+    """Return the mean count of strokes that a pixel column crosses, in the densest two characters.
+
+    Latin letters and digits stay under about 3, and most Chinese words are above it.
+    """
+    crop = image[max(0, box.top - 3) : box.bottom + 3, box.left : box.right]
+    scale = SAMPLE_HEIGHT / box.height
+    size = (max(1, round(box.width * scale / 2)), round(len(crop) * scale))
+    blurred = cv2.GaussianBlur(255 - cv2.resize(crop, size).astype(np.float32), (3, 3), 0)
+    darkness = blurred / max(float(blurred.max()), 1)
+    # Blur merges strokes, but each still leaves a ridge.
+    middle = darkness[2:-2]
+    is_ridge = (2 * middle - darkness[:-4] - darkness[4:] > 0.02) & (middle > 0.25)
+    counts = (is_ridge[1:] & ~is_ridge[:-1]).sum(axis=0) + is_ridge[0]
+    window_width = 28
+    return float(np.convolve(counts, np.ones(window_width)).max()) / min(
+        window_width, max(len(counts), window_width // 2)
+    )
+
+
+def reread_latin_runs(image: MatLike, segment: Box, cell: Cell) -> Cell:
+    """Replace the units, abbreviations and numbers in `cell`, which the Chinese model garbles."""
+    text = "".join(word.text for word in cell.words)
+    words: list[Word] = []
+    index = 0
+    for match in _LATIN_RUN.finditer(text):
+        run = list(_slice_words(cell.words, *match.span()))
+        is_doubtful = any(
+            word.confidence < MIN_TRUSTED_CONFIDENCE or CHINESE_CHARACTER.search(word.text)
+            for word in run
+        )
+        may_matter = re.search(r"[A-Za-z]\W*\w|\d.{6}", match[0])
+        if is_doubtful and may_matter and (replacement := _reread_run(image, segment, run)):
+            words += [*_slice_words(cell.words, index, match.start()), *replacement]
+            index = match.end()
+    return Cell((*words, *_slice_words(cell.words, index, len(text))))
+
+
+def _reread_run(image: MatLike, segment: Box, run: Sequence[Word]) -> list[Word]:
+    """Read the run with a margin, since its box is inexact, and keep the part most like it."""
+    box, margin = merge_boxes(word.box for word in run), round(1.5 * segment.height)
+    left, right = max(segment.left, box.left - margin), min(segment.right, box.right + margin)
+    english = read_region(image, Box(left, segment.top, right, segment.bottom), LATIN_RENDERING)
+    if english is None:
+        return []
+    original = fold_text("".join(word.text for word in run))
+    text = fold_text("".join(word.text for word in english.words))
+    spans = [
+        (start, end)
+        for start in range(len(text))
+        for end in range(start + max(1, len(original) - 3), start + len(original) + 5)
+        if end <= len(text)
+    ]
+    ends = list(accumulate(len(word.text) for word in english.words))
+    boundaries = {0, *ends}
+    unit_ends = set(compress(ends, (resembles_unit(word.text) for word in english.words)))
+
+    def score_span(span: tuple[int, int]) -> float:
+        bonus = 12 * len(boundaries & set(span)) + 15 * (span[1] in unit_ends)
+        return fuzz.ratio(original, text[slice(*span)]) + bonus
+
+    best = max(spans, key=score_span, default=(0, 0))
+    if fuzz.ratio(original, text[slice(*best)]) < MIN_RUN_SIMILARITY:
+        return []
+    return list(_slice_words(english.words, *best))
+
+
+def _slice_words(words: Sequence[Word], start: int, end: int) -> Iterator[Word]:
+    """Yield the parts of `words` from character index `start` to `end`, not counting spaces."""
+    offset = 0
+    for word in words:
+        length = len(word.text)
+        first, last = max(start - offset, 0), min(end - offset, length)
+        if first < last:
+            box = word.box.slice_horizontally(first / length, last / length)
+            yield Word(word.text[first:last], box, word.confidence)
+        offset += length
