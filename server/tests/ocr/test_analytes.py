@@ -47,7 +47,16 @@ LABELS = {
         "Estriol",
         "睾酮",
     ],
-    None: ["Follicular phase", "Luteal phase", "LDH", "Corticotropin", "卵泡期", "黄体期", "孕周"],
+    None: [
+        "Follicular phase",
+        "Luteal phase",
+        "LDH",
+        "Corticotropin",
+        "卵泡期",
+        "黄体期",
+        "孕周",
+        "不孕症",
+    ],
 }
 
 

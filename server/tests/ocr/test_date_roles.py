@@ -104,3 +104,12 @@ def test_assay_generation_is_not_a_date():
     """
 
     assert describe_results(report) == ["LH 5.1 IU/L 2026-03-14"]
+
+
+def test_collection_date_in_a_panel_beside_a_row_covers_every_row():
+    report = """
+        Name: Test                 E2    250 pmol/L
+        Collected: 14/03/2026      LH    5.1 IU/L
+    """
+
+    assert describe_results(report) == ["E2 250 pmol/L 2026-03-14", "LH 5.1 IU/L 2026-03-14"]

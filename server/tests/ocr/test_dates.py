@@ -89,3 +89,7 @@ def test_the_locale_is_doubted_if_it_puts_a_month_between_collection_and_report(
     lines = build_text_lines("Collected 03/04/2026   Reported 04/04/2026")
 
     assert not infer_conventions(lines, "en-US").is_date_order_certain
+
+
+def test_a_day_whose_digit_was_read_as_a_slash_is_not_parsed():
+    assert parse_date("2/-Mar-26") is None

@@ -139,3 +139,26 @@ def test_dated_column_beside_an_undated_result_is_doubtful():
     """
 
     assert describe_results(report) == ["E2 900 pg/mL", "E2 250 pg/mL 2026-02-14 ?"]
+
+
+def test_chinese_previous_result_in_a_card_is_left_out():
+    report = """
+        雌二醇
+        上次结果: 250 pg/mL
+        本次结果: 900 pg/mL
+    """
+
+    assert describe_results(report) == ["E2 900 pg/mL"]
+
+
+def test_threshold_in_a_wrapped_note_is_left_out():
+    report = """
+        AMH reflects ovarian reserve
+        1.0 ng/mL suggests a poor response
+    """
+
+    assert describe_results(report) == []
+
+
+def test_site_number_after_a_limit_is_left_out():
+    assert describe_results("hCG    > 60000 IU/L    # 5001") == ["HCG > 60000 IU/L"]

@@ -246,3 +246,39 @@ def test_analyte_column_continues_after_several_blank_rows():
     """
 
     assert describe_results(report) == ["E2 250 pg/mL 2026-03-14", "E2 900 pg/mL 2026-03-18"]
+
+
+def test_misread_abbreviation_does_not_take_the_value_of_its_name():
+    report = """
+        Test            Test code    Result    Unit
+        Progesterone    Xy           0.5       ng/mL
+    """
+
+    assert describe_results(report) == ["P4 0.5 ng/mL"]
+
+
+def test_letters_in_the_result_column_are_offered_for_rereading():
+    report = """
+        Test    Result    Unit
+        FSH     Vel       IU/L
+    """
+
+    assert describe_results(report) == ["FSH Vel IU/L ?"]
+
+
+def test_value_with_a_unit_below_outranks_a_digit_in_the_label():
+    report = """
+        BETA HCG 1 QUANTITATIVE
+        19.4 mIU/mL
+    """
+
+    assert describe_results(report) == ["HCG 19.4 mIU/mL"]
+
+
+def test_value_split_at_a_lost_point_is_doubtful():
+    report = """
+        AMH
+        2 3 ng/mL
+    """
+
+    assert describe_results(report) == ["AMH 3 ng/mL ?"]

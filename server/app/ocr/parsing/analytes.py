@@ -35,7 +35,7 @@ _SHORT_NAMES = {
     Marker.E2: r"(?:\be|[£€])-?2(?:ii+)?\b|二[醇酵酶醉配]|雌二"
     r"|\bo?estrogens?\b|\b(?:oest|oestr|estr|estrad)\b",
     Marker.P4: r"\b(?:p4|prog|prg|prge|pgn|proges|progest)\b"
-    r"|[孕孚季孛子]酮|孕[柄酬桐铜醒醐]|孕激素|黄体酮|^孕[^周期妇早中晚产次前检](?:\W|$)",
+    r"|[孕孚季孛子]酮|孕[柄酬桐铜醒醐]|孕激素|黄体酮|^[;,. ]*孕[^周期妇早中晚产次前检](?:\W|$)",
     Marker.LH: r"\b[hs]?lh\b|\blu(?:teo)?tropin|促黄体|黄体生成|黄体.?激素",
     Marker.FSH: r"\b[hs]?fsh\b|\bfol+itropin|促卵泡|卵泡刺激|卵泡生成|促滤泡|卵泡.?激素",
     Marker.HCG: r"\b(?:beta|[bpt8]{0,2})h[c¢]{1,2}[g6]b?\b|绒毛|绒促|毛膜促",
@@ -117,7 +117,7 @@ def has_indirect_word(label: str) -> bool:
 
 def is_progesterone_initial(label: str) -> bool:
     """True for a bare `P`, which means progesterone only beside one of progesterone's units."""
-    return re.search(r"^\W*p\W*$|\(p\)|[\u4e00-\u9fff] ?p$", fold_text(label)) is not None
+    return re.search(r"^\W*pp?\W*$|\(p\)|[\u4e00-\u9fff] ?p$", fold_text(label)) is not None
 
 
 def _contains_name(letters: str, name: str) -> bool:

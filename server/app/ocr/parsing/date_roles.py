@@ -29,6 +29,7 @@ class DateRole(Enum):
     """A date of birth, receipt, printing or an earlier result."""
 
 
+_FILLER = re.compile(r".|[\d\W]{2}|on|at")
 _EXPLICIT_ROLES = (DateRole.COLLECTION, DateRole.UNRELATED)
 
 
@@ -68,8 +69,8 @@ def _is_in_column(token: Token, above: Token) -> bool:
 def _find_role(token: Token, line: Line, lines_above: Sequence[Line]) -> DateRole | None:
     if paired_role := _find_trailing_role(token, line) or _find_combined_role(token, line):
         return paired_role
-    # A colon that stands apart is read as any single character.
-    tokens = [other for other in line.tokens if not re.fullmatch(r".|on|at", other.text)]
+    # A colon or a speck between the caption and the date is read as a character or two.
+    tokens = [other for other in line.tokens if not _FILLER.fullmatch(other.text)]
     label = get_preceding_text(tokens, token)
     role = _classify_label(label.folded_text) if label else None
     if role in _EXPLICIT_ROLES:

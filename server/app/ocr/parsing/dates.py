@@ -84,6 +84,9 @@ class PrintedDate:
 
 def parse_date(text: str) -> PrintedDate | None:
     folded = fold_text(text)
+    if re.search(r"\d/-", folded):
+        # The slash is a misread 1 or 7.
+        return None
     for pattern in DATE_PATTERNS + YEARLESS_DATE_PATTERNS:
         if match := pattern.search(folded):
             return _build_date(match.groupdict())

@@ -76,8 +76,13 @@ def find_entries(line: Line, header: Header) -> list[Entry]:
         marker = _identify_label(token, header) if token.kind is TokenKind.TEXT else None
         if current and not current.has_number and _continues_label(current, token, marker):
             _extend_label(current, token, marker)
-        elif marker or _starts_unknown_entry(
-            token, header, is_first=current is None and not select_tokens(leading, TokenKind.UNIT)
+        elif marker or (
+            not (current and current.marker and not current.tokens)
+            and _starts_unknown_entry(
+                token,
+                header,
+                is_first=current is None and not select_tokens(leading, TokenKind.UNIT),
+            )
         ):
             if current and current.marker is None and not current.has_number:
                 leading = [*entries.pop().labels, *current.tokens]
@@ -105,11 +110,16 @@ def _continues_label(entry: Entry, token: Token, marker: Marker | None) -> bool:
         return is_close and entry.marker is None
     if entry.marker is None:
         return is_close
-    # Different analytes with no value on the line are the headings of separate columns.
-    numbers = select_tokens(entry.line.tokens, TokenKind.NUMBER)
-    return marker is entry.marker or (
-        any(number.box.left > token.box.left for number in numbers) and not _has_no_result(entry)
-    )
+    if marker is entry.marker:
+        return True
+    # Different analytes with no value after them are the headings of separate columns.
+    rest = entry.line.tokens[entry.line.tokens.index(token) + 1 :]
+    numbers = select_tokens(rest, TokenKind.NUMBER)
+    if not numbers or _has_no_result(entry):
+        return False
+    before = entry.line.tokens[: entry.line.tokens.index(entry.labels[0])]
+    neighbors = select_tokens([*before[-1:], *rest[: rest.index(numbers[0])]], TokenKind.TEXT)
+    return len(entry.labels) == 1 and not any(identify_analyte(other.text) for other in neighbors)
 
 
 def _has_no_result(entry: Entry) -> bool:

@@ -13,12 +13,11 @@ from app.ocr.parsing.date_roles import DateRole
 from app.ocr.parsing.entries import Entry
 from app.ocr.parsing.layout import BlockLine, Layout
 from app.ocr.parsing.lines import get_preceding_text, select_tokens
+from app.ocr.parsing.number_context import get_following_unit, is_excluded_number
 from app.ocr.parsing.tokens import Token, TokenKind
 from app.ocr.parsing.values import (
     ValueChoice,
     choose_column_values,
-    get_following_unit,
-    is_excluded_number,
 )
 
 MAX_CARD_LINE_COUNT = 6

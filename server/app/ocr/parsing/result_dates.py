@@ -1,23 +1,17 @@
 """Chooses the date that applies to each result: its column's, its row's or the report's."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
 
 from app.ocr.parsing import vocabulary
 from app.ocr.parsing.columns import DATE_KINDS, ColumnKind, Header, find_column
 from app.ocr.parsing.date_roles import DateRole, has_collection_caption
-from app.ocr.parsing.dates import DateOrder, parse_date
+from app.ocr.parsing.dates import parse_date
 from app.ocr.parsing.entries import Entry
 from app.ocr.parsing.layout import Layout
 from app.ocr.parsing.lines import select_tokens
+from app.ocr.parsing.report_dates import DateChoice, choose_report_date, find_free_dates
 from app.ocr.parsing.tokens import Token, TokenKind
 from app.ocr.parsing.values import ValueChoice
-
-
-@dataclass(frozen=True, slots=True)
-class DateChoice:
-    token: Token
-    is_certain: bool = True
 
 
 def choose_dates(
@@ -28,7 +22,7 @@ def choose_dates(
         _find_own_date(value, layout.headers[entry.line], layout) for entry, value in results
     ]
     own_dates = _spread_centered_dates(results, own_dates, layout)
-    free_dates = _find_free_dates([value for _, value in results], layout)
+    free_dates = find_free_dates([value for _, value in results], layout)
     labels = [entry.labels[0] for entry, _ in results]
     has_collection_date = DateRole.COLLECTION in free_dates.values()
     is_collection_date_unread = not has_collection_date and has_collection_caption(layout.lines)
@@ -43,10 +37,10 @@ def choose_dates(
             is_certain = is_only_date or _has_blank_date_cell(entry, layout.headers[entry.line])
             choices.append(DateChoice(date_above, is_certain))
         else:
-            choice = _choose_report_date(entry.labels[0], labels, free_dates)
+            choice = choose_report_date(entry.labels[0], labels, free_dates)
             # Where other rows have dates of their own, this row's may have been unreadable.
             is_doubtful = (
-                (any(own_dates))
+                any(date and date.token not in free_dates for date in own_dates)
                 or _is_under_history_title(entry, layout)
                 or is_collection_date_unread
             )
@@ -88,7 +82,7 @@ def _spread_centered_dates(
         while index < len(results) and results[index][1].token.box.center_y < end_y:
             choices[index] = DateChoice(token)
             index += 1
-    return choices if index == len(results) else [c and DateChoice(c.token, False) for c in choices]
+    return choices if index == len(results) else own_dates
 
 
 def _find_own_date(value: ValueChoice, header: Header, layout: Layout) -> DateChoice | None:
@@ -136,92 +130,3 @@ def _has_blank_date_cell(entry: Entry, header: Header) -> bool:
     return bool(columns) and not any(
         find_column(tuple(columns), token.box) for token in entry.line.tokens
     )
-
-
-def _find_free_dates(values: Sequence[ValueChoice], layout: Layout) -> dict[Token, DateRole]:
-    """Return the possible collection dates that belong to no single row or column."""
-    value_tokens = {value.token for value in values}
-    column_dates = {
-        column.date
-        for line, header in layout.headers.items()
-        for column in header
-        if column.kind is ColumnKind.PREVIOUS
-        or (column.kind is ColumnKind.RESULT and value_tokens & set(line.tokens))
-    }
-    free_dates: dict[Token, DateRole] = {}
-    for line in layout.lines:
-        for token in select_tokens(line.tokens, TokenKind.DATE):
-            column = find_column(layout.headers[line], token.box)
-            role = layout.date_roles[token]
-            is_history = (
-                column is not None
-                and column.kind is ColumnKind.PREVIOUS
-                and role is not DateRole.COLLECTION
-            )
-            is_bound = value_tokens & set(line.tokens) or (
-                token in column_dates and role is not DateRole.COLLECTION
-            )
-            printed = parse_date(token.text)
-            # Without a year or a caption, "1/2" is more likely a page number.
-            is_date = role is DateRole.COLLECTION or (
-                printed is not None and (printed.year is not None or "/" not in token.text)
-            )
-            if is_date and role is not DateRole.UNRELATED and not is_history and not is_bound:
-                free_dates[token] = role
-    return free_dates
-
-
-def _choose_report_date(
-    label: Token, labels: Sequence[Token], free_dates: dict[Token, DateRole]
-) -> DateChoice | None:
-    for role in (DateRole.COLLECTION, DateRole.TEST, DateRole.GENERIC, DateRole.UNKNOWN):
-        if dates := [token for token in free_dates if free_dates[token] is role]:
-            choice = _choose_section_date(
-                label, labels, sorted(dates, key=lambda token: token.box.top)
-            )
-            rivals = [token for token in free_dates if token not in dates]
-            # A sample is collected before anything else is done with it.
-            is_certain = role is DateRole.COLLECTION or (
-                role is not DateRole.UNKNOWN
-                and not any(_is_earlier(rival, choice.token) for rival in rivals)
-            )
-            return DateChoice(choice.token, choice.is_certain and is_certain)
-    return None
-
-
-def _is_earlier(first: Token, second: Token) -> bool:
-    """True if `first` is earlier, under the day and month order that makes the dates nearest."""
-    first_date, second_date = parse_date(first.text), parse_date(second.text)
-    if first_date is None or second_date is None:
-        return False
-    differences = [
-        (start - end).days
-        for order in DateOrder
-        if (start := first_date.resolve(order, second_date.year))
-        and (end := second_date.resolve(order, first_date.year))
-    ]
-    return min(differences, key=abs, default=0) < 0
-
-
-def _choose_section_date(label: Token, labels: Sequence[Token], dates: list[Token]) -> DateChoice:
-    """Several dates either each head a section of results, or each follow one."""
-    if len({parse_date(token.text) for token in dates}) == 1:
-        return DateChoice(dates[0])
-
-    def get_section_index(token: Token) -> int:
-        return sum(other.box.top <= token.box.center_y for other in labels)
-
-    has_leading_date = get_section_index(dates[0]) == 0
-    has_trailing_date = get_section_index(dates[-1]) == len(labels)
-    before = [token for token in dates if token.box.center_y < label.box.top]
-    after = [token for token in dates if token not in before]
-    nearest = before[-1] if before and (has_leading_date or not after) else after[0]
-    rivals = [
-        token
-        for token in dates
-        if get_section_index(token) == get_section_index(nearest)
-        and parse_date(token.text) != parse_date(nearest.text)
-    ]
-    for rival in rivals:
-        nearest = rival if _is_earlier(rival, nearest) else nearest
-    return DateChoice(nearest, has_leading_date != has_trailing_date and not rivals)

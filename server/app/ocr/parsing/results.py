@@ -15,11 +15,18 @@ from app.ocr.parsing.dates import PrintedDate, parse_date
 from app.ocr.parsing.entries import Entry
 from app.ocr.parsing.layout import Layout, build_layout
 from app.ocr.parsing.lines import Line, select_tokens
-from app.ocr.parsing.nearby_values import MAX_CARD_LINE_COUNT, choose_nearby_values
-from app.ocr.parsing.result_dates import DateChoice, choose_dates
+from app.ocr.parsing.nearby_values import choose_nearby_values
+from app.ocr.parsing.number_context import get_following_unit, may_be_split
+from app.ocr.parsing.report_dates import DateChoice
+from app.ocr.parsing.result_dates import choose_dates
+from app.ocr.parsing.result_units import find_unit
 from app.ocr.parsing.tokens import Token, TokenKind
 from app.ocr.parsing.units import match_unit
-from app.ocr.parsing.values import ValueChoice, choose_inline_values
+from app.ocr.parsing.values import (
+    ValueChoice,
+    choose_inline_values,
+    choose_unread_value,
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -43,32 +50,41 @@ def parse_results(lines: Sequence[Line]) -> list[ParsedResult]:
                 if _has_required_unit(entry, value, layout):
                     found.setdefault(value.token, (entry, value))
     pairs = list(found.values())
-    results = [
-        _build_result(entry, value, date, layout)
+    entries = {
+        _build_result(entry, value, date, layout): entry
         for (entry, value), date in zip(pairs, choose_dates(pairs, layout), strict=True)
-    ]
-    return [result for result in results if not _is_remark(result, results)]
+    }
+    return [result for result in entries if not _is_remark(result, entries)]
 
 
 def _choose_values(
     entry: Entry, layout: Layout, found: dict[Token, tuple[Entry, ValueChoice]]
 ) -> list[ValueChoice]:
     values = choose_inline_values(entry, layout.headers[entry.line])
+    has_unit = bool(select_tokens(entry.tokens, TokenKind.UNIT))
     if entry.marker is None:
         # Only a unit or a result column tells an unknown analyte from a patient detail.
-        has_unit = bool(select_tokens(entry.tokens, TokenKind.UNIT))
         has_date = bool(select_tokens(entry.line.tokens, TokenKind.DATE))
         return [value for value in values if has_unit or (value.column and not has_date)]
-    if values or any(_repeats_label(entry, earlier) for earlier, _ in found.values()):
+    is_in_label = all(
+        value.token.cell is entry.labels[-1].cell or len(value.token.text) == 1 for value in values
+    )
+    if values and (has_unit or values[0].column or not is_in_label):
         return values
-    return choose_nearby_values(entry, list(layout.iterate_block(entry)), layout, found)
+    if not values and any(_repeats_label(entry, earlier) for earlier, _ in found.values()):
+        return []
+    nearby = choose_nearby_values(entry, list(layout.iterate_block(entry)), layout, found)
+    # A bare digit by the label can be a misread comma or a code, with the result below it.
+    if values and not any(get_following_unit(value.token, value.row_tokens) for value in nearby):
+        return values
+    return nearby or choose_unread_value(entry, layout.headers[entry.line])
 
 
 def _has_required_unit(entry: Entry, value: ValueChoice, layout: Layout) -> bool:
     """A bare `P` can be a page number or phosphate, unless it has a unit of progesterone."""
     if not is_progesterone_initial(entry.label) or len(entry.label) > 3:
         return True
-    unit = _find_unit(entry, value, layout)
+    unit = find_unit(entry, value, layout)
     return unit is not None and match_unit(unit.text, Marker.P4) is not None
 
 
@@ -85,11 +101,12 @@ def _build_result(
     entry: Entry, value: ValueChoice, date: DateChoice | None, layout: Layout
 ) -> ParsedResult:
     marker = entry.marker or Marker.OTHER
-    unit = _find_unit(entry, value, layout)
+    unit = find_unit(entry, value, layout)
     is_certain = (
         value.is_certain
         and not entry.has_conflicting_labels
         and not (marker is Marker.P4 and has_unread_prefix(entry.label))
+        and not may_be_split(value.token, value.row_tokens)
         and not has_indirect_word(entry.label)
         and not (value.token.text[0] in "<>" and _may_be_threshold(entry, layout))
     )
@@ -109,56 +126,23 @@ def _may_be_threshold(entry: Entry, layout: Layout) -> bool:
     return has_interpretation_word(entry.label)
 
 
-def _find_unit(entry: Entry, value: ValueChoice, layout: Layout) -> Token | None:
-    """Look after the value, then in its heading, its row, its label, and the lines below."""
-    next_lines = layout.lines[layout.lines.index(entry.line) + 1 :]
-    is_last = value.token is entry.line.tokens[-1] and value.token.cell is entry.labels[-1].cell
-    if is_last and next_lines and next_lines[0].tokens[0].kind is TokenKind.UNIT:
-        # A sentence wraps between the value and its unit.
-        return next_lines[0].tokens[0]
-    index = value.row_tokens.index(value.token)
-    row = [*value.row_tokens[index:], *reversed(value.row_tokens[:index])]
-    heading = [value.column.unit] if value.column and value.column.unit else []
-    if units := select_tokens([*row[:2], *heading, *row, *entry.tokens], TokenKind.UNIT):
-        return units[0]
-    # A short unit such as U/l is often read without its slash, and so as plain text.
-    marker = entry.marker or Marker.OTHER
-    for token in select_tokens(row, TokenKind.TEXT):
-        if match_unit(token.text, marker):
-            return token
-    block = list(layout.iterate_block(entry))[:MAX_CARD_LINE_COUNT]
-    below = (token for block_line in block for token in block_line.tokens)
-    return next(iter(select_tokens(below, TokenKind.UNIT)), _find_section_unit(entry, layout))
-
-
-def _find_section_unit(entry: Entry, layout: Layout) -> Token | None:
-    """Return the unit of the nearest title above, such as `Gonadotropins (IU/L)`.
-
-    The search ends at the first line with a unit, so that another analyte's is never taken.
-    """
-    for line in reversed(layout.lines[: layout.lines.index(entry.line)]):
-        if select_tokens(line.tokens, TokenKind.UNIT):
-            title, *rest = line.tokens
-            is_title = (
-                len(rest) == 1 and title.kind is TokenKind.TEXT and title.cell is rest[0].cell
-            )
-            names_analyte = any(other.marker for other in layout.entries[line])
-            return rest[0] if is_title and not names_analyte else None
-    return None
-
-
-def _is_remark(result: ParsedResult, results: Sequence[ParsedResult]) -> bool:
+def _is_remark(result: ParsedResult, entries: dict[ParsedResult, Entry]) -> bool:
     """True for a threshold or a doubtful number in a note on a marker that has a better result."""
-    index = results.index(result)
     if result.marker is Marker.OTHER:
         return False
-    others = [other for other in results if other.marker is result.marker and other is not result]
-    rivals = [other for other in others if _get_printed_date(other) == _get_printed_date(result)]
+    rivals = [
+        other
+        for other, entry in entries.items()
+        if other.marker is result.marker
+        and entry is not entries[result]
+        and _get_printed_date(other) == _get_printed_date(result)
+    ]
     if not _has_unit(result) and any(map(_has_unit, rivals)):
         return True
-    is_threshold = result.value.text[0] in "<>"
-    return (is_threshold or not result.is_layout_certain) and any(
-        results.index(rival) < index and (_has_unit(rival) or not _has_unit(result))
+    is_doubtful = result.value.text[0] in "<>" or not result.is_layout_certain
+    return is_doubtful and any(
+        rival.value.box.center_y < result.value.box.top
+        and (_has_unit(rival) or not _has_unit(result))
         for rival in rivals
     )
 

@@ -2,22 +2,23 @@
 
 import re
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from app.ocr.parsing import vocabulary
 from app.ocr.parsing.columns import Column, ColumnKind, Header, assign_columns, find_column
 from app.ocr.parsing.entries import Entry
-from app.ocr.parsing.lines import get_preceding_text, select_tokens
+from app.ocr.parsing.lines import select_tokens
+from app.ocr.parsing.number_context import (
+    get_following_unit,
+    is_conversion,
+    is_excluded_number,
+    is_followed_by_date,
+    is_followed_by_prose,
+)
 from app.ocr.parsing.tokens import Token, TokenKind
-from app.ocr.parsing.units import parse_unit
 
 _EXCLUDED_KINDS = (ColumnKind.PREVIOUS, ColumnKind.REFERENCE, ColumnKind.COUNTER)
-_REFERENCE_CAPTIONS = (
-    vocabulary.REFERENCE,
-    vocabulary.REFERENCE_GROUP,
-    vocabulary.LIMIT_CAPTION,
-    vocabulary.PREVIOUS,
-)
+_RESULT_WORDS = (vocabulary.NO_RESULT, vocabulary.FLAG)
 
 
 @dataclass(frozen=True, slots=True, eq=False)
@@ -32,12 +33,17 @@ class ValueChoice:
 def choose_inline_values(entry: Entry, header: Header) -> list[ValueChoice]:
     """Return the results on the label's own line: one, or one for each date column."""
     tokens = entry.tokens
-    if choices := choose_column_values(tokens, header):
-        return choices
+    following = [token for token in tokens if token.box.left >= entry.box.left]
+    column_choices = choose_column_values(tokens, header)
+    if column_choices and column_choices[0].token not in following:
+        # The number before the label can be that of an unread label in the panel to its left.
+        column_choices = choose_column_values(following, header) or column_choices
+    if column_choices:
+        return column_choices
     candidates = [
         token
-        for token in select_tokens(tokens, TokenKind.NUMBER)
-        if token.box.left >= entry.box.left and not is_excluded_number(token, tokens)
+        for token in select_tokens(following, TokenKind.NUMBER)
+        if not is_excluded_number(token, tokens)
     ]
     has_result_column = any(column.kind is ColumnKind.RESULT for column in header)
     numbers = [token for token in candidates if not _is_in_excluded_column(token, header)]
@@ -56,8 +62,8 @@ def choose_inline_values(entry: Entry, header: Header) -> list[ValueChoice]:
     has_unit = get_following_unit(value, tokens) is not None
     has_rival = any(
         other is not value
-        and not _is_conversion(value, other, tokens)
-        and not (has_unit and _is_followed_by_date(other, tokens))
+        and not is_conversion(value, other, tokens)
+        and not (has_unit and is_followed_by_date(other, tokens))
         for other in exact
     )
     is_outside_table = has_result_column and (not has_unit or value.cell is entry.labels[-1].cell)
@@ -75,7 +81,7 @@ def choose_inline_values(entry: Entry, header: Header) -> list[ValueChoice]:
         or may_be_reference
         or may_be_previous
         or is_outside_table
-        or _is_followed_by_prose(value, tokens)
+        or is_followed_by_prose(value, tokens)
     )
     return [
         ValueChoice(value, tokens, is_certain=not is_doubtful and (has_unit or value is numbers[0]))
@@ -114,6 +120,18 @@ def _choose_value_after_history(
     return [ValueChoice(numbers[1], following[1:], is_certain=False)] if is_result else []
 
 
+def choose_unread_value(entry: Entry, header: Header) -> list[ValueChoice]:
+    """Offer a few letters in the result column as a number, which further readings may confirm."""
+    for token in select_tokens(entry.tokens, TokenKind.TEXT):
+        column = find_column(header, token.box)
+        is_word = any(pattern.search(token.folded_text) for pattern in _RESULT_WORDS)
+        if column and column.kind is ColumnKind.RESULT and len(token.text) <= 5 and not is_word:
+            number = replace(token, kind=TokenKind.NUMBER)
+            tokens = [number if other is token else other for other in entry.tokens]
+            return [ValueChoice(number, tokens, column, is_certain=False)]
+    return []
+
+
 def choose_column_values(tokens: Sequence[Token], header: Header) -> list[ValueChoice]:
     """Return the numbers among `tokens` that stand in a result column."""
     columns = assign_columns(header, select_tokens(tokens, TokenKind.NUMBER, TokenKind.RANGE))
@@ -145,7 +163,7 @@ def choose_column_values(tokens: Sequence[Token], header: Header) -> list[ValueC
             for token, column in zip(numbers, occupied, strict=True)
         ]
     is_only_value = all(
-        columns[other].unit or _is_conversion(numbers[0], other, tokens) for other in numbers[1:]
+        columns[other].unit or is_conversion(numbers[0], other, tokens) for other in numbers[1:]
     )
     return [
         ValueChoice(token, tokens, columns[token], is_only_value and is_placed_clearly(token))
@@ -153,63 +171,6 @@ def choose_column_values(tokens: Sequence[Token], header: Header) -> list[ValueC
     ]
 
 
-def is_excluded_number(token: Token, tokens: Sequence[Token]) -> bool:
-    """True for a number in brackets, or with a caption such as `Normal` or `Operator:`."""
-    if re.search(rf"[(\[] ?{re.escape(token.text)}[^()\[\]]*[)\]]", token.cell.text):
-        return True
-    following = tokens[tokens.index(token) + 1 :]
-    if following and vocabulary.LIMIT_SUFFIX.search(following[0].folded_text):
-        return True
-    next_numbers = select_tokens(following[:1], TokenKind.NUMBER)
-    if len(token.text) == 1 and any(other.cell is token.cell for other in next_numbers):
-        # A colon or an arrow before the value is read as a digit.
-        return True
-    caption = get_preceding_text(tokens, token)
-    if caption is None:
-        return False
-    is_own_caption = caption.cell is token.cell and caption.folded_text.endswith(":")
-    if is_own_caption and not get_following_unit(token, tokens):
-        return not vocabulary.VALUE_CAPTION.search(caption.folded_text)
-    if caption.cell is not token.cell and not caption.text.endswith(":"):
-        # In a cell of its own, "Normal" is a flag and "Luteal phase" may be the sample's phase.
-        is_first = caption is tokens[0] and not vocabulary.FLAG.search(caption.folded_text)
-        if not is_first:
-            return False
-    return any(pattern.search(caption.folded_text) for pattern in _REFERENCE_CAPTIONS)
-
-
-def get_following_unit(token: Token, tokens: Sequence[Token]) -> str | None:
-    for other in tokens[tokens.index(token) + 1 :]:
-        if other.kind is TokenKind.UNIT:
-            return parse_unit(other.text) or other.text
-        if other.kind is not TokenKind.TEXT or not vocabulary.FLAG.search(other.folded_text):
-            break
-    return None
-
-
 def _is_in_excluded_column(token: Token, header: Header) -> bool:
     column = find_column(header, token.box)
     return column is not None and column.kind in _EXCLUDED_KINDS
-
-
-def _is_conversion(first: Token, second: Token, tokens: Sequence[Token]) -> bool:
-    """True if `second` repeats `first` in another unit."""
-    units = {get_following_unit(token, tokens) for token in (first, second)}
-    return len(units) == 2 and None not in units
-
-
-def _is_followed_by_date(token: Token, tokens: Sequence[Token]) -> bool:
-    following = [
-        other for other in tokens[tokens.index(token) + 1 :] if other.kind is not TokenKind.UNIT
-    ]
-    return bool(select_tokens(following[:1], TokenKind.DATE))
-
-
-def _is_followed_by_prose(value: Token, tokens: Sequence[Token]) -> bool:
-    """True for a threshold in a note, such as `>25 IU/L: positive`."""
-    following = select_tokens(tokens[tokens.index(value) :], TokenKind.TEXT)
-    return any(
-        len(token.text.split()) >= 3 or (value.text[0] in "<>" and len(token.text) > 6)
-        for token in following
-        if token.cell is value.cell and not vocabulary.REFERENCE.search(token.folded_text)
-    )

@@ -43,7 +43,10 @@ GUIDE_TITLE = _compile(
 )
 HISTORY_TITLE = _compile(r"^(?:previous|prior|earlier|past) (?:results|values)\b")
 LIMIT_CAPTION = _compile(r"\b(?:up to|max|min|median|from|between)\W*$")
-LIMIT_SUFFIX = _compile(r"^(?:or|and) (?:less|lower|below|more|greater|higher|above)|^以[上下]")
+THRESHOLD_SUFFIX = _compile(
+    r"^(?:or|and) (?:less|lower|below|more|greater|higher|above)|^以[上下]",
+    r"^\W*(?:suggests?|indicates?|confirms?|predicts?|may|are|is considered)\b",
+)
 REFERENCE_GROUP = _compile(
     r"phase|fol+i[ck]ul|luteal|lutea|mid.?cyc|ovula|menopaus|pregnan|trimest|\b(?:weeks?|wks?)\b",
     r"\b(?:males?|females?|women|men|adults?|child\w*|\w*pubert\w+|years?|yrs?|peak|fase)\b",
@@ -75,7 +78,7 @@ COLLECTION_DATE = _compile(
     "[采抽取][样集血]|采.[时日]|[^收接送]样[时日]",
 )
 UNRELATED_DATE = _compile(
-    r"report|print|rece[ip]|regist|resulted|result date|releas|authori|verif"
+    r"report|print|rece[ip]|regist|resulted|result date|date of result|releas|authori|verif"
     r"|approv|valid|issue|sign",
     r"order|request|enter|updat|generat|complet|final|review|export|\b(?:next|lmp|due|start|sent)\b",
     r"\b(?:recd|rcvd|back|again|return|fax|run|analy[sz]ed|processed)\b|of analysis|analysis date",
@@ -89,7 +92,7 @@ UNRELATED_DATE = _compile(
 NEXT_VISIT = _compile(r"\bnext\b|appointment|复诊|下次")
 TEST_DATE = _compile(
     r"\b(?:test\w*|visit|service|dos|panel|labs?|blood\w*|specimen|samples?|exam\w*|obs|observ\w+)\b",
-    "monitoring|profile|performed|送检|检[验查测]|监测|就诊",
+    "monitoring|profile|performed|送检|标本|化验|检[验查测]|监测|就诊",
 )
 GENERIC_DATE = _compile(r"\b(?:dated?|datum|fecha|data|results?|day|today)\b|日期|时间")
 
@@ -101,12 +104,13 @@ INTERPRETATION = _compile(
 )
 DOSE = _compile(
     r"\b(?:doses?|dosage|trigger|inject\w*|tablets?|pessar\w+|patch\w*|valerate|daily|mg|mcg|oil)\b",
-    r"tropin (?:al[fp]h?a|beta|delta)|\br-?h?(?:fsh|lh|hcg)\b|\b(?:gel|capsules?|vaginal\w*)\b",
+    r"tropin (?:al[fp]h?a|beta|delta)|\br-?h?(?:fsh|lh)\b|\b(?:gel|capsules?|vaginal\w*)\b",
     r"^\W*(?:[il1]u|units)\b(?!/)|\(iu\)|剂量|注射|戊酸|地屈|胶囊|凝胶|口服",
 )
 NO_RESULT = _compile(
     r"pending|progress|to follow|cancel|not (?:done|performed|available)|insufficient|\btnp\b",
     r"\bqns\b|ha?emoly|folgt|en cours|pendiente|待查|未出",
+    r"^\W*(?:n/?a|n/?d|nil|none|neg|pos|tba|阴性|阳性)\W*$",
 )
 PERSONAL_DETAIL = _compile(
     r"\b(?:age|sex|name|patient|phone|tel|fax|page|id|mrn|no|number|time|room|bed|account|ward)\b",
@@ -114,11 +118,13 @@ PERSONAL_DETAIL = _compile(
 )
 DATE_HEADING = _compile(COLLECTION_DATE.pattern, r"\b(?:date|datum|fecha)\b|日期|时间")
 VALUE_CAPTION = _compile(
-    rf"^\W*(?:your |test |patient |this |检[验测])?(?:{RESULT_HEADING.pattern})"
-    r"(?: value| result)?(?: is| was)?\W*$"
+    rf"^(?!.*(?:{PREVIOUS.pattern}|参考|正常))"
+    rf"\W*(?:your |test |patient |this |检[验测])?(?:{RESULT_HEADING.pattern})"
+    r"(?: value| result)?(?: is| was| [a-z])?\W*$"
 )
 FLAG = _compile(
-    r"^\W*(?:[hlan]{1,2}|t|hi|lo|high|low|normal|abnormal|final|optimal|elevated|raised)\W*$",
+    r"^(?!.*[\u4e00-\u9fff])\W*(?:[hlan]{1,2}|t)\W*$",
+    r"^\W*(?:hi|lo|high|low|normal|abnormal|final|optimal|elevated|raised)\W*$",
     r"^\W*(?:in|out of|within|above|below) (?:normal )?range\W*$",
     r"^\W*(?:个|偏?[高低]|正常)\W*$",
 )

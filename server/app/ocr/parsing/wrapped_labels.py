@@ -52,9 +52,9 @@ def _join_labels(upper: Entry, lower: Entry) -> None:
     is_continuation = _CONTINUATION.match(lower_text) or vocabulary.METHOD.match(lower_text)
     if lower.marker is None and is_continuation:
         holder = lower if lower.has_number else upper
-        if holder.marker is None:
-            holder.marker = identify_analyte(f"{upper.label} {lower.label}")
-            holder.wrapped_label = f"{upper.label} {lower.label}"
+        label = f"{upper.label} {lower.label}"
+        if holder.marker is None and (marker := identify_analyte(label)):
+            holder.marker, holder.wrapped_label = marker, label
     elif lower.marker is None and _may_hold_result_of(lower, upper):
         lower.marker, lower.has_conflicting_labels = upper.marker, True
         lower.wrapped_label = f"{upper.label} {lower.label}"

@@ -1,0 +1,102 @@
+"""What the tokens beside a number say about it."""
+
+import re
+from collections.abc import Sequence
+
+from app.ocr.parsing import vocabulary
+from app.ocr.parsing.lines import get_preceding_text, select_tokens
+from app.ocr.parsing.tokens import Token, TokenKind
+from app.ocr.parsing.units import parse_unit
+
+_REFERENCE_CAPTIONS = (
+    vocabulary.REFERENCE,
+    vocabulary.REFERENCE_GROUP,
+    vocabulary.LIMIT_CAPTION,
+    vocabulary.PREVIOUS,
+)
+
+
+def is_excluded_number(token: Token, tokens: Sequence[Token]) -> bool:
+    """True if the text around `token` shows that it is not a result."""
+    is_in_brackets = re.search(rf"[(\[] ?{re.escape(token.text)}[^()\[\]]*[)\]]", token.cell.text)
+    following = tokens[tokens.index(token) + 1 :]
+    return (
+        is_in_brackets is not None
+        or _has_threshold_suffix(token, following)
+        or _is_misread_sign(token, following)
+        or _has_excluding_caption(token, tokens)
+    )
+
+
+def _has_threshold_suffix(token: Token, following: Sequence[Token]) -> bool:
+    """True for `6.2 or less` and `1.0 ng/mL suggests`."""
+    return any(
+        other.cell is token.cell and vocabulary.THRESHOLD_SUFFIX.search(other.folded_text)
+        for other in following[:2]
+    )
+
+
+def _is_misread_sign(token: Token, following: Sequence[Token]) -> bool:
+    """True for a digit just before a decimal number, which is a misread colon or arrow."""
+    return len(token.text) == 1 and any(
+        other.cell is token.cell and "." in other.text
+        for other in select_tokens(following[:1], TokenKind.NUMBER)
+    )
+
+
+def _has_excluding_caption(token: Token, tokens: Sequence[Token]) -> bool:
+    """True after a caption such as `Normal`, `Previous` or `Operator:`."""
+    caption = get_preceding_text(tokens, token)
+    if caption is None:
+        return False
+    is_own_caption = caption.cell is token.cell and caption.folded_text.endswith((":", "#"))
+    if is_own_caption and not get_following_unit(token, tokens):
+        return not vocabulary.VALUE_CAPTION.search(caption.folded_text)
+    if caption.cell is not token.cell and not caption.text.endswith(":"):
+        # In a cell of its own, "Normal" is a flag and "Luteal phase" may be the sample's phase.
+        is_first = caption is tokens[0] and not vocabulary.FLAG.search(caption.folded_text)
+        if not is_first:
+            return False
+    return any(pattern.search(caption.folded_text) for pattern in _REFERENCE_CAPTIONS)
+
+
+def may_be_split(token: Token, tokens: Sequence[Token]) -> bool:
+    """True for a whole number right beside another, as `2 3` is for 2.3 without its point."""
+    return token.text.isdigit() and any(
+        other is not token
+        and other.text.isdigit()
+        and other.box.get_horizontal_overlap(token.box) > -token.box.height
+        for other in tokens
+    )
+
+
+def get_following_unit(token: Token, tokens: Sequence[Token]) -> str | None:
+    for other in tokens[tokens.index(token) + 1 :]:
+        if other.kind is TokenKind.UNIT:
+            return parse_unit(other.text) or other.text
+        if other.kind is not TokenKind.TEXT or not vocabulary.FLAG.search(other.folded_text):
+            break
+    return None
+
+
+def is_conversion(first: Token, second: Token, tokens: Sequence[Token]) -> bool:
+    """True if `second` repeats `first` in another unit."""
+    units = {get_following_unit(token, tokens) for token in (first, second)}
+    return len(units) == 2 and None not in units
+
+
+def is_followed_by_date(token: Token, tokens: Sequence[Token]) -> bool:
+    following = [
+        other for other in tokens[tokens.index(token) + 1 :] if other.kind is not TokenKind.UNIT
+    ]
+    return bool(select_tokens(following[:1], TokenKind.DATE))
+
+
+def is_followed_by_prose(value: Token, tokens: Sequence[Token]) -> bool:
+    """True for a threshold in a note, such as `>25 IU/L: positive`."""
+    following = select_tokens(tokens[tokens.index(value) :], TokenKind.TEXT)
+    return any(
+        len(token.text.split()) >= 3 or (value.text[0] in "<>" and len(token.text) > 6)
+        for token in following
+        if token.cell is value.cell and not vocabulary.REFERENCE.search(token.folded_text)
+    )
