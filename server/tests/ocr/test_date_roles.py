@@ -113,3 +113,34 @@ def test_collection_date_in_a_panel_beside_a_row_covers_every_row():
     """
 
     assert describe_results(report) == ["E2 250 pmol/L 2026-03-14", "LH 5.1 IU/L 2026-03-14"]
+
+
+def test_date_that_covers_one_marker_twice_is_doubtful_for_all_its_rows():
+    report = """
+        Collected 14/03/2026
+        E2    250 pmol/L
+        E2    980 pmol/L
+        LH    5.1 IU/L
+    """
+
+    assert describe_results(report)[-1] == "LH 5.1 IU/L 2026-03-14 ?"
+
+
+def test_date_of_a_letter_is_doubtful():
+    report = """
+        22 March 2026
+        Dear patient,
+        LH    5.1 IU/L
+    """
+
+    assert describe_results(report) == ["LH 5.1 IU/L 2026-03-22 ?"]
+
+
+def test_date_on_one_row_is_doubtful_under_a_collection_date():
+    report = """
+        Collected 14/03/2026
+        E2    250 pmol/L
+        LH    5.1 IU/L       01/02/2026
+    """
+
+    assert describe_results(report)[-1] == "LH 5.1 IU/L 2026-02-01 ?"

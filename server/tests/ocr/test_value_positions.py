@@ -282,3 +282,13 @@ def test_value_split_at_a_lost_point_is_doubtful():
     """
 
     assert describe_results(report) == ["AMH 3 ng/mL ?"]
+
+
+def test_value_under_an_unread_date_heading_is_doubtful():
+    report = """
+        Test        14/03/2026     16/03/2026
+        E2 pg/mL    250            480           980
+        LH IU/L     4.2                          3.1
+    """
+
+    assert describe_results(report)[-1] == "LH 3.1 IU/L 2026-03-16 ?"

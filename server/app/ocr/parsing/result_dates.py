@@ -30,7 +30,13 @@ def choose_dates(
     date_above: Token | None = None
     for (entry, value), own_date in zip(results, own_dates, strict=True):
         if own_date:
-            choices.append(own_date)
+            # A date on only some rows, under a report-wide one, can be that of a previous result.
+            is_stray = (
+                has_collection_date
+                and not all(own_dates)
+                and layout.date_roles[own_date.token] is not DateRole.COLLECTION
+            )
+            choices.append(DateChoice(own_date.token, own_date.is_certain and not is_stray))
             date_above = None if value.column and value.column.date else own_date.token
         elif date_above and not has_collection_date:
             is_only_date = len({date.token for date in own_dates if date}) == 1 and not free_dates
@@ -43,6 +49,7 @@ def choose_dates(
                 any(date and date.token not in free_dates for date in own_dates)
                 or _is_under_history_title(entry, layout)
                 or is_collection_date_unread
+                or (choice and _is_letter_date(choice.token, layout))
             )
             choices.append(
                 choice and DateChoice(choice.token, choice.is_certain and not is_doubtful)
@@ -113,6 +120,14 @@ def _find_own_date(value: ValueChoice, header: Header, layout: Layout) -> DateCh
         return None
     nearest = min(dates, key=lambda token: abs(tokens.index(token) - value_index))
     return DateChoice(nearest, len({parse_date(token.text) for token in dates}) == 1)
+
+
+def _is_letter_date(token: Token, layout: Layout) -> bool:
+    """True for a date without a caption above a salutation."""
+    return layout.date_roles[token] is DateRole.GENERIC and any(
+        line.box.top > token.box.top and vocabulary.SALUTATION.search(line.tokens[0].folded_text)
+        for line in layout.lines
+    )
 
 
 def _is_under_history_title(entry: Entry, layout: Layout) -> bool:

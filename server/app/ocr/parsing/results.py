@@ -1,7 +1,8 @@
 """Assembles results from lines: for each value, the tokens that give its marker, unit and date."""
 
+from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from app.ocr.markers import Marker
 from app.ocr.parsing import vocabulary
@@ -26,6 +27,7 @@ from app.ocr.parsing.values import (
     ValueChoice,
     choose_inline_values,
     choose_unread_value,
+    is_out_of_column,
 )
 
 
@@ -50,11 +52,14 @@ def parse_results(lines: Sequence[Line]) -> list[ParsedResult]:
                 if _has_required_unit(entry, value, layout):
                     found.setdefault(value.token, (entry, value))
     pairs = list(found.values())
-    entries = {
-        _build_result(entry, value, date, layout): entry
-        for (entry, value), date in zip(pairs, choose_dates(pairs, layout), strict=True)
-    }
-    return [result for result in entries if not _is_remark(result, entries)]
+    values = [value for _, value in pairs]
+    entries = {}
+    for (entry, value), date in zip(pairs, choose_dates(pairs, layout), strict=True):
+        is_certain = value.is_certain and not is_out_of_column(value, values)
+        entries[_build_result(entry, replace(value, is_certain=is_certain), date, layout)] = entry
+    return _doubt_overextended_dates(
+        [result for result in entries if not _is_remark(result, entries)]
+    )
 
 
 def _choose_values(
@@ -145,6 +150,21 @@ def _is_remark(result: ParsedResult, entries: dict[ParsedResult, Entry]) -> bool
         and (_has_unit(rival) or not _has_unit(result))
         for rival in rivals
     )
+
+
+def _doubt_overextended_dates(results: list[ParsedResult]) -> list[ParsedResult]:
+    """A date that covers two values of one marker has probably absorbed an unread date's rows."""
+    texts: defaultdict[tuple[Token, Marker], set[str]] = defaultdict(set)
+    for result in results:
+        if result.date and result.marker is not Marker.OTHER and _has_unit(result):
+            texts[result.date.token, result.marker].add(result.value.text)
+    doubtful = {token for (token, _), values in texts.items() if len(values) > 1}
+    return [
+        replace(result, date=DateChoice(result.date.token, is_certain=False))
+        if result.date and result.date.token in doubtful
+        else result
+        for result in results
+    ]
 
 
 def _has_unit(result: ParsedResult) -> bool:

@@ -171,6 +171,17 @@ def choose_column_values(tokens: Sequence[Token], header: Header) -> list[ValueC
     ]
 
 
+def is_out_of_column(value: ValueChoice, values: Sequence[ValueChoice]) -> bool:
+    """True if `value` stands neither under its heading nor in line with that column's values."""
+    box = value.token.box
+    if value.column is None or value.column.box.get_horizontal_overlap(box) > 0:
+        return False
+    return any(
+        other.column == value.column and other.token.box.get_horizontal_overlap(box) < -box.height
+        for other in values
+    )
+
+
 def _is_in_excluded_column(token: Token, header: Header) -> bool:
     column = find_column(header, token.box)
     return column is not None and column.kind in _EXCLUDED_KINDS

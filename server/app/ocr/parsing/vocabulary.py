@@ -84,11 +84,13 @@ UNRELATED_DATE = _compile(
     r"\b(?:recd|rcvd|back|again|return|fax|run|analy[sz]ed|processed)\b|of analysis|analysis date",
     r"period|appoint|transfer|retriev|expir|eingang|ausgang|befund|druck|\bedit|\brecu|rendu",
     r"prescri|consult|follow.?up|answered|\bfiled\b|publish|download|accession|admi[st]|trigger",
-    r"\b(?:referr\w+|logged|arriv\w+|booked|billed|typed|dictated|checked|calibr\w+|cycle day 1)\b",
+    r"\b(?:referr\w+|logged|arriv\w+|booked|billed|typed|dictated|checked|created|stored)\b",
+    r"\b(?:calibr\w+|cycle day 1)\b",
     r"(?:egg|oocyte|semen|sperm) (?:collect|pick)\w*|\b(?:planned|scheduled|insemination|scan)\b",
     "复诊|下次|预约|开单|医嘱|移植|取卵|发布|校准|效期",
     r"informe|emisi|impres|refert|报告|打印|审核|接收|签收|收样|申请|核收|末次|告[时日]",
 )
+SALUTATION = _compile(r"^(?:dear|to whom)\b")
 NEXT_VISIT = _compile(r"\bnext\b|appointment|复诊|下次")
 TEST_DATE = _compile(
     r"\b(?:test\w*|visit|service|dos|panel|labs?|blood\w*|specimen|samples?|exam\w*|obs|observ\w+)\b",
