@@ -1,7 +1,7 @@
-import { useState, type ReactNode, type RefCallback } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { Column, FieldError, FormTextField, Icon, Text } from '@/components/ui';
 import { useFieldStyles } from '@/components/ui/Field';
@@ -17,24 +17,33 @@ import { useResultText } from './useResultText';
 
 const EXACT_SIGN = '=';
 const MAX_VALUE_TEXT_LENGTH = 16;
+const MAX_FONT_SCALE = 2;
+const DIGIT_WIDTH = 10.5;
+const MIN_VISIBLE_DIGIT_COUNT = 4;
 const COMPARATOR_OPTIONS = [
   { value: null, name: 'exact' },
   { value: '<', name: 'less' },
   { value: '>', name: 'greater' },
 ] as const;
 
+/** Fits all of `valueText`: with its last digit cut off, 184250 would read as 18425. */
+function getValueBoxWidth(valueText: string, fontScale: number): number {
+  const digitCount = Math.max(valueText.length, MIN_VISIBLE_DIGIT_COUNT);
+  const textWidth = digitCount * DIGIT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  return MIN_TOUCH_SIZE + 2 * SPACING.sm + textWidth;
+}
+
 interface MeasurementFieldsProps {
   rowIndex: number;
-  /** Receives the value input, so that another field's error can move the focus to this row. */
-  inputRef?: RefCallback<TextInput>;
   /** One more control on the line of the value and unit. */
   children?: ReactNode;
 }
 
 /** The sign, value and unit of one row of the surrounding form, and the name of an `other` test. */
-export function MeasurementFields({ rowIndex, inputRef, children }: MeasurementFieldsProps) {
+export function MeasurementFields({ rowIndex, children }: MeasurementFieldsProps) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { getTestName } = useResultText();
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
@@ -51,9 +60,8 @@ export function MeasurementFields({ rowIndex, inputRef, children }: MeasurementF
   const error = value.fieldState.error?.message ?? unit.fieldState.error?.message;
   const inputProps = {
     keyboardAppearance: isDark ? 'dark' : 'light',
-    maxFontSizeMultiplier: 2,
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
     placeholderTextColor: colors.secondaryText,
-    style: fieldStyles.input,
   } as const;
 
   function changeValueText(text: string): void {
@@ -81,6 +89,7 @@ export function MeasurementFields({ rowIndex, inputRef, children }: MeasurementF
           style={[
             fieldStyles.box,
             styles.valueBox,
+            { flexBasis: getValueBoxWidth(value.field.value, fontScale) },
             isFocused && fieldStyles.focusedBox,
             value.fieldState.invalid && fieldStyles.invalidBox,
           ]}
@@ -101,10 +110,10 @@ export function MeasurementFields({ rowIndex, inputRef, children }: MeasurementF
           </OptionPicker>
           <TextInput
             {...inputProps}
+            style={[fieldStyles.input, styles.valueInput]}
             ref={(input) => {
               value.field.ref(input);
               unit.field.ref(input);
-              inputRef?.(input);
             }}
             aria-label={name}
             inputMode="decimal"
@@ -164,7 +173,8 @@ export function MeasurementFields({ rowIndex, inputRef, children }: MeasurementF
 const useStyles = createStyles(({ colors }) => ({
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   // Takes nearly all the spare width, while a control that wraps can still fill its own line.
-  valueBox: { flexGrow: 100, flexBasis: 128 },
+  valueBox: { flexGrow: 100, flexShrink: 1 },
+  valueInput: { paddingHorizontal: SPACING.sm },
   comparator: {
     width: MIN_TOUCH_SIZE,
     alignItems: 'center',

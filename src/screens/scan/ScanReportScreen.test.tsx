@@ -28,6 +28,16 @@ describe('before reading', () => {
     expect(await readSavedResults(services)).toMatchObject([{ value: 150, source: 'manual' }]);
   });
 
+  it('says so when a retry finds no connection either', async () => {
+    const services = await renderSubscriber();
+    act(() => services.networkStatus.setOnline(false));
+    await openAddAction('Scan report');
+
+    await press('Try again');
+
+    expect(screen.getByText('There’s still no connection.')).toBeOnTheScreen();
+  });
+
   it('opens the paywall for a free user, even offline', async () => {
     const services = await renderApp(noResults);
     act(() => services.networkStatus.setOnline(false));

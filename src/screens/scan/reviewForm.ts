@@ -32,6 +32,8 @@ export function useReviewForm(reportRows: readonly ReportRow[]) {
   }));
   return useForm({
     resolver: zodResolver(schema),
+    // A missing unit or date has no input to focus, so the list scrolls to the row instead.
+    shouldFocusError: false,
     defaultValues: {
       rows: reportRows.map((row) => createReviewRow(row, today, formatNumberInput)),
     },

@@ -6,16 +6,16 @@ import { Keyboard } from 'react-native';
 import { MarkerPicker } from '@/components/result/MarkerPicker';
 import { MeasurementFields } from '@/components/result/MeasurementFields';
 import { useResultText } from '@/components/result/useResultText';
-import { Badge, Card, Column, FieldError, IconButton, Row, Text, Touchable } from '@/components/ui';
+import { Badge, Card, FieldError, IconButton, Row, Text, Touchable } from '@/components/ui';
 import { useFieldStyles } from '@/components/ui/Field';
 import type { ReviewRow } from '@/domain/scan/review';
 import type { LocalDate } from '@/domain/time/types';
-import { useToday } from '@/hooks/useClock';
 import { useVisitText } from '@/screens/data/useVisitText';
-import { useServices } from '@/services/appServices';
 import { createStyles, SPACING } from '@/theme';
 
 import type { ReviewValues } from '../reviewForm';
+import { useSampleDates } from '../useSampleDates';
+import { SampleDatePicker } from './SampleDatePicker';
 
 interface DateButtonProps {
   title: string;
@@ -26,9 +26,7 @@ interface DateButtonProps {
 
 function DateButton({ title, date, isInvalid, onChange }: DateButtonProps) {
   const { t } = useTranslation();
-  const { DateTimePicker } = useServices();
   const { formatVisitDate } = useVisitText();
-  const today = useToday();
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -47,16 +45,11 @@ function DateButton({ title, date, isInvalid, onChange }: DateButtonProps) {
         </Text>
       </Touchable>
       {isPickerOpen && (
-        <DateTimePicker
-          mode="date"
+        <SampleDatePicker
           title={title}
-          value={date && date <= today ? date : today}
-          maxDate={today}
-          onCancel={() => setIsPickerOpen(false)}
-          onConfirm={(pickedDate) => {
-            setIsPickerOpen(false);
-            onChange(pickedDate);
-          }}
+          date={date}
+          onPick={onChange}
+          onClose={() => setIsPickerOpen(false)}
         />
       )}
     </>
@@ -73,36 +66,24 @@ export function ReviewRowCard({ rowIndex, isDuplicate, onRemove }: ReviewRowCard
   const { t } = useTranslation();
   const { getTestName } = useResultText();
   const styles = useStyles();
-  const { control, getValues, setValue, formState } = useFormContext<ReviewValues>();
+  const { control } = useFormContext<ReviewValues>();
+  const { changeRowDate } = useSampleDates();
   const row = useWatch({ control, name: `rows.${rowIndex}` });
   const date = useController({ control, name: `rows.${rowIndex}.sampledOn` });
   const dateError = date.fieldState.error?.message;
   const name = getTestName(row);
   const isSaved = isDuplicate(row);
 
-  /** A report usually has one sample date, so the pick also fills every row that has none. */
-  function changeDate(pickedDate: LocalDate): void {
-    getValues('rows').forEach(({ sampledOn }, index) => {
-      if (index === rowIndex || sampledOn === null) {
-        setValue(`rows.${index}.sampledOn`, pickedDate, { shouldValidate: formState.isSubmitted });
-      }
-    });
-  }
-
   return (
     <Card gap="xs" style={[styles.card, isSaved && styles.saved, row.isFlagged && styles.flagged]}>
       <Row gap="xs" style={styles.header}>
         <Row gap="xs" isFlexible style={styles.heading}>
           <MarkerPicker rowIndex={rowIndex} />
-          {row.isFlagged && (
-            <Column>
-              <Badge tone="warning" label={t('scan.review.flagged')} />
-            </Column>
-          )}
-          {isSaved && (
-            <Column>
-              <Badge tone="info" label={t('scan.review.duplicate')} />
-            </Column>
+          {(row.isFlagged || isSaved) && (
+            <Row gap="xs" style={styles.badges}>
+              {row.isFlagged && <Badge tone="warning" label={t('scan.review.flagged')} />}
+              {isSaved && <Badge tone="info" label={t('scan.review.duplicate')} />}
+            </Row>
           )}
         </Row>
         <IconButton
@@ -111,12 +92,12 @@ export function ReviewRowCard({ rowIndex, isDuplicate, onRemove }: ReviewRowCard
           onPress={onRemove}
         />
       </Row>
-      <MeasurementFields rowIndex={rowIndex} inputRef={date.field.ref}>
+      <MeasurementFields rowIndex={rowIndex}>
         <DateButton
           title={t('scan.review.dateOf', { name })}
           date={date.field.value}
           isInvalid={dateError !== undefined}
-          onChange={changeDate}
+          onChange={(pickedDate) => changeRowDate(rowIndex, pickedDate)}
         />
       </MeasurementFields>
       {dateError !== undefined && <FieldError message={dateError} />}
@@ -129,6 +110,12 @@ const useStyles = createStyles(({ tones }) => ({
   flagged: { borderColor: tones.warning.foreground },
   saved: { borderColor: tones.info.foreground },
   header: { alignItems: 'flex-start', marginLeft: SPACING.xs, marginRight: -SPACING.sm },
-  heading: { flexWrap: 'wrap' },
-  dateButton: { flexGrow: 1, minWidth: 80, paddingHorizontal: SPACING.md },
+  heading: { flexWrap: 'wrap', rowGap: 0 },
+  badges: { flexShrink: 1, flexWrap: 'wrap', paddingVertical: SPACING.xs },
+  dateButton: {
+    flexGrow: 1,
+    minWidth: 66,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+  },
 }));

@@ -27,6 +27,29 @@ it('flags the low-confidence row', async () => {
   expect(screen.getAllByText('Check this one')).toHaveLength(1);
 });
 
+it('lists the flagged row first, and the others in the order of the report', async () => {
+  await scanPhoto();
+
+  const removeButtons = screen.getAllByRole('button', { name: /^Remove / });
+
+  expect(removeButtons.map(({ props }) => props.accessibilityLabel)).toEqual([
+    'Remove Progesterone (P4)',
+    'Remove Estradiol (E2)',
+    'Remove LH',
+    'Remove Prolactin',
+  ]);
+});
+
+it('turns a sideways photo by a quarter', async () => {
+  await scanPhoto();
+
+  await press('Rotate photo');
+
+  expect(screen.getByLabelText('Photo of your report')).toHaveStyle({
+    transform: [{ rotate: '90deg' }, { scale: 4 / 3 }],
+  });
+});
+
 it('saves the edits of every field', async () => {
   const services = await scanPhoto({ rows: [buildReportRow()] });
   await press(/^Test, /);
@@ -81,6 +104,36 @@ it('requires a date, and fills every undated row from one pick', async () => {
   expect(await readSavedResults(services)).toMatchObject([
     { sampledOn: '2027-01-12' },
     { sampledOn: '2027-01-12' },
+  ]);
+});
+
+it('dates only the undated rows from the banner', async () => {
+  const rows = [null, '2027-01-10', null].map((date) => buildReportRow({ date }));
+  const services = await scanPhoto({ rows });
+
+  await pickValue(/^2 values have no date/, '2027-01-12');
+  await press('Save 3 results');
+
+  expect((await readSavedResults(services)).map(({ sampledOn }) => sampledOn)).toEqual([
+    '2027-01-12',
+    '2027-01-10',
+    '2027-01-12',
+  ]);
+});
+
+it('offers a corrected date to the rows that shared the misread one', async () => {
+  const dates = ['2026-12-01', '2027-01-10', '2026-12-01', '2026-12-01'];
+  const services = await scanPhoto({ rows: dates.map((date) => buildReportRow({ date })) });
+  await pickValue(/^Date for/, '2027-01-12');
+
+  await press('Change all');
+  await press('Save 4 results');
+
+  expect((await readSavedResults(services)).map(({ sampledOn }) => sampledOn)).toEqual([
+    '2027-01-12',
+    '2027-01-10',
+    '2027-01-12',
+    '2027-01-12',
   ]);
 });
 

@@ -1,14 +1,13 @@
 import { useState } from 'react';
-import { FormProvider, useFieldArray, useFormContext, useWatch } from 'react-hook-form';
+import { FormProvider, useFieldArray, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useResultText } from '@/components/result/useResultText';
 import { useSaveNewResults } from '@/components/result/useSaveNewResults';
-import { Banner, Button, Column, SCREEN_CONTENT_STYLE, StackScreen, Text } from '@/components/ui';
+import { Button, Column, Row, SCREEN_CONTENT_STYLE, StackScreen, Text } from '@/components/ui';
 import { createBlankDraft } from '@/domain/result/measurementDraft';
 import { KNOWN_MARKERS } from '@/domain/result/units';
-import type { ReviewRow } from '@/domain/scan/review';
 import type { ReportRow } from '@/domain/scan/types';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import type { Photo } from '@/services/imagePicker';
@@ -17,37 +16,10 @@ import { SPACING } from '@/theme';
 
 import { useReviewForm, type ReviewValues } from '../reviewForm';
 import { useDuplicateCheck } from '../useDuplicateCheck';
+import { useRowScrolling } from '../useRowScrolling';
+import { DuplicatesBanner, MissingDateBanner } from './ReviewBanners';
 import { ReviewRowCard } from './ReviewRowCard';
 import { ZoomablePhoto } from './ZoomablePhoto';
-
-interface DuplicatesBannerProps {
-  isDuplicate(row: ReviewRow): boolean;
-  onRemove(rowIndexes: number[]): void;
-}
-
-function DuplicatesBanner({ isDuplicate, onRemove }: DuplicatesBannerProps) {
-  const { t } = useTranslation();
-  const { control } = useFormContext<ReviewValues>();
-  const rows = useWatch({ control, name: 'rows' });
-  const rowIndexes = rows.flatMap((row, index) => (isDuplicate(row) ? index : []));
-  const count = rowIndexes.length;
-  if (count === 0) {
-    return null;
-  }
-  return (
-    <Banner
-      icon="content-duplicate"
-      tone="info"
-      title={t('scan.review.duplicates', { count })}
-      actions={[
-        {
-          label: t('scan.review.removeDuplicates', { count }),
-          onPress: () => onRemove(rowIndexes),
-        },
-      ]}
-    />
-  );
-}
 
 interface ReviewStepProps {
   cycleId: string;
@@ -64,10 +36,27 @@ export function ReviewStep({ cycleId, photo, reportRows }: ReviewStepProps) {
   const isDuplicate = useDuplicateCheck(cycleId);
   const { discardSheet, leaveScreen } = useDiscardGuard(fields.length > 0);
   const { isSaving, requestSave, recheckSheet } = useSaveNewResults(leaveScreen);
-  const submit = form.handleSubmit(({ samples }) =>
-    requestSave(
-      samples.map((sample) => ({ ...sample, cycleId, sampledTime: null, source: 'ocr' })),
-    ),
+  const { scrollViewRef, contentRef, registerRow, scrollToRow } = useRowScrolling();
+  // Flagged rows come first, so that none can be saved unseen at the end of a long report.
+  const listedRows = fields
+    .map(({ id, isFlagged }, rowIndex) => ({ id, isFlagged, rowIndex }))
+    .sort((first, second) => Number(second.isFlagged) - Number(first.isFlagged));
+  const flaggedCount = fields.filter(({ isFlagged }) => isFlagged).length;
+
+  function showFirstError(errors: FieldErrors<ReviewValues>): void {
+    const invalidRow = listedRows.find(({ rowIndex }) => errors.rows?.[rowIndex]);
+    if (invalidRow) {
+      Keyboard.dismiss();
+      scrollToRow(invalidRow.id);
+    }
+  }
+
+  const submit = form.handleSubmit(
+    ({ samples }) =>
+      requestSave(
+        samples.map((sample) => ({ ...sample, cycleId, sampledTime: null, source: 'ocr' })),
+      ),
+    showFirstError,
   );
 
   function addRow(): void {
@@ -120,30 +109,38 @@ export function ReviewStep({ cycleId, photo, reportRows }: ReviewStepProps) {
         />
       </View>
       <View style={[styles.rows, isPhotoExpanded && styles.hidden]}>
-        <ScrollView
-          contentContainerStyle={SCREEN_CONTENT_STYLE}
-          keyboardShouldPersistTaps="handled"
-        >
-          <Column>
-            <Text role="heading" variant="bodyStrong">
-              {t('scan.review.found', { count: reportRows.length })}
-            </Text>
-            <Text variant="caption" tone="neutral">
-              {t(fields.length > 0 ? 'scan.review.intro' : 'scan.review.noRows')}
-            </Text>
-          </Column>
-          <FormProvider {...form}>
-            <DuplicatesBanner isDuplicate={isDuplicate} onRemove={remove} />
-            {fields.map(({ id }, index) => (
-              <ReviewRowCard
-                key={id}
-                rowIndex={index}
-                isDuplicate={isDuplicate}
-                onRemove={() => removeRow(index)}
-              />
-            ))}
-          </FormProvider>
-          <Button variant="tinted" icon="plus" label={t('scan.review.add')} onPress={addRow} />
+        <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+          <View ref={contentRef} style={SCREEN_CONTENT_STYLE}>
+            <Column>
+              <Row gap="sm" style={styles.summary}>
+                <Text role="heading" variant="bodyStrong">
+                  {t('scan.review.found', { count: reportRows.length })}
+                </Text>
+                {flaggedCount > 0 && (
+                  <Text variant="captionStrong" tone="warning">
+                    {t('scan.review.flaggedCount', { count: flaggedCount })}
+                  </Text>
+                )}
+              </Row>
+              <Text variant="caption" tone="neutral">
+                {t(fields.length > 0 ? 'scan.review.intro' : 'scan.review.noRows')}
+              </Text>
+            </Column>
+            <FormProvider {...form}>
+              <MissingDateBanner />
+              <DuplicatesBanner isDuplicate={isDuplicate} onRemove={remove} />
+              {listedRows.map(({ id, rowIndex }) => (
+                <View key={id} ref={(view) => registerRow(id, view)}>
+                  <ReviewRowCard
+                    rowIndex={rowIndex}
+                    isDuplicate={isDuplicate}
+                    onRemove={() => removeRow(rowIndex)}
+                  />
+                </View>
+              ))}
+            </FormProvider>
+            <Button variant="tinted" icon="plus" label={t('scan.review.add')} onPress={addRow} />
+          </View>
         </ScrollView>
       </View>
       {recheckSheet}
@@ -155,5 +152,6 @@ export function ReviewStep({ cycleId, photo, reportRows }: ReviewStepProps) {
 const styles = StyleSheet.create({
   photo: { flex: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   rows: { flex: 2 },
+  summary: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
   hidden: { display: 'none' },
 });

@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner, Button, Column, Footnote, StackScreen, Text } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  Column,
+  Footnote,
+  StackScreen,
+  Text,
+  useIsLargeText,
+} from '@/components/ui';
 import type { PickProblem } from '@/hooks/queries/useReportReading';
 import { useServices } from '@/services/appServices';
 import type { PhotoSource } from '@/services/imagePicker';
@@ -43,6 +51,7 @@ function ProblemBanner({ problem, onRetry }: { problem: SourceProblem; onRetry()
 
 export function SourceStep({ problem, onPick, onRetry, onEnterByHand }: SourceStepProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <StackScreen
       title={t('scan.title')}
@@ -65,7 +74,7 @@ export function SourceStep({ problem, onPick, onRetry, onEnterByHand }: SourceSt
     >
       {problem && <ProblemBanner problem={problem} onRetry={onRetry} />}
       <Column gap="sm" style={styles.content}>
-        <ReportIllustration />
+        {!isLargeText && <ReportIllustration />}
         <Text role="heading" variant="heading" isCentered style={styles.title}>
           {t('scan.source.title')}
         </Text>

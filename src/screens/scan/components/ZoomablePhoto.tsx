@@ -18,6 +18,7 @@ import { clampZoom, scaleZoom, type Size, type Zoom } from '../zoom';
 
 const BUTTON_ZOOM_FACTOR = 1.5;
 const DOUBLE_TAP_SCALE = 2;
+const INITIAL_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 
 interface ZoomablePhotoProps {
   photo: Photo;
@@ -25,13 +26,20 @@ interface ZoomablePhotoProps {
   onToggleExpanded(): void;
 }
 
-/** Pinch, drag and double tap, with buttons for those who cannot. */
+/** Pinch, drag and double tap. The zoom buttons show only when expanded, where they cover no text. */
 export function ZoomablePhoto({ photo, isExpanded, onToggleExpanded }: ZoomablePhotoProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [pane, setPane] = useState<Size>({ width: 1, height: 1 });
-  const zoom = useSharedValue<Zoom>({ scale: 1, x: 0, y: 0 });
-  const aspectRatio = photo.width / photo.height;
+  const zoom = useSharedValue(INITIAL_ZOOM);
+  const [rotationDegrees, setRotationDegrees] = useState(0);
+  const isSideways = rotationDegrees % 180 !== 0;
+  const aspectRatio = isSideways ? photo.height / photo.width : photo.width / photo.height;
+  // The image is fitted to the rotated frame before it turns, and so has to be scaled back up.
+  const imageTransform = [
+    { rotate: `${rotationDegrees}deg` },
+    { scale: isSideways ? Math.max(aspectRatio, 1 / aspectRatio) : 1 },
+  ];
 
   const pinch = usePinchGesture({
     onUpdate: ({ scaleChange, focalX, focalY }) => {
@@ -71,6 +79,11 @@ export function ZoomablePhoto({ photo, isExpanded, onToggleExpanded }: ZoomableP
     }
   }
 
+  function rotatePhoto(): void {
+    setRotationDegrees((rotationDegrees + 90) % 360);
+    zoom.set(INITIAL_ZOOM);
+  }
+
   function scaleFromCentre(factor: number): void {
     const centre = { x: pane.width / 2, y: pane.height / 2 };
     zoom.set(scaleZoom(zoom.get(), factor, centre, pane, aspectRatio));
@@ -87,22 +100,28 @@ export function ZoomablePhoto({ photo, isExpanded, onToggleExpanded }: ZoomableP
               aria-label={t('scan.photo.label')}
               source={{ uri: photo.uri }}
               resizeMethod="none"
-              style={styles.image}
+              resizeMode="contain"
+              style={[styles.image, { transform: imageTransform }]}
             />
           </Animated.View>
         </View>
       </GestureDetector>
       <View style={styles.controls}>
-        <IconButton
-          icon="magnify-minus-outline"
-          label={t('scan.photo.zoomOut')}
-          onPress={() => scaleFromCentre(1 / BUTTON_ZOOM_FACTOR)}
-        />
-        <IconButton
-          icon="magnify-plus-outline"
-          label={t('scan.photo.zoomIn')}
-          onPress={() => scaleFromCentre(BUTTON_ZOOM_FACTOR)}
-        />
+        {isExpanded && (
+          <>
+            <IconButton
+              icon="magnify-minus-outline"
+              label={t('scan.photo.zoomOut')}
+              onPress={() => scaleFromCentre(1 / BUTTON_ZOOM_FACTOR)}
+            />
+            <IconButton
+              icon="magnify-plus-outline"
+              label={t('scan.photo.zoomIn')}
+              onPress={() => scaleFromCentre(BUTTON_ZOOM_FACTOR)}
+            />
+          </>
+        )}
+        <IconButton icon="rotate-right" label={t('scan.photo.rotate')} onPress={rotatePhoto} />
         <IconButton
           icon={isExpanded ? 'arrow-collapse' : 'arrow-expand'}
           label={t(isExpanded ? 'scan.photo.collapse' : 'scan.photo.expand')}
