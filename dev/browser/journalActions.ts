@@ -12,19 +12,10 @@ export async function openMilestoneCard(page: Page, title: string) {
   await press(page, title);
 }
 
-/** Opens a row of the Cycle tab, after switching to the cycle of `protocol` when that is given. */
-export async function openCycleRecord(page: Page, name: RegExp, protocol?: RegExp) {
+/** Opens a row of the Cycle tab, after switching to the cycle of `protocol`. */
+export async function openCycleRecord(page: Page, name: RegExp, protocol: RegExp) {
   await openTab(page, 'Cycle');
-  if (protocol) {
-    await press(page, 'Switch cycle');
-    await press(page, protocol, 'radio');
-  }
+  await press(page, 'Switch cycle');
+  await press(page, protocol, 'radio');
   await press(page, name);
-}
-
-export function scrollToHeading(page: Page, name: string) {
-  return page
-    .getByRole('heading', { name })
-    .last()
-    .evaluate((heading) => heading.scrollIntoView({ block: 'start' }));
 }

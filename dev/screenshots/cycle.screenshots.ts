@@ -1,22 +1,20 @@
-import { openTab, pickValue, typeText } from '../browser/actions';
 import type { Screenshot } from './screenshot';
-import { chooseOption, runSteps, scrollToText, type Step } from './steps';
+import { chooseOption, fillField, pickField, scrollToText, selectTab, type Step } from './steps';
 
 const TRIGGER_DAY = '2027-01-17T12:00:00Z';
 const TEST_DAY = '2027-02-02T12:00:00Z';
 
 function defineCycleScreenshot(name: string, steps: Step[], now?: string): Screenshot {
-  const prepare = runSteps((page) => openTab(page, 'Cycle'), ...steps);
-  return { name, scenario: 'cyclePlan', prepare, ...(now && { now }) };
+  return {
+    name,
+    scenario: 'cyclePlan',
+    steps: [selectTab('Cycle'), ...steps],
+    ...(now && { now }),
+  };
 }
 
 function defineNewCycleScreenshot(name: string, steps: Step[]): Screenshot {
-  const prepare = runSteps((page) => openTab(page, 'Cycle'), 'Start cycle', ...steps);
-  return { name, scenario: 'noCycle', prepare };
-}
-
-function pickField(name: RegExp, value: string): Step {
-  return (page) => pickValue(page, name, value);
+  return { name, scenario: 'noCycle', steps: [selectTab('Cycle'), 'Start cycle', ...steps] };
 }
 
 const openDatesStep = [chooseOption(/^Antagonist/), 'Continue'];
@@ -24,13 +22,13 @@ const enterTrigger: Step[] = [
   'Set your trigger time',
   pickField(/^Exact time/, '21:30'),
   'Ovitrelle',
-  (page) => typeText(page, 'Dose', '250'),
+  fillField('Dose', '250'),
 ];
 
 export const screenshots: Screenshot[] = [
   { name: 'welcome' },
-  { name: 'profile', prepare: runSteps('Get started') },
-  { name: 'profile-errors', prepare: runSteps('Get started', 'Continue') },
+  { name: 'profile', steps: ['Get started'] },
+  { name: 'profile-errors', steps: ['Get started', 'Continue'] },
   defineNewCycleScreenshot('new-protocol', [chooseOption(/^Antagonist/)]),
   defineNewCycleScreenshot('new-dates-error', [
     ...openDatesStep,
@@ -43,7 +41,7 @@ export const screenshots: Screenshot[] = [
     'Continue',
   ]),
   defineCycleScreenshot('new-limit', ['Cycle options', 'Start a new cycle']),
-  { name: 'tab-empty', scenario: 'noCycle', prepare: (page) => openTab(page, 'Cycle') },
+  { name: 'tab-empty', scenario: 'noCycle', steps: [selectTab('Cycle')] },
   defineCycleScreenshot('tab-timeline', []),
   defineCycleScreenshot('tab-tasks', [scrollToText('Set your trigger time')]),
   defineCycleScreenshot('tab-links', [scrollToText('General information')]),
@@ -76,11 +74,7 @@ export const screenshots: Screenshot[] = [
   defineCycleScreenshot('sheet-end', ['Cycle options', /^End cycle/]),
   defineCycleScreenshot('sheet-delete', ['Cycle options', 'Delete cycle']),
   defineCycleScreenshot('task-new', ['Add task', 'Save']),
-  defineCycleScreenshot('task-discard', [
-    'Add task',
-    (page) => typeText(page, 'Title', 'Pharmacy'),
-    /^Back$/,
-  ]),
+  defineCycleScreenshot('task-discard', ['Add task', fillField('Title', 'Pharmacy'), /^Back$/]),
   defineCycleScreenshot('task-suggested', [/^Ultrasound/]),
   defineCycleScreenshot('trigger-form', [...enterTrigger, pickField(/^Exact time/, '00:30')]),
   defineCycleScreenshot('trigger-errors', ['Set your trigger time', 'Save']),

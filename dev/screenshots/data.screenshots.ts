@@ -1,114 +1,53 @@
-import type { Page } from '@playwright/test';
-
-import { openTab, press, setSqlFault, typeText } from '../browser/actions';
 import type { Screenshot } from './screenshot';
+import { chooseOption, defineScreenshots, fillField, injectSqlFault, selectTab } from './steps';
 
-function openData(page: Page) {
-  return openTab(page, 'Data');
-}
-
-function selectInData(name: string | RegExp) {
-  return async (page: Page) => {
-    await openData(page);
-    await press(page, name, 'radio');
-  };
-}
-
-async function openForm(page: Page, name: RegExp) {
-  await openData(page);
-  await press(page, 'Add results');
-  await press(page, name);
-}
-
-async function openResult(page: Page) {
-  await openData(page);
-  await press(page, /^14 Jan.*1,020/);
-}
-
-const EXTREME_SERIES = {
-  'forty-points': /^E2$/,
-  'same-day': /^LH$/,
-  'mixed-units': /^P4$/,
-  'log-scale': /^hCG$/,
-  'one-point': /^Thyroid/,
-  'many-scans': /^Follicles$/,
-};
+const OPEN_DATA = selectTab('Data');
+const OPEN_DRAW_FORM = [OPEN_DATA, 'Add results', /^Enter blood results/];
+const OPEN_RESULT = [OPEN_DATA, /^14 Jan.*1,020/];
 
 export const screenshots: Screenshot[] = [
-  { name: 'no-cycle', scenario: 'noCycle', prepare: openData },
-  { name: 'hormones-empty', scenario: 'noResults', prepare: openData },
-  { name: 'follicles-empty', scenario: 'noResults', prepare: selectInData('Follicles') },
-  { name: 'hormones', scenario: 'results', prepare: openData },
-  { name: 'follicles', scenario: 'results', prepare: selectInData('Follicles') },
-  ...Object.entries(EXTREME_SERIES).map(([name, control]) => ({
-    name: `chart-${name}`,
-    scenario: 'extremeResults',
-    prepare: selectInData(control),
-  })),
-  {
-    name: 'load-error',
-    scenario: 'results',
-    async prepare(page) {
-      await openData(page);
-      await page.getByRole('img', { name: /chart/ }).waitFor();
-      await setSqlFault(page, 'readError');
-      await press(page, 'Follicles', 'radio');
-    },
-  },
-  {
-    name: 'add-sheet',
-    scenario: 'noResults',
-    async prepare(page) {
-      await openData(page);
-      await press(page, 'Add results');
-    },
-  },
-  {
-    name: 'form-draw',
-    scenario: 'results',
-    async prepare(page) {
-      await openForm(page, /^Enter blood results/);
-      await typeText(page, 'Estradiol (E2)', '1,200');
-      await typeText(page, 'LH', '1.2.3');
-      await typeText(page, 'hCG', '<5');
-      await press(page, /^Save$/);
-    },
-  },
-  {
-    name: 'form-recheck',
-    scenario: 'results',
-    async prepare(page) {
-      await openForm(page, /^Enter blood results/);
-      await typeText(page, 'Estradiol (E2)', '25000');
-      await press(page, /^Save$/);
-    },
-  },
-  { name: 'form-edit-result', scenario: 'results', prepare: openResult },
-  {
-    name: 'form-unit',
-    scenario: 'results',
-    async prepare(page) {
-      await openResult(page);
-      await press(page, /^Unit for/);
-    },
-  },
-  {
-    name: 'form-delete-result',
-    scenario: 'results',
-    async prepare(page) {
-      await openResult(page);
-      await press(page, 'Delete result');
-    },
-  },
-  {
-    name: 'form-follicles',
-    scenario: 'results',
-    async prepare(page) {
-      await openForm(page, /^Add follicle scan/);
-      await page.getByRole('textbox', { name: 'Left size' }).click();
-      await page.keyboard.type('19\n17,5\n15\n14\n12\n11\n8\n');
-      await typeText(page, 'Left small ones', '4');
-      await typeText(page, 'Right size', '12,15 ');
-    },
-  },
+  { name: 'no-cycle', scenario: 'noCycle', steps: [OPEN_DATA] },
+  ...defineScreenshots('noResults', {
+    'hormones-empty': [OPEN_DATA],
+    'follicles-empty': [OPEN_DATA, chooseOption('Follicles')],
+    'add-sheet': [OPEN_DATA, 'Add results'],
+  }),
+  ...defineScreenshots('extremeResults', {
+    'chart-forty-points': [OPEN_DATA, chooseOption(/^E2$/)],
+    'chart-same-day': [OPEN_DATA, chooseOption(/^LH$/)],
+    'chart-mixed-units': [OPEN_DATA, chooseOption(/^P4$/)],
+    'chart-log-scale': [OPEN_DATA, chooseOption(/^hCG$/)],
+    'chart-one-point': [OPEN_DATA, chooseOption(/^Thyroid/)],
+    'chart-many-scans': [OPEN_DATA, chooseOption(/^Follicles$/)],
+  }),
+  ...defineScreenshots('results', {
+    hormones: [OPEN_DATA],
+    follicles: [OPEN_DATA, chooseOption('Follicles')],
+    'load-error': [
+      OPEN_DATA,
+      (page) => page.getByRole('img', { name: /chart/ }).waitFor(),
+      injectSqlFault('readError'),
+      chooseOption('Follicles'),
+    ],
+    'form-draw': [
+      ...OPEN_DRAW_FORM,
+      fillField('Estradiol (E2)', '1,200'),
+      fillField('LH', '1.2.3'),
+      fillField('hCG', '<5'),
+      /^Save$/,
+    ],
+    'form-recheck': [...OPEN_DRAW_FORM, fillField('Estradiol (E2)', '25000'), /^Save$/],
+    'form-edit-result': OPEN_RESULT,
+    'form-unit': [...OPEN_RESULT, /^Unit for/],
+    'form-delete-result': [...OPEN_RESULT, 'Delete result'],
+    'form-follicles': [
+      OPEN_DATA,
+      'Add results',
+      /^Add follicle scan/,
+      (page) => page.getByRole('textbox', { name: 'Left size' }).click(),
+      (page) => page.keyboard.type('19\n17,5\n15\n14\n12\n11\n8\n'),
+      fillField('Left small ones', '4'),
+      fillField('Right size', '12,15 '),
+    ],
+  }),
 ];

@@ -1,40 +1,18 @@
-import type { Page } from '@playwright/test';
-
-import { press } from '../browser/actions';
-import { openCycleRecord, scrollToHeading } from '../browser/journalActions';
 import type { Screenshot } from './screenshot';
+import { chooseOption, defineScreenshots, scrollToText, selectTab } from './steps';
 
-const COMPARE = /^Compare cycles/;
-const SUMMARY = /summary/i;
-
-const PREPARATIONS: Record<string, (page: Page) => Promise<void>> = {
-  compare: (page) => openCycleRecord(page, COMPARE),
-  async 'compare-tables'(page) {
-    await openCycleRecord(page, COMPARE);
-    await scrollToHeading(page, 'Overview');
-  },
-  async 'compare-choose'(page) {
-    await openCycleRecord(page, COMPARE);
-    await press(page, 'Change cycle');
-  },
-  summary: (page) => openCycleRecord(page, SUMMARY),
-  'summary-long': (page) => openCycleRecord(page, SUMMARY, /^Long/),
-  async 'summary-close-up'(page) {
-    await openCycleRecord(page, SUMMARY);
-    await press(page, 'Close up', 'radio');
-  },
-  async 'summary-confirm'(page) {
-    await openCycleRecord(page, SUMMARY);
-    await press(page, 'Share as image');
-  },
-};
+const OPEN_COMPARE = [selectTab('Cycle'), /^Compare cycles/];
+const OPEN_SUMMARY = [selectTab('Cycle'), /^Summary/];
 
 export const screenshots: Screenshot[] = [
-  ...Object.entries(PREPARATIONS).map(([name, prepare]) => ({
-    name,
-    scenario: 'twoCycles',
-    prepare,
-  })),
-  { name: 'compare-empty', scenario: 'journal', prepare: (page) => openCycleRecord(page, COMPARE) },
-  { name: 'summary-empty', scenario: 'journal', prepare: (page) => openCycleRecord(page, SUMMARY) },
+  ...defineScreenshots('twoCycles', {
+    compare: OPEN_COMPARE,
+    'compare-tables': [...OPEN_COMPARE, scrollToText(/^Overview$/)],
+    'compare-choose': [...OPEN_COMPARE, 'Change cycle'],
+    summary: OPEN_SUMMARY,
+    'summary-long': [selectTab('Cycle'), 'Switch cycle', chooseOption(/^Long/), /^Summary/],
+    'summary-close-up': [...OPEN_SUMMARY, chooseOption('Close up')],
+    'summary-confirm': [...OPEN_SUMMARY, 'Share as image'],
+  }),
+  ...defineScreenshots('journal', { 'compare-empty': OPEN_COMPARE, 'summary-empty': OPEN_SUMMARY }),
 ];

@@ -1,10 +1,10 @@
 import type { Screenshot } from './screenshot';
-import { chooseOption, runSteps, scrollToText, selectTab, type Step } from './steps';
+import { chooseOption, defineScreenshots, scrollToText, selectTab } from './steps';
 
 const MEDICATION = /^Hydroxyprogesterone/;
 const PENDING_DOSE = /^Hydroxyprogesterone.*Due in/;
 
-const STEPS: Record<string, Step[]> = {
+export const screenshots: Screenshot[] = defineScreenshots('longestText', {
   today: [],
   'today-end': [scrollToText('Call clinic')],
   'dose-step-1': [PENDING_DOSE],
@@ -21,10 +21,4 @@ const STEPS: Record<string, Step[]> = {
   follicles: [selectTab('Data'), chooseOption('Follicles')],
   embryos: [selectTab('Cycle'), /^Eggs and embryos/],
   summary: [selectTab('Cycle'), /^Summary/],
-};
-
-export const screenshots: Screenshot[] = Object.entries(STEPS).map(([name, steps]) => ({
-  name,
-  scenario: 'longestText',
-  prepare: runSteps(...steps),
-}));
+});

@@ -1,104 +1,94 @@
 import type { Page } from '@playwright/test';
 
-import { openTab, press, setSqlFault, typeText } from '../browser/actions';
+import { press } from '../browser/actions';
 import type { Screenshot } from './screenshot';
+import {
+  defineScreenshots,
+  fillField,
+  injectSqlFault,
+  scrollToText,
+  selectTab,
+  toggleControl,
+  waitForText,
+  type Step,
+} from './steps';
 
-async function openFromMe(page: Page, name: string | RegExp) {
-  await openTab(page, 'Me');
-  await press(page, name);
+const OPEN_ME = selectTab('Me');
+const OPEN_PRIVACY = [OPEN_ME, /^Privacy/];
+const FILL_LONGEST_PROFILE = [
+  OPEN_ME,
+  'Edit profile',
+  fillField('Nickname', 'Wilhelmina-Alexandra'),
+  fillField('Clinic', 'The Wolfson Centre for Reproductive Medicine and Gynaecology'),
+];
+const EXPORT_DATA: Step[] = [
+  OPEN_ME,
+  'Export all data',
+  (page) => Promise.all([page.waitForEvent('download'), press(page, /^Export$/)]),
+];
+
+/** Exports the data, then chooses the export for a restore after `editText` has changed it. */
+function chooseExport(editText = (text: string) => text): Step[] {
+  async function chooseFile(page: Page): Promise<void> {
+    const text = await page.evaluate(
+      () => window.fakeServices.fileSharing.sharedTextFiles[0]?.text ?? '',
+    );
+    const fileChooser = page.waitForEvent('filechooser');
+    await press(page, 'Choose a file');
+    const buffer = Buffer.from(editText(text));
+    await (
+      await fileChooser
+    ).setFiles({ name: 'export.json', mimeType: 'application/json', buffer });
+  }
+  return [...EXPORT_DATA, 'Restore from a file', chooseFile, waitForText('Choose another file')];
 }
 
-async function exportFromMe(page: Page): Promise<string> {
-  await openFromMe(page, 'Export all data');
-  const download = page.waitForEvent('download');
-  await press(page, /^Export$/);
-  await download;
-  return page.evaluate(() => window.fakeServices.fileSharing.sharedTextFiles[0]?.text ?? '');
+async function lockApp(page: Page): Promise<void> {
+  await page.getByRole('switch', { name: 'App lock', checked: true }).waitFor();
+  await page.evaluate(() => {
+    const { appLifecycle, appLock, clock } = window.fakeServices;
+    appLock.setResult('rejected');
+    appLifecycle.emit('background');
+    clock.setNow('2027-01-14T10:00:00Z');
+    appLifecycle.emit('active');
+  });
 }
 
-async function chooseFile(page: Page, text: string) {
-  await press(page, 'Restore from a file');
-  const fileChooser = page.waitForEvent('filechooser');
-  await press(page, 'Choose a file');
-  const file = { name: 'export.json', mimeType: 'application/json', buffer: Buffer.from(text) };
-  await (await fileChooser).setFiles(file);
-  await page.getByRole('button', { name: 'Choose another file' }).waitFor();
-}
-
-async function fillLongestProfile(page: Page) {
-  await openFromMe(page, 'Edit profile');
-  await typeText(page, 'Nickname', 'Wilhelmina-Alexandra');
-  await typeText(page, 'Clinic', 'The Wolfson Centre for Reproductive Medicine and Gynaecology');
-}
-
-const PREPARATIONS: Record<string, (page: Page) => Promise<unknown>> = {
-  overview: (page) => openTab(page, 'Me'),
-  async 'overview-end'(page) {
-    await exportFromMe(page);
-    await page.getByText('Your data stays on this device.').scrollIntoViewIfNeeded();
-  },
-  async 'overview-longest'(page) {
-    await fillLongestProfile(page);
-    await press(page, 'Save');
-  },
-  profile: (page) => openFromMe(page, 'Edit profile'),
-  async 'profile-invalid'(page) {
-    await openFromMe(page, 'Edit profile');
-    await typeText(page, 'Birth year', '91');
-    await typeText(page, 'Height', '1.68');
-    await press(page, 'Save');
-  },
-  async 'profile-save-failed'(page) {
-    await fillLongestProfile(page);
-    await setSqlFault(page, 'writeError');
-    await press(page, 'Save');
-  },
-  appearance: (page) => openFromMe(page, 'Appearance'),
-  privacy: (page) => openFromMe(page, /^Privacy/),
-  async 'privacy-no-passcode'(page) {
-    await page.evaluate(() => window.fakeServices.appLock.setResult('unavailable'));
-    await openFromMe(page, /^Privacy/);
-    await press(page, 'App lock', 'switch');
-  },
-  async locked(page) {
-    await openFromMe(page, /^Privacy/);
-    await press(page, 'App lock', 'switch');
-    await page.getByRole('switch', { name: 'App lock', checked: true }).waitFor();
-    await page.evaluate(() => {
-      const { appLifecycle, appLock, clock } = window.fakeServices;
-      appLock.setResult('rejected');
-      appLifecycle.emit('background');
-      clock.setNow('2027-01-14T10:00:00Z');
-      appLifecycle.emit('active');
-    });
-  },
-  about: (page) => openFromMe(page, 'About Tendril'),
-  export: (page) => openFromMe(page, 'Export all data'),
-  restore: (page) => openFromMe(page, 'Restore from a file'),
-  'restore-summary': async (page) => chooseFile(page, await exportFromMe(page)),
-  async 'restore-confirm'(page) {
-    await chooseFile(page, await exportFromMe(page));
-    await press(page, /^Restore$/);
-  },
-  async 'restore-failed'(page) {
-    await chooseFile(page, await exportFromMe(page));
-    await setSqlFault(page, 'writeError');
-    await press(page, /^Restore$/);
-    await press(page, 'Replace');
-    await page.getByText('The restore didn’t finish').last().waitFor();
-  },
-  'restore-truncated': async (page) => chooseFile(page, (await exportFromMe(page)).slice(0, 500)),
-  'restore-invalid': async (page) =>
-    chooseFile(page, (await exportFromMe(page)).replace('"20:00"', '"25:00"')),
-  'delete-all': (page) => openFromMe(page, 'Delete all data'),
-  async 'delete-all-unconfirmed'(page) {
-    await openFromMe(page, 'Delete all data');
-    await press(page, 'Delete everything');
-  },
-};
-
-export const screenshots: Screenshot[] = Object.entries(PREPARATIONS).map(([name, prepare]) => ({
-  name,
-  scenario: 'history',
-  prepare: async (page) => void (await prepare(page)),
-}));
+export const screenshots: Screenshot[] = defineScreenshots('history', {
+  overview: [OPEN_ME],
+  'overview-end': [...EXPORT_DATA, scrollToText('Your data stays on this device.')],
+  'overview-longest': [...FILL_LONGEST_PROFILE, 'Save'],
+  profile: [OPEN_ME, 'Edit profile'],
+  'profile-invalid': [
+    OPEN_ME,
+    'Edit profile',
+    fillField('Birth year', '91'),
+    fillField('Height', '1.68'),
+    'Save',
+  ],
+  'profile-save-failed': [...FILL_LONGEST_PROFILE, injectSqlFault('writeError'), 'Save'],
+  appearance: [OPEN_ME, 'Appearance'],
+  privacy: OPEN_PRIVACY,
+  'privacy-no-passcode': [
+    (page) => page.evaluate(() => window.fakeServices.appLock.setResult('unavailable')),
+    ...OPEN_PRIVACY,
+    toggleControl('App lock'),
+  ],
+  locked: [...OPEN_PRIVACY, toggleControl('App lock'), lockApp],
+  about: [OPEN_ME, 'About Tendril'],
+  export: [OPEN_ME, 'Export all data'],
+  restore: [OPEN_ME, 'Restore from a file'],
+  'restore-summary': chooseExport(),
+  'restore-confirm': [...chooseExport(), /^Restore$/],
+  'restore-failed': [
+    ...chooseExport(),
+    injectSqlFault('writeError'),
+    /^Restore$/,
+    'Replace',
+    waitForText('The restore didn’t finish'),
+  ],
+  'restore-truncated': chooseExport((text) => text.slice(0, 500)),
+  'restore-invalid': chooseExport((text) => text.replace('"20:00"', '"25:00"')),
+  'delete-all': [OPEN_ME, 'Delete all data'],
+  'delete-all-unconfirmed': [OPEN_ME, 'Delete all data', 'Delete everything'],
+});

@@ -1,86 +1,51 @@
-import type { Page } from '@playwright/test';
-
-import { press, typeText } from '../browser/actions';
-import { openMilestoneCard, openMood, scrollToHeading } from '../browser/journalActions';
+import { openMood } from '../browser/journalActions';
 import type { Screenshot } from './screenshot';
+import {
+  chooseOption,
+  defineScreenshots,
+  fillField,
+  scrollToText,
+  waitForText,
+  type Step,
+} from './steps';
 
 const STYLE_NAMES = ['Lagoon', 'Dawn', 'Wreath', 'Meadow', 'Night', 'Arch'];
 const LONGEST_MESSAGE =
   'Wondering, waiting, hoping. Whatever tomorrow brings, we showed up every evening';
+const OPEN_LONG_CYCLE = [openMood, 'Switch cycle', chooseOption(/^Long/)];
 
-async function openEntry(page: Page, day: RegExp) {
-  await openMood(page);
-  await press(page, day);
+function showStyle(title: string, style: string, message: string): Step[] {
+  return [
+    openMood,
+    title,
+    chooseOption('Arch'),
+    /^Subscribe/,
+    waitForText('VIP is on'),
+    waitForText('VIP is on', 'detached'),
+    chooseOption(new RegExp(`^${style}$`)),
+    fillField('Message', message),
+  ];
 }
-
-async function showStyle(page: Page, title: string, style: string, message: string) {
-  await openMilestoneCard(page, title);
-  await press(page, 'Arch', 'radio');
-  await press(page, /^Subscribe/);
-  await page.getByText('VIP is on').waitFor();
-  await page.getByText('VIP is on').waitFor({ state: 'detached' });
-  await page.getByRole('radio', { name: style, exact: true }).click();
-  await typeText(page, 'Message', message);
-}
-
-const PREPARATIONS: Record<string, (page: Page) => Promise<unknown>> = {
-  overview: openMood,
-  async 'today-saved'(page) {
-    await openMood(page);
-    await press(page, /^Good$/, 'radio');
-  },
-  async trend(page) {
-    await openMood(page);
-    await scrollToHeading(page, 'Through this cycle');
-  },
-  async 'after-negative'(page) {
-    await openMood(page);
-    await press(page, 'Switch cycle');
-    await press(page, /^Long/, 'radio');
-    await scrollToHeading(page, 'What you went through');
-  },
-  async 'long-trend'(page) {
-    await openMood(page);
-    await press(page, 'Switch cycle');
-    await press(page, /^Long/, 'radio');
-    await scrollToHeading(page, 'Through this cycle');
-  },
-  month: (page) => openEntry(page, /^Read/),
-  entry: (page) => openEntry(page, /11 January/),
-  async 'entry-invalid'(page) {
-    await openEntry(page, /10 January/);
-    await typeText(page, 'Note', 'A long day. '.repeat(50));
-    await press(page, 'Save');
-  },
-  async 'entry-delete'(page) {
-    await openEntry(page, /11 January/);
-    await press(page, 'Delete entry');
-  },
-  card: (page) => openMilestoneCard(page, 'Retrieval done'),
-  async 'card-nickname'(page) {
-    await openMilestoneCard(page, 'Retrieval done');
-    await typeText(page, 'Message', 'Love, Mia');
-    await press(page, /^Share$/);
-  },
-  ...Object.fromEntries(
-    STYLE_NAMES.flatMap((style) => [
-      [
-        `style-${style}`,
-        (page: Page) => showStyle(page, 'Retrieval done', style, 'One big step. Resting now.'),
-      ],
-      [
-        `longest-${style}`,
-        (page: Page) => showStyle(page, 'Stimulation started', style, LONGEST_MESSAGE),
-      ],
-    ]),
-  ),
-};
 
 export const screenshots: Screenshot[] = [
-  ...Object.entries(PREPARATIONS).map(([name, prepare]) => ({
-    name,
-    scenario: 'journal',
-    prepare: async (page: Page) => void (await prepare(page)),
-  })),
-  { name: 'no-cycle', scenario: 'noCycle', prepare: openMood },
+  { name: 'no-cycle', scenario: 'noCycle', steps: [openMood] },
+  ...defineScreenshots('journal', {
+    overview: [openMood],
+    'today-saved': [openMood, chooseOption(/^Good$/)],
+    trend: [openMood, scrollToText('Through this cycle')],
+    'after-negative': [...OPEN_LONG_CYCLE, scrollToText('What you went through')],
+    'long-trend': [...OPEN_LONG_CYCLE, scrollToText('Through this cycle')],
+    month: [openMood, /^Read/],
+    entry: [openMood, /11 January/],
+    'entry-invalid': [openMood, /10 January/, fillField('Note', 'A long day. '.repeat(50)), 'Save'],
+    'entry-delete': [openMood, /11 January/, 'Delete entry'],
+    card: [openMood, 'Retrieval done'],
+    'card-nickname': [openMood, 'Retrieval done', fillField('Message', 'Love, Mia'), /^Share$/],
+  }),
+  ...STYLE_NAMES.flatMap((style) =>
+    defineScreenshots('journal', {
+      [`style-${style}`]: showStyle('Retrieval done', style, 'One big step. Resting now.'),
+      [`longest-${style}`]: showStyle('Stimulation started', style, LONGEST_MESSAGE),
+    }),
+  ),
 ];

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { setSqlFault } from '../browser/actions';
 import type { Screenshot } from './screenshot';
-import { chooseOption, runSteps, selectTab, type Step } from './steps';
+import { chooseOption, injectSqlFault, selectTab, waitForText, type Step } from './steps';
 
 const FAULTS = { loading: 'readPending', error: 'readError' } as const;
 const QUERY_SETTLE_DURATION_MS = 600;
@@ -37,21 +36,17 @@ async function waitForQueries(page: Page): Promise<void> {
   } while (previousCount !== (await getStatementCount()));
 }
 
-function waitForErrorState(page: Page): Promise<void> {
-  return page.getByRole('heading', { name: 'This didn’t load' }).waitFor();
-}
-
 export const screenshots: Screenshot[] = Object.entries(ROUTES).flatMap(([screen, steps]) =>
   Object.entries(FAULTS).map(([state, fault]) => ({
     name: `${screen}-${state}`,
     scenario: screen === 'compare' ? 'twoCycles' : 'stimulation',
     isLoading: state === 'loading',
-    prepare: runSteps(
+    steps: [
       ...steps.slice(0, -1),
       waitForQueries,
-      (page) => setSqlFault(page, fault),
+      injectSqlFault(fault),
       ...steps.slice(-1),
-      ...(state === 'error' ? [waitForErrorState] : []),
-    ),
+      ...(state === 'error' ? [waitForText('This didn’t load')] : []),
+    ],
   })),
 );

@@ -9,6 +9,7 @@ import { startPreviewServer } from '../browser/previewServer';
 import { listAxeViolations, listBreakableQuantities, listSmallTargets } from './checks';
 import { enlargeText } from './enlargeText';
 import type { Screenshot } from './screenshot';
+import { runSteps } from './steps';
 
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 360, height: 640 };
@@ -77,14 +78,14 @@ async function captureVariant(page: Page, name: string, variant: Variant): Promi
 async function captureScreenshot(
   page: Page,
   appUrl: string,
-  { name, prepare, isLoading, ...urlParameters }: Screenshot,
+  { name, steps = [], isLoading, ...urlParameters }: Screenshot,
   variants: Variant[],
 ): Promise<void> {
   try {
     await applyVariant(page, variants[0] ?? VARIANTS[0]);
     await page.goto(`${appUrl}?${new URLSearchParams(urlParameters)}`);
     await page.getByRole('heading').first().waitFor();
-    await prepare?.(page);
+    await runSteps(page, steps);
     await page.waitForTimeout(SETTLE_DURATION_MS);
     // A placeholder is invisible until it fades in, so a role query would miss it.
     await page

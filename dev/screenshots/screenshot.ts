@@ -1,6 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import type { LocaleName } from '../fakes/locales';
+import type { Step } from './steps';
 
 /** One screen in one state. Each `dev/screenshots/AREA.screenshots.ts` exports a list of them. */
 export interface Screenshot {
@@ -11,6 +10,6 @@ export interface Screenshot {
   locale?: LocaleName;
   /** The state to capture is a loading placeholder, which is otherwise waited out. */
   isLoading?: boolean;
-  /** Brings the app from its first screen to the state to capture. */
-  prepare?(page: Page): Promise<void>;
+  /** Bring the app from its first screen to the state to capture. */
+  steps?: Step[];
 }
