@@ -24,15 +24,13 @@ export function useDatabaseQuery<Data>(
   options: Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData'> = {},
 ): UseQueryResult<Data> {
   const { database } = useServices();
-  const query = useQuery({
+  return useQuery({
     queryKey: [DATABASE_KEY, ...key],
     queryFn: () => database.runExclusive(read),
+    // The default follows only the fields read so far, and a deferred body reads the status late.
+    notifyOnChangeProps: ['data', 'status'],
     ...options,
   });
-  // TanStack Query reports changes only of fields that were read. A screen's deferred body reads
-  // the status later, and would keep loading after a failure that came before that.
-  void query.status;
-  return query;
 }
 
 /**
