@@ -8,7 +8,7 @@ const QUERY_SETTLE_DURATION_MS = 600;
 
 /**
  * The route to each screen that reads the database when it opens. Its last step runs with the fault
- * set. Other screens open on data that the previous screen has cached.
+ * set.
  */
 const ROUTES: Record<string, Step[]> = {
   cycle: [selectTab('Cycle')],
@@ -17,6 +17,7 @@ const ROUTES: Record<string, Step[]> = {
   compare: [selectTab('Cycle'), /^Compare cycles/],
   meds: [selectTab('Meds')],
   medication: [selectTab('Meds'), /^Gonal-f · /],
+  'dose-history': [selectTab('Meds'), 'Dose history'],
   data: [selectTab('Data')],
   result: [selectTab('Data'), /^14.Jan/],
   'follicle-scan': [selectTab('Data'), chooseOption('Follicles'), /^14.Jan.*follicles/],

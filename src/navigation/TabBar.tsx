@@ -1,8 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
+import { refreshTab } from '@/hooks/queries/queryScopes';
 import { createStyles, RADII, SPACING } from '@/theme';
 
 const TABS = [
@@ -15,6 +17,7 @@ const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -27,6 +30,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-label={t(labelKey)}
             aria-selected={isActive}
+            // The reads start while the finger is still down, so the tab rarely waits for them.
+            onPressIn={() => refreshTab(queryClient, name)}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >

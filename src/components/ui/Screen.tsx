@@ -8,6 +8,7 @@ import { createStyles, MIN_TOUCH_SIZE, SPACING } from '@/theme';
 
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
+import { StaleDataGuard } from './StaleDataGuard';
 import { Text } from './Text';
 
 const MAX_CONTENT_WIDTH = 640;
@@ -74,7 +75,9 @@ export function TabScreen({ title, subtitle, headerAction, ...body }: TabScreenP
           </Column>
           {headerAction}
         </Row>
-        <Body {...body} />
+        <StaleDataGuard>
+          <Body {...body} />
+        </StaleDataGuard>
       </View>
     </SafeAreaView>
   );

@@ -6,6 +6,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Connection } from '@/db/database';
@@ -14,28 +15,33 @@ import { useServices } from '@/services/appServices';
 import { showToast } from '@/store/toastStore';
 
 import { readClock } from '../useClock';
+import { APP_SCOPE, getScopeKey, QueryScopeContext, refreshAfterWrite } from './queryScopes';
 
-const DATABASE_KEY = 'database';
+interface DatabaseQueryOptions<Data> extends Pick<UseQueryOptions<Data>, 'placeholderData'> {
+  /** Keeps one cache entry for all callers, which follows every write even from a hidden tab. */
+  isAppWide?: boolean;
+}
 
 /** Reads from SQLite. `key` must hold every value that `read` depends on. */
 export function useDatabaseQuery<Data>(
   key: readonly unknown[],
   read: (connection: Connection) => Promise<Data>,
-  options: Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData'> = {},
+  { isAppWide, placeholderData }: DatabaseQueryOptions<Data> = {},
 ): UseQueryResult<Data> {
   const { database } = useServices();
+  const scope = useContext(QueryScopeContext);
   return useQuery({
-    queryKey: [DATABASE_KEY, ...key],
+    queryKey: [...getScopeKey(isAppWide ? APP_SCOPE : scope), ...key],
     queryFn: () => database.runExclusive(read),
     // The default follows only the fields read so far, and a deferred body reads the status late.
     notifyOnChangeProps: ['data', 'status'],
-    ...options,
+    placeholderData,
   });
 }
 
 /**
- * Writes in one transaction, then refreshes every mounted database query, so no screen or reminder
- * can be stale. A failure shows a toast and leaves the caller's input as it is.
+ * Writes in one transaction, then refreshes the reminders and every screen but the hidden tabs.
+ * A failure shows a toast and leaves the caller's input as it is.
  */
 export function useDatabaseMutation<Input = void, Result = void>(
   write: (connection: Connection, input: Input, clock: ClockReading) => Promise<Result>,
@@ -46,11 +52,7 @@ export function useDatabaseMutation<Input = void, Result = void>(
   return useMutation({
     mutationFn: (input) =>
       database.runTransaction((connection) => write(connection, input, readClock(clock))),
-    onSuccess: () => {
-      // An unmounted query is dropped, so that a form never opens on the values from before a write.
-      queryClient.removeQueries({ queryKey: [DATABASE_KEY], type: 'inactive' });
-      return queryClient.invalidateQueries({ queryKey: [DATABASE_KEY] });
-    },
+    onSuccess: () => refreshAfterWrite(queryClient),
     onError: () => showToast({ message: t('common.saveFailed'), isError: true }),
   });
 }

@@ -3,7 +3,7 @@ import { createProfile, findProfile, updateProfile } from '@/db/profileRepositor
 import { useDatabaseMutation, useDatabaseQuery } from './useDatabase';
 
 export function useProfile() {
-  return useDatabaseQuery(['profile'], findProfile);
+  return useDatabaseQuery(['profile'], findProfile, { isAppWide: true });
 }
 
 export function useCreateProfile() {

@@ -18,8 +18,10 @@ const HAS_REQUESTED_PERMISSION_SETTING: Setting<boolean> = {
 
 export function useReminderSource() {
   const today = useToday();
-  return useDatabaseQuery(['reminderSource', today], (connection) =>
-    readReminderSource(connection, today),
+  return useDatabaseQuery(
+    ['reminderSource', today],
+    (connection) => readReminderSource(connection, today),
+    { isAppWide: true },
   );
 }
 
