@@ -100,8 +100,8 @@ interface QueryStateProps<Data> {
 
 /** Renders the loading and error states of `query`, and `children` once it has data. */
 export function QueryState<Data>({ query, children }: QueryStateProps<Data>) {
-  // Deferred, so that content whose data arrives after the screen is mounted in slices too.
-  const canMountContent = useDeferredValue(!query.isPending);
+  // Deferred, so that the content mounts in slices also when its data or its parent arrives later.
+  const canMountContent = useDeferredValue(!query.isPending, false);
   if (query.isError) {
     return <ErrorState onRetry={query.refetch} />;
   }

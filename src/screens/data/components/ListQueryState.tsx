@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { QueryState, SCREEN_CONTENT_STYLE } from '@/components/ui';
+import { LoadingState, QueryState, SCREEN_CONTENT_STYLE } from '@/components/ui';
 
 interface ListQueryStateProps<Item> {
   query: UseQueryResult<Item[]>;
@@ -13,12 +13,15 @@ interface ListQueryStateProps<Item> {
 
 /** Gives the loading, error and empty states the scroll view and gutter that the list brings itself. */
 export function ListQueryState<Item>({ query, emptyState, children }: ListQueryStateProps<Item>) {
-  if (query.isSuccess && query.data.length > 0) {
+  const hasItems = query.isSuccess && query.data.length > 0;
+  // Deferred, so that the list and its chart mount in slices.
+  const canMountList = useDeferredValue(hasItems, false);
+  if (hasItems && canMountList) {
     return children(query.data);
   }
   return (
     <ScrollView contentContainerStyle={SCREEN_CONTENT_STYLE}>
-      <QueryState query={query}>{() => emptyState}</QueryState>
+      {hasItems ? <LoadingState /> : <QueryState query={query}>{() => emptyState}</QueryState>}
     </ScrollView>
   );
 }
