@@ -4,14 +4,13 @@ import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
 
 import { selectSpacedLabels, type ValueAxis } from '@/domain/chart/axis';
 import { useFormatter } from '@/hooks/useFormatter';
-import { SPACING, TEXT_VARIANTS, useTheme } from '@/theme';
+import { SPACING, useTheme } from '@/theme';
 
-const HEIGHT = 196;
-const PLOT_TOP = 12;
-const PLOT_BOTTOM = HEIGHT - 28;
-const FONT_SIZE = TEXT_VARIANTS.label.fontSize;
+import { useChartFontSize } from './useChartFontSize';
+
+const PLOT_HEIGHT_EM = 13;
 /** An upper estimate, since SVG text cannot be measured before it is drawn. */
-const CHARACTER_WIDTH = FONT_SIZE * 0.62;
+const CHARACTER_WIDTH_EM = 0.62;
 const MAX_TICK_FRACTION_DIGITS = 6;
 
 /** Maps data to the chart's pixels. */
@@ -40,8 +39,8 @@ interface ChartFrameProps {
   children(plot: Plot): ReactNode;
 }
 
-function estimateMaxWidth(texts: readonly string[]): number {
-  return Math.max(0, ...texts.map((text) => text.length)) * CHARACTER_WIDTH;
+function estimateMaxWidth(texts: readonly string[], fontSize: number): number {
+  return Math.max(0, ...texts.map((text) => text.length)) * fontSize * CHARACTER_WIDTH_EM;
 }
 
 /** The grid, axis labels, spoken summary and touch handling that all charts share. */
@@ -50,20 +49,32 @@ export function ChartFrame(props: ChartFrameProps) {
   const { colors } = useTheme();
   const { formatNumber } = useFormatter();
   const [width, setWidth] = useState(0);
+  const fontSize = useChartFontSize();
+  const plotHeight = PLOT_HEIGHT_EM * fontSize;
+  const top = fontSize;
+  const bottom = top + plotHeight;
+  const height = bottom + fontSize + SPACING.lg;
 
   const ticks = valueAxis.ticks.map((value) => ({
     value,
     text: formatNumber(value, MAX_TICK_FRACTION_DIGITS),
   }));
-  const left = estimateMaxWidth(ticks.map(({ text }) => text)) + SPACING.sm;
+  const left =
+    estimateMaxWidth(
+      ticks.map(({ text }) => text),
+      fontSize,
+    ) + SPACING.sm;
   const [minX, maxX] = xRange;
   const plot: Plot = {
-    top: PLOT_TOP,
-    bottom: PLOT_BOTTOM,
+    top,
+    bottom,
     getX: (x) => left + xInset + ((x - minX) / (maxX - minX)) * (width - left - 2 * xInset),
-    getY: (value) => PLOT_BOTTOM - valueAxis.getFraction(value) * (PLOT_BOTTOM - PLOT_TOP),
+    getY: (value) => bottom - valueAxis.getFraction(value) * plotHeight,
   };
-  const labelWidth = estimateMaxWidth(xLabels.map(({ text }) => text));
+  const labelWidth = estimateMaxWidth(
+    xLabels.map(({ text }) => text),
+    fontSize,
+  );
   const visibleLabels = selectSpacedLabels(
     xLabels.map(({ x, text }) => ({ text, x: Math.min(plot.getX(x), width - labelWidth / 2) })),
     labelWidth + SPACING.xs,
@@ -73,12 +84,13 @@ export function ChartFrame(props: ChartFrameProps) {
     onTouch?.({ x: nativeEvent.locationX, y: nativeEvent.locationY }, plot);
   }
 
+  const frameStyle = { height };
   return (
     <View
       accessible
       role="img"
       aria-label={spokenSummary}
-      style={styles.frame}
+      style={frameStyle}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => onTouch !== undefined}
       onResponderGrant={handleTouch}
@@ -86,21 +98,21 @@ export function ChartFrame(props: ChartFrameProps) {
     >
       {width > 0 && (
         <View style={styles.drawing}>
-          <Svg width={width} height={HEIGHT}>
-            <G fontSize={FONT_SIZE} fill={colors.secondaryText}>
+          <Svg width={width} height={height}>
+            <G fontSize={fontSize} fill={colors.secondaryText}>
               {ticks.map(({ value, text }) => {
                 const y = plot.getY(value);
                 return (
                   <G key={value}>
                     <Line x1={left} x2={width} y1={y} y2={y} stroke={colors.border} />
-                    <SvgText x={left - SPACING.sm} y={y + FONT_SIZE / 3} textAnchor="end">
+                    <SvgText x={left - SPACING.sm} y={y + fontSize / 3} textAnchor="end">
                       {text}
                     </SvgText>
                   </G>
                 );
               })}
               {visibleLabels.map(({ x, text }) => (
-                <SvgText key={x} x={x} y={HEIGHT - SPACING.xs} textAnchor="middle">
+                <SvgText key={x} x={x} y={height - fontSize / 3} textAnchor="middle">
                   {text}
                 </SvgText>
               ))}
@@ -114,7 +126,6 @@ export function ChartFrame(props: ChartFrameProps) {
 }
 
 const styles = StyleSheet.create({
-  frame: { height: HEIGHT },
   // A touch's location is relative to its target, so the frame must be the only target.
   drawing: { position: 'absolute', pointerEvents: 'none' },
 });

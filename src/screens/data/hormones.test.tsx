@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { scenario as noResults } from '@dev/scenarios/noResults.scenario';
 import {
@@ -18,11 +19,17 @@ import {
 
 const E2 = 'Estradiol (E2)';
 
+function setFontScale(fontScale) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
+
 function layOutChart() {
   const chart = screen.getByRole('img', { name: /chart:/ });
   fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320, height: 196 } } });
   return chart;
 }
+
+beforeEach(() => setFontScale(1));
 
 it('acceptance 5: E2 150, 480 and 1200 on three dates chart as three ascending points', async () => {
   await renderApp(noResults);
@@ -160,6 +167,14 @@ it('reads out the touched point', async () => {
   fireEvent(layOutChart(), 'responderGrant', { nativeEvent: { locationX: 170, locationY: 90 } });
 
   expect(screen.getByText('Estradiol · 10 Jan')).toBeOnTheScreen();
+});
+
+it('enlarges the chart with the phone’s text size', async () => {
+  setFontScale(1.5);
+
+  await renderDataTab();
+
+  expect(layOutChart()).toHaveStyle({ height: 286 });
 });
 
 it('speaks a summary of the chart', async () => {

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Rect, Text as SvgText } from 'react-native-svg';
 
+import { useChartFontSize } from '@/components/charts/useChartFontSize';
 import { MoodFace, useMoodColors } from '@/components/mood/MoodFace';
 import { Row } from '@/components/ui';
 import { layoutTrend, type StageMoods } from '@/domain/mood/trend';
 import { MOODS, type Mood } from '@/domain/mood/types';
-import { RADII, TEXT_VARIANTS, useTheme } from '@/theme';
+import { RADII, SPACING, TEXT_VARIANTS, useTheme } from '@/theme';
 
 const LEVEL_HEIGHT = 28;
 const PLOT_HEIGHT = LEVEL_HEIGHT * MOODS.length;
-const LABEL_HEIGHT = 20;
 const BAND_GAP = 3;
 
 function getLevelY(mood: Mood): number {
@@ -23,6 +23,7 @@ export function MoodTrendChart({ stages }: { stages: StageMoods[] }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const moodColors = useMoodColors();
+  const fontSize = useChartFontSize();
   const [width, setWidth] = useState(0);
   const { bands, points } = layoutTrend(stages, width);
   return (
@@ -33,7 +34,7 @@ export function MoodTrendChart({ stages }: { stages: StageMoods[] }) {
         ))}
       </View>
       <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        <Svg width={width} height={PLOT_HEIGHT + LABEL_HEIGHT}>
+        <Svg width={width} height={PLOT_HEIGHT + fontSize + SPACING.sm}>
           {bands.map((band, index) => (
             <G key={index}>
               <Rect
@@ -45,8 +46,8 @@ export function MoodTrendChart({ stages }: { stages: StageMoods[] }) {
               />
               <SvgText
                 x={band.x + band.width / 2}
-                y={PLOT_HEIGHT + 16}
-                fontSize={TEXT_VARIANTS.label.fontSize}
+                y={PLOT_HEIGHT + fontSize + SPACING.xs}
+                fontSize={fontSize}
                 fontWeight={TEXT_VARIANTS.label.fontWeight}
                 textAnchor="middle"
                 fill={colors.secondaryText}
