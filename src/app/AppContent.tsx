@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ErrorPage } from '@/components/ErrorPage';
-import { ToastHost } from '@/components/ui';
+import { RootToastHost } from '@/components/ui';
 import { NewerDatabaseError, useStartup } from '@/hooks/queries/useStartup';
 import { RootNavigator } from '@/navigation/RootNavigator';
 
@@ -34,7 +34,7 @@ export function AppContent() {
         <ReminderEffects />
         <AccountEffects />
       </RootNavigator>
-      <ToastHost />
+      <RootToastHost />
     </PrivacyGate>
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
@@ -10,6 +10,7 @@ import { IconButton } from './Button';
 import { Column, Row } from './Layout';
 import { StaleDataGuard } from './StaleDataGuard';
 import { Text } from './Text';
+import { ToastHost } from './ToastHost';
 
 const MAX_CONTENT_WIDTH = 640;
 /** The header does not scroll, so its title stays on one line. */
@@ -48,6 +49,10 @@ function Body({ children, isScrollable = true }: BodyProps) {
   );
 }
 
+function TabToastHost() {
+  return useIsFocused() ? <ToastHost isOverTitle /> : null;
+}
+
 interface TabScreenProps extends BodyProps {
   title: string;
   /** Text, or a control such as the cycle switcher. */
@@ -79,6 +84,7 @@ export function TabScreen({ title, subtitle, headerAction, ...body }: TabScreenP
           <Body {...body} />
         </StaleDataGuard>
       </View>
+      <TabToastHost />
     </SafeAreaView>
   );
 }

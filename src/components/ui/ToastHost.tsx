@@ -5,18 +5,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStore } from '@/store/createStore';
 import { dismissToast, useToastStore, type Toast } from '@/store/toastStore';
-import { createStyles, RADII, SPACING, useTheme } from '@/theme';
+import { createStyles, MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
-/** Clears the header, whose Back and Add buttons are often the next thing pressed. */
-const TOP_OFFSET = 80;
+/** Clears the header, whose Back button is often the next thing pressed. */
+const BELOW_HEADER_OFFSET = 80;
 
-/** Each open sheet mounts a host, since it covers the root one. The last mounted host renders. */
+/** A focused tab and each open sheet mount a host. The last mounted one renders, else the root. */
 const useHostStore = createStore<{ hostIds: string[] }>({ hostIds: [] });
 
 function ToastCard({ toast }: { toast: Toast }) {
@@ -24,13 +25,6 @@ function ToastCard({ toast }: { toast: Toast }) {
   const { colors } = useTheme();
   const { message, isError, action } = toast;
   const foreground = isError ? colors.onDanger : colors.onBrand;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const duration = toast.isError || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
-    const timer = setTimeout(dismissToast, duration);
-    return () => clearTimeout(timer);
-  }, [toast]);
 
   return (
     <Animated.View
@@ -60,11 +54,47 @@ function ToastCard({ toast }: { toast: Toast }) {
   );
 }
 
-export function ToastHost() {
-  const hostId = useId();
+interface ToastHostProps {
+  /** Covers a tab's title, and leaves its Add button and its content free. */
+  isOverTitle?: boolean;
+}
+
+function ToastLayer({ isOverTitle }: ToastHostProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  // Large text needs the full width.
+  const clearsAddButton = !useIsLargeText() && isOverTitle;
+  const top = insets.top + (isOverTitle ? SPACING.sm : BELOW_HEADER_OFFSET);
+  return (
+    toast && (
+      <View style={[styles.layer, clearsAddButton && styles.titleLayer, { top }]}>
+        <ToastCard toast={toast} />
+      </View>
+    )
+  );
+}
+
+/** Also announces and times the toast, since the host that draws it can change meanwhile. */
+export function RootToastHost() {
+  const toast = useToastStore((state) => state.toast);
+  const hasOtherHost = useHostStore((state) => state.hostIds.length > 0);
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const duration = toast.isError || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timer = setTimeout(dismissToast, duration);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return hasOtherHost ? null : <ToastLayer />;
+}
+
+export function ToastHost(props: ToastHostProps) {
+  const hostId = useId();
   const isTopHost = useHostStore((state) => state.hostIds.at(-1) === hostId);
 
   useEffect(() => {
@@ -73,15 +103,12 @@ export function ToastHost() {
       useHostStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
   }, [hostId]);
 
-  return toast && isTopHost ? (
-    <View style={[styles.host, { top: insets.top + TOP_OFFSET }]}>
-      <ToastCard toast={toast} />
-    </View>
-  ) : null;
+  return isTopHost ? <ToastLayer {...props} /> : null;
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  host: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
+  layer: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
+  titleLayer: { left: SPACING.md, right: SPACING.lg + MIN_TOUCH_SIZE + SPACING.sm },
   toast: {
     flexDirection: 'row',
     borderRadius: RADII.button,
@@ -94,9 +121,11 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    padding: SPACING.lg,
+    minHeight: 60,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
   },
   text: { flex: 1 },
-  action: { justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  action: { justifyContent: 'center', paddingRight: SPACING.lg, paddingLeft: SPACING.xs },
   actionLabel: { textDecorationLine: 'underline' },
 }));

@@ -17,7 +17,7 @@ export { EmptyState, ErrorState, LoadingState, QueryState } from './States';
 export { TendrilMark } from './TendrilMark';
 export { Text } from './Text';
 export { FormTextField, TextField } from './TextField';
-export { ToastHost } from './ToastHost';
+export { RootToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
 export { ValueRow } from './ValueRow';
 export { useActionAfterHide } from './useActionAfterHide';
