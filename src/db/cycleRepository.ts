@@ -15,6 +15,7 @@ import type { SqlValue } from '@/services/sqlDriver';
 import { createId } from './createId';
 import { cycleTable, stageTable, triggerShotTable } from './cycleTables';
 import type { Connection } from './database';
+import { resumeCycleMedications } from './medicationRepository';
 import { regenerateAutoTasks } from './taskRepository';
 
 /** Active cycles first, then the latest start first. */
@@ -163,7 +164,8 @@ export function endCycle(connection: Connection, cycleId: string, clock: ClockRe
   return updateCycle(connection, cycleId, clock, (cycle) => archiveCycle(cycle, clock));
 }
 
-export function reopenCycle(connection: Connection, cycleId: string, clock: ClockReading) {
+export async function reopenCycle(connection: Connection, cycleId: string, clock: ClockReading) {
+  await resumeCycleMedications(connection, cycleId, clock);
   return updateCycle(connection, cycleId, clock, reactivateCycle);
 }
 

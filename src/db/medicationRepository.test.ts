@@ -4,7 +4,7 @@ import { seedCycle } from '@dev/seeds/cycle';
 import { seedMedication } from '@dev/seeds/medication';
 import { buildClock, buildDoseLog, buildPrescription } from '@dev/testing/medication';
 
-import { endCycle } from './cycleRepository';
+import { endCycle, reopenCycle } from './cycleRepository';
 import { createDatabase } from './database';
 import {
   countMissedDosesByCycle,
@@ -171,4 +171,14 @@ it('counts the missed doses of a date range, without the logged ones', async () 
       'UTC',
     ),
   ).toEqual({ [cycleId]: 2 });
+});
+
+it('lists no dose for the days between the end of a cycle and its reopening', async () => {
+  await endCycle(connection, cycleId, CLOCK);
+
+  await reopenCycle(connection, cycleId, buildClock('2027-01-18T09:00:00Z'));
+
+  const range = { start: '2027-01-13', end: '2027-01-18' };
+  const doses = listDoses(await listCycleMedications(connection, cycleId), range, 'UTC');
+  expect(doses.map(({ date }) => date)).toEqual(['2027-01-13', '2027-01-18']);
 });

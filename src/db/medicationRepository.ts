@@ -1,4 +1,5 @@
 import { getEarliestEffectiveDate } from '@/domain/medication/effectiveDate';
+import { planResumedPeriods } from '@/domain/medication/resumption';
 import { createPeriod, reviseSchedule } from '@/domain/medication/revision';
 import { adjustSupply, type SupplyAdjustment } from '@/domain/medication/supply';
 import type {
@@ -204,6 +205,20 @@ export async function undoStopMedications(
 ): Promise<void> {
   for (const id of ids) {
     await medicationTable.update(connection, id, { active: true, stoppedAt: null });
+  }
+}
+
+/** Must run while the cycle is still ended, since the gap starts at its `endedAt`. */
+export async function resumeCycleMedications(
+  connection: Connection,
+  cycleId: string,
+  clock: ClockReading,
+): Promise<void> {
+  for (const record of await listCycleMedications(connection, cycleId)) {
+    const periods = planResumedPeriods(record, clock);
+    if (periods) {
+      await replacePeriods(connection, record.id, periods);
+    }
   }
 }
 

@@ -14,7 +14,7 @@ import type {
   SchedulePeriod,
 } from './types';
 
-const MISSED_DOSE_THRESHOLD_MINUTES = 180;
+export const MISSED_DOSE_THRESHOLD_MINUTES = 180;
 
 export function getDoseKey({ medicationId, date, time }: DoseReference): string {
   return `${medicationId}/${date}/${time}`;

@@ -60,7 +60,7 @@ function truncatePeriods(periods: readonly SchedulePeriod[], end: LocalDate): Sc
 }
 
 /** Returns periods that give the record's current doses without the help of `stoppedAt`. */
-function applyCutoff(record: MedicationRecord, zone: TimeZone): SchedulePeriod[] {
+export function applyCutoff(record: MedicationRecord, zone: TimeZone): SchedulePeriod[] {
   const cutoff = getCutoff(record, zone);
   if (cutoff === null) {
     return record.periods;
