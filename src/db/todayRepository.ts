@@ -1,3 +1,4 @@
+import { isTaskOverdue } from '@/domain/cycle/progress';
 import type { MedicationRecord } from '@/domain/medication/types';
 import { addDays } from '@/domain/time/calendar';
 import type { ClockReading, LocalDate } from '@/domain/time/types';
@@ -42,12 +43,16 @@ export async function readDaySource(
   const logRange = { start: addDays(date, -1), end: date };
   const weekStart = addDays(date, -WEEK_RADIUS_DAYS);
   const medications = await listActiveCycleMedications(connection, logRange);
+  const cycles = await listActiveCycles(connection);
+  const earlierTasks = isToday ? await listOverdueTasks(connection, date) : [];
   return {
     date,
     medications,
-    cycles: await listActiveCycles(connection),
+    cycles,
     weekTasks: await listActiveTasks(connection, weekStart, addDays(date, WEEK_RADIUS_DAYS)),
-    overdueTasks: isToday ? await listOverdueTasks(connection, date) : [],
+    overdueTasks: earlierTasks.filter((task) =>
+      cycles.some((cycle) => cycle.id === task.cycleId && isTaskOverdue(task, cycle, date)),
+    ),
     olderMissedDoses: isToday ? await countOlderMissedDoses(connection, medications, clock) : [],
   };
 }

@@ -56,3 +56,10 @@ export function isUnsuccessfulOutcome(outcome: Outcome): boolean {
 export function isSuggestedTask(task: Task): boolean {
   return task.auto && task.dueTime === null && !task.done;
 }
+
+/** A suggested retrieval or transfer visit is not overdue once the user has entered its stage. */
+export function isTaskOverdue(task: Task, cycle: StagedCycle, today: LocalDate): boolean {
+  const isCurrentProcedure =
+    isSuggestedTask(task) && task.type === 'visit' && task.stageId === findCurrentStage(cycle)?.id;
+  return !task.done && task.dueDate < today && !isCurrentProcedure;
+}

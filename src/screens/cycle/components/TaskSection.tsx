@@ -17,8 +17,8 @@ import {
   Text,
   Touchable,
 } from '@/components/ui';
-import { isSuggestedTask } from '@/domain/cycle/progress';
-import type { Cycle, Task } from '@/domain/cycle/types';
+import { isSuggestedTask, isTaskOverdue } from '@/domain/cycle/progress';
+import type { CycleDetail, Task } from '@/domain/cycle/types';
 import { useCycleTasks, useSetTaskDone } from '@/hooks/queries/useTasks';
 import { useToday } from '@/hooks/useClock';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -28,17 +28,17 @@ const COLLAPSED_TASK_COUNT = 4;
 
 interface TaskRowProps {
   task: Task;
-  isCycleActive: boolean;
+  cycle: CycleDetail;
   onToggle(): void;
 }
 
-function TaskRow({ task, isCycleActive, onToggle }: TaskRowProps) {
+function TaskRow({ task, cycle, onToggle }: TaskRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRelativeDate, formatTime } = useFormatter();
   const today = useToday();
   const date = formatRelativeDate(task.dueDate, today);
-  const isOverdue = isCycleActive && !task.done && task.dueDate < today;
+  const isOverdue = cycle.status === 'active' && isTaskOverdue(task, cycle, today);
   const details = [
     date,
     task.dueTime && formatTime(task.dueTime),
@@ -73,7 +73,7 @@ function TaskRow({ task, isCycleActive, onToggle }: TaskRowProps) {
   );
 }
 
-function TaskList({ cycle, tasks }: { cycle: Cycle; tasks: Task[] }) {
+function TaskList({ cycle, tasks }: { cycle: CycleDetail; tasks: Task[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const setTaskDone = useSetTaskDone();
@@ -106,12 +106,7 @@ function TaskList({ cycle, tasks }: { cycle: Cycle; tasks: Task[] }) {
       {visibleTasks.length > 0 ? (
         <ListCard>
           {visibleTasks.map((task) => (
-            <TaskRow
-              key={task.id}
-              task={task}
-              isCycleActive={isCycleActive}
-              onToggle={() => toggleTask(task)}
-            />
+            <TaskRow key={task.id} task={task} cycle={cycle} onToggle={() => toggleTask(task)} />
           ))}
         </ListCard>
       ) : (
@@ -140,7 +135,7 @@ function TaskList({ cycle, tasks }: { cycle: Cycle; tasks: Task[] }) {
   );
 }
 
-export function TaskSection({ cycle }: { cycle: Cycle }) {
+export function TaskSection({ cycle }: { cycle: CycleDetail }) {
   return (
     <QueryState query={useCycleTasks(cycle.id)}>
       {(tasks) => <TaskList cycle={cycle} tasks={tasks} />}
