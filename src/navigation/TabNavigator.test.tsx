@@ -29,10 +29,12 @@ async function countConfirmationStatements(tabNames) {
   return sqlDriver.getStatementCount() - initialCount;
 }
 
-it('runs no statement for hidden tabs after a write', async () => {
-  const expectedCount = await countConfirmationStatements([]);
+it('reads only the selected cycle and the cycle count for hidden tabs after a write', async () => {
+  const countWithoutTabs = await countConfirmationStatements([]);
 
-  expect(await countConfirmationStatements(['Cycle', 'Meds', 'Data', 'Me'])).toBe(expectedCount);
+  const countWithTabs = await countConfirmationStatements(['Cycle', 'Meds', 'Data', 'Me']);
+
+  expect(countWithTabs - countWithoutTabs).toBe(4);
 });
 
 it('runs no statement on the return to a tab when nothing was written', async () => {

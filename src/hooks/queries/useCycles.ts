@@ -24,7 +24,7 @@ export function useCycles() {
 }
 
 export function useCycleCount() {
-  return useDatabaseQuery(['cycleCount'], countCycles);
+  return useDatabaseQuery(['cycleCount'], countCycles, { isAppWide: true });
 }
 
 export function useCycle(cycleId: string) {
@@ -37,7 +37,7 @@ export function useSelectedCycle() {
   return useDatabaseQuery(
     ['selectedCycle', cycleId],
     (connection) => findCycleOrDefault(connection, cycleId),
-    { placeholderData: keepPreviousData },
+    { placeholderData: keepPreviousData, isAppWide: true },
   );
 }
 
