@@ -144,3 +144,22 @@ def test_date_on_one_row_is_doubtful_under_a_collection_date():
     """
 
     assert describe_results(report)[-1] == "LH 5.1 IU/L 2026-02-01 ?"
+
+
+@pytest.mark.parametrize(
+    "caption", ["Next blood draw", "Previous sample collected", "下次抽血时间"]
+)
+def test_collection_on_another_occasion_is_ignored(caption):
+    report = f"Date: 14/03/2026\nLH    5.1 IU/L\n{caption}: 18/03/2026"
+
+    assert describe_results(report) == ["LH 5.1 IU/L 2026-03-14"]
+
+
+def test_column_of_testing_dates_is_ignored():
+    report = """
+        Collected: 14/03/2026
+        Test    Result    Units    Tested
+        LH      5.1       IU/L     16/03/2026
+    """
+
+    assert describe_results(report) == ["LH 5.1 IU/L 2026-03-14"]

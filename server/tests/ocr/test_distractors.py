@@ -162,3 +162,11 @@ def test_threshold_in_a_wrapped_note_is_left_out():
 
 def test_site_number_after_a_limit_is_left_out():
     assert describe_results("hCG    > 60000 IU/L    # 5001") == ["HCG > 60000 IU/L"]
+
+
+def test_value_among_the_clinical_details_is_left_out():
+    assert describe_results("Clinical details: IVF, AMH 8.2 pmol/L") == []
+
+
+def test_remark_after_an_exact_value_does_not_hide_it():
+    assert describe_results("LH 4.2 IU/L Below low reference limit") == ["LH 4.2 IU/L"]

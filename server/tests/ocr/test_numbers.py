@@ -72,3 +72,18 @@ def test_parse_number_rejects_malformed_text(text):
 )
 def test_infer_decimal_mark_ignores_ambiguous_numbers(texts, expected):
     assert infer_decimal_mark(texts) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("below 5", "<"),
+        ("小于5", "<"),
+        ("inférieur à 5", "<"),
+        ("≦5", "<"),
+        ("größer als 5", ">"),
+        ("大于5", ">"),
+    ],
+)
+def test_parse_number_reads_a_comparator_in_words_or_another_sign(text, expected):
+    assert parse_number(text).comparator == expected

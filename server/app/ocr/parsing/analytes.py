@@ -33,7 +33,7 @@ _NAMES = {
 # The Chinese patterns leave out the characters that are most often misread.
 _SHORT_NAMES = {
     Marker.E2: r"(?:\be|[£€])-?2(?:ii+)?\b|二[醇酵酶醉配]|雌二"
-    r"|\bo?estrogens?\b|\b(?:oest|oestr|estr|estrad)\b",
+    r"|\bo?estrogen\b|\b(?:oest|oestr|estr|estrad)\b",
     Marker.P4: r"\b(?:p4|prog|prg|prge|pgn|proges|progest)\b"
     r"|[孕孚季孛子]酮|孕[柄酬桐铜醒醐]|孕激素|黄体酮|^[;,. ]*孕[^周期妇早中晚产次前检](?:\W|$)",
     Marker.LH: r"\b[hs]?lh\b|\blu(?:teo)?tropin|促黄体|黄体生成|黄体.?激素",
@@ -52,7 +52,8 @@ _OTHER_ANALYTES = re.compile(
 )
 _DERIVED_ANALYTE = re.compile(
     r"\b(?:ratio|quotient|rapport|cociente|index|(?<![+&] )(?<!and )(?<![+&])free|libre)\b"
-    r"|\b(?:freies|urine|mom)\b|receptor|antibod|releasing|比值|游离|受体|抗体|尿",
+    r"|\b(?:frei\w*|vrij\w*|libera|urin\w+|saliva\w*|bioavailable|mom)\b|^f-b?hcg|freeb|ethinyl"
+    r"|receptor|antibod|releasing|比值|游离|受体|抗体|尿",
     re.ASCII,
 )
 _INTERPRETATION_WORD = re.compile(
@@ -61,7 +62,8 @@ _INTERPRETATION_WORD = re.compile(
 )
 _INDIRECT_WORD = re.compile(r"\b(?:target|goal|aim|last|previous|prior)\b|上次|目标", re.ASCII)
 _HYDROXY_PREFIX = re.compile(
-    r"[1il|]7|[o0]hp?\b|[o0]h-?prog|h[yi]dro|idrossi|alpha|羟|- ?[^孕 ]孕酮|medroxy", re.ASCII
+    r"(?<!day )[1il|]7|[o0]hp?\b|[o0]h-?prog|h[yi]dro|idrossi|alpha|羟|- ?[^孕 ]孕酮|medroxy",
+    re.ASCII,
 )
 _UNSPACED_ABBREVIATION = re.compile(r"\b(?:LH|FSH|AMH|HCG)(?=[a-z])")
 _DOTTED_ABBREVIATION = re.compile(r"\b(?:[a-z]{1,2}\.){1,3}[a-z]\b")

@@ -51,14 +51,19 @@ def classify_dates(lines: Sequence[Line]) -> dict[Token, DateRole]:
     return roles
 
 
-def has_collection_caption(lines: Sequence[Line]) -> bool:
-    """True if a short text names the collection date, whether or not its date could be read."""
-    return any(
-        _classify_label(token.folded_text) is DateRole.COLLECTION
-        for line in lines
-        for token in select_tokens(line.tokens, TokenKind.TEXT)
-        if len(token.text) <= MAX_CAPTION_LENGTH
-    )
+def has_unread_collection_date(lines: Sequence[Line], roles: dict[Token, DateRole]) -> bool:
+    """True if a caption names the collection date, and no date could be read for it."""
+    has_collection_date = DateRole.COLLECTION in roles.values()
+    for line in lines:
+        for token in select_tokens(line.tokens, TokenKind.TEXT):
+            text = token.folded_text
+            if len(text) > MAX_CAPTION_LENGTH or _classify_label(text) is not DateRole.COLLECTION:
+                continue
+            has_date_digits = re.search(r"\d[-/.]\w+[-/.]\d", token.cell.text) is not None
+            is_garbled = has_date_digits and not select_tokens(line.tokens, TokenKind.DATE)
+            if is_garbled or not has_collection_date:
+                return True
+    return False
 
 
 def _is_in_column(token: Token, above: Token) -> bool:
@@ -163,6 +168,8 @@ def _is_date_caption(caption: Token) -> bool:
 
 def _classify_label(text: str) -> DateRole:
     text = correct_spelling(text)
+    if vocabulary.OTHER_OCCASION.search(text[-MAX_CAPTION_LENGTH:]):
+        return DateRole.UNRELATED
     # The keyword nearest to the date decides: "Final report, collected 3 May".
     keywords = [
         (match.end(), role)
@@ -178,5 +185,7 @@ def _classify_label(text: str) -> DateRole:
         return max(keywords, key=lambda keyword: keyword[0])[1]
     if vocabulary.TEST_DATE.search(text):
         return DateRole.TEST
+    if vocabulary.QUALIFIED_DATE.search(text):
+        return DateRole.UNKNOWN
     is_generic = vocabulary.GENERIC_DATE.search(text) or vocabulary.NAME_HEADING.search(text)
     return DateRole.GENERIC if is_generic or identify_analyte(text) else DateRole.UNKNOWN

@@ -4,6 +4,7 @@ import re
 from dataclasses import dataclass
 from datetime import date
 from enum import Enum, auto
+from functools import lru_cache
 
 from app.ocr.parsing.normalization import fold_text
 
@@ -29,7 +30,8 @@ _MONTH_NAMES = (
     r"de[cz](?:ember|embre|embro)?|dic(?:iembre|embre)?",
 )
 _MONTH = rf"(?P<month_name>{'|'.join(_MONTH_NAMES)})(?![a-z])\.?"
-_DAY = r"(?P<day>[0-3@o]?\d)(?:st|nd|rd|th|er)?"
+_DAY_DIGITS = r"(?:[0-3@o]|\b[il])?\d"
+_DAY = rf"(?P<day>{_DAY_DIGITS})(?:st|nd|rd|th|er)?"
 _FULL_YEAR = r"(?P<year>(?:19|20)\d\d)"
 # Recognition often drops the space between a date and its time.
 _END = r"(?:(?!\d)|(?=\d\d:\d\d))"
@@ -40,11 +42,12 @@ DATE_PATTERNS = tuple(
     re.compile(rf"{_WEEKDAY}(?<!\d)(?<!\d[.,]){pattern}{_END}")
     for pattern in (
         rf"{_FULL_YEAR} ?[-/.年] ?(?P<month>[01]?\d) ?[-/.月] ?(?P<day>[0-3]?\d)(?: ?日)?",
-        r"(?P<first>[0-3@o]?\d) ?(?P<separator>[-/]) ?(?P<second>[0-3@o]?\d) ?(?P=separator) ?"
-        + _YEAR,
+        rf"(?P<first>{_DAY_DIGITS}) ?(?P<separator>[-/]) ?(?P<second>[0-3@o]?\d) ?(?P=separator)"
+        rf" ?{_YEAR}",
         rf"(?P<day>[0-3@o]?\d)[.,] ?(?P<month>[0-3@o]?\d)[.,] ?{_FULL_YEAR}",
         rf"(?P<first>[0-3]\d) (?P<second>[0-3]\d) {_FULL_YEAR}",
         r"(?P<day>[0-3]\d)\.(?P<month>[01]\d)\.(?P<year>\d\d)",
+        r"(?P<day>[0-3]?\d)\.(?P<month>[01]?\d)\.(?P<year>[23]\d)",
         rf"{_DAY}(?: de | of |[-/. ]{{0,2}}){_MONTH}(?: de |[-/,' ]{{0,2}}){_YEAR}",
         rf"(?<![a-z]){_MONTH}[-/ ]?{_DAY}[-/,. ]{{1,2}}{_FULL_YEAR}",
         rf"(?<![a-z]){_MONTH} {_DAY},? '{_YEAR}",
@@ -82,6 +85,7 @@ class PrintedDate:
             return None
 
 
+@lru_cache(maxsize=512)
 def parse_date(text: str) -> PrintedDate | None:
     folded = fold_text(text)
     if re.search(r"\d/-", folded):
@@ -91,6 +95,18 @@ def parse_date(text: str) -> PrintedDate | None:
         if match := pattern.search(folded):
             return _build_date(match.groupdict())
     return None
+
+
+def may_be_misparsed(text: str) -> bool:
+    """True for `4/03/2026` and `2026-03-1`, which may have lost a digit, and for `26-03-14`,
+    which may start with its year."""
+    parts = re.findall(r"\d+", text)
+    if len(parts) != 3:
+        return False
+    is_unevenly_padded = any(len(part) == 1 for part in parts) and any(
+        part.startswith("0") for part in parts
+    )
+    return is_unevenly_padded or (len(parts[0]) == len(parts[2]) == 2 and int(parts[2]) < 20)
 
 
 def has_variable_order(text: str) -> bool:
@@ -114,7 +130,7 @@ def _build_date(groups: dict[str, str]) -> PrintedDate:
 
 
 def _parse_integer(text: str) -> int:
-    return int(re.sub("[@o]", "0", text))
+    return int(text.translate(str.maketrans("@oil", "0011")))
 
 
 def _parse_year(text: str) -> int:

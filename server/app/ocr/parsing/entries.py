@@ -43,7 +43,8 @@ class Entry:
     """A name and its abbreviation can stand in separate cells."""
     tokens: list[Token] = field(default_factory=list)
     """The rest of the line, up to the next entry."""
-    has_conflicting_labels: bool = False
+    is_marker_doubtful: bool = False
+    """True if the labels disagree, or the marker was inferred from a neighbouring line."""
     wrapped_label: str | None = None
     """The whole text of a label that runs over two lines."""
 
@@ -57,7 +58,7 @@ class Entry:
         return merge_boxes(token.box for token in self.labels)
 
     @property
-    def has_single_number(self) -> bool:
+    def has_non_range_number(self) -> bool:
         """Unlike `has_number`, false for a line that has only ranges."""
         return self.has_number and bool(select_tokens(self.tokens, TokenKind.NUMBER))
 
@@ -139,7 +140,7 @@ def _extend_label(entry: Entry, token: Token, marker: Marker | None) -> None:
     ):
         entry.marker = Marker.OTHER
     elif marker:
-        entry.has_conflicting_labels = entry.marker not in (None, marker)
+        entry.is_marker_doubtful = entry.marker not in (None, marker)
         entry.marker = marker
 
 
@@ -160,10 +161,14 @@ def _starts_unknown_entry(token: Token, header: Header, *, is_first: bool) -> bo
 def _is_prose(entry: Entry) -> bool:
     """True for a sentence or a prescription that merely mentions an analyte."""
     label_cells = {token.cell for token in entry.labels}
+    # What follows an exact value, such as "Below range", is a remark on that result.
+    numbers = select_tokens(entry.tokens, TokenKind.NUMBER)
+    is_exact = bool(numbers) and not numbers[0].is_limit and numbers[0].box.left > entry.box.left
+    end = entry.line.tokens.index(numbers[0]) if is_exact else None
     is_interpretation = any(
         vocabulary.INTERPRETATION.search(token.folded_text)
         and not vocabulary.FLAG.search(token.folded_text)
-        for token in select_tokens(entry.line.tokens, TokenKind.TEXT)
+        for token in select_tokens(entry.line.tokens[:end], TokenKind.TEXT)
         if token.cell in label_cells
     )
     units = select_tokens(entry.tokens, TokenKind.UNIT)

@@ -265,11 +265,14 @@ def _merge_columns(columns: Sequence[Column]) -> list[Column]:
 
 def _merge_kinds(upper: Column, lower: Column, columns: Sequence[Column]) -> ColumnKind:
     # "Result" over "Range" heads the results, unless another column can: "Values" over "normal".
-    has_rival = any(
+    has_alternative = any(
         column is not upper and column.kind in (ColumnKind.RESULT, ColumnKind.UNKNOWN)
         for column in columns
     )
-    if (upper.kind, lower.kind) == (ColumnKind.RESULT, ColumnKind.REFERENCE) and not has_rival:
+    if (upper.kind, lower.kind) == (
+        ColumnKind.RESULT,
+        ColumnKind.REFERENCE,
+    ) and not has_alternative:
         return ColumnKind.RESULT
     kind = min(upper.kind, lower.kind)
     is_dated = _is_dated_result(upper) or _is_dated_result(lower)

@@ -48,7 +48,7 @@ class Layout:
             ):
                 return
             # A line such as "Lot: 1042" is part of the block, but its number is not a result.
-            if not any(other.has_single_number and other.marker is None for other in others):
+            if not any(other.has_non_range_number and other.marker is None for other in others):
                 yield BlockLine(line, tokens)
             previous = line
 
@@ -61,7 +61,7 @@ class Layout:
             has_value = bool(choose_inline_values(other, self.headers[other.line]))
             return has_value or other.marker is not entry.marker or is_repeated
         has_unit = bool(select_tokens(other.tokens, TokenKind.UNIT))
-        return other.has_single_number and (has_unit or bool(self.headers[other.line]))
+        return other.has_non_range_number and (has_unit or bool(self.headers[other.line]))
 
     def select_aligned_tokens(self, entry: Entry, line: Line) -> list[Token]:
         """Return the tokens of `line` that belong to `entry` and not to an entry beside it."""

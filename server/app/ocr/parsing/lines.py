@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from app.ocr.box import Box, merge_boxes
 from app.ocr.parsing.dates import DATE_PATTERNS
 from app.ocr.parsing.normalization import fold_text
+from app.ocr.parsing.numbers import COMPARATOR
 from app.ocr.parsing.side_panels import find_side_panels
 from app.ocr.parsing.tokens import Token, TokenKind, tokenize_cell
 from app.ocr.text import Cell
@@ -75,7 +76,9 @@ def _rejoin_cells(cells: Sequence[Cell]) -> list[Cell]:
 
 
 def _ends_with_comparator(cell: Cell) -> bool:
-    return fold_text(cell.words[-1].text) in ("<", ">", "<=", ">=")
+    return COMPARATOR.fullmatch(fold_text(cell.words[-1].text)) is not None or (
+        fold_text(cell.text).endswith(" than")
+    )
 
 
 def _splits_date(left: Cell, right: Cell) -> bool:

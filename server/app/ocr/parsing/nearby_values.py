@@ -174,14 +174,14 @@ def _choose_best_number(entry: Entry, rows: Sequence[Sequence[Token]]) -> ValueC
     if not scores:
         return None
     best = max(scores, key=scores.__getitem__)
-    has_rival = any(
+    has_alternative = any(
         score == scores[best]
         and choice.token.text != best.token.text
         and get_following_unit(choice.token, choice.row_tokens)
         == get_following_unit(best.token, best.row_tokens)
         for choice, score in scores.items()
     )
-    return replace(best, is_certain=scores[best] > 1 and not has_rival)
+    return replace(best, is_certain=scores[best] > 1 and not has_alternative)
 
 
 def _score_number(entry: Entry, choice: ValueChoice, candidates: Sequence[ValueChoice]) -> int:
@@ -199,17 +199,19 @@ def _score_number(entry: Entry, choice: ValueChoice, candidates: Sequence[ValueC
         + (2 if get_following_unit(token, tokens) else 0)
         + (2 if is_largest or _is_prominent(token, entry) else 0)
         + (1 if len(select_tokens(tokens, TokenKind.NUMBER)) == 1 else 0)
-        - (1 if token.text[0] in "<>" else 0)
+        - (1 if token.is_limit else 0)
     )
 
 
 def _score_caption_above(token: Token, row_above: Sequence[Token]) -> int:
-    """Penalize a number under a `Previous result` caption that has no number of its own."""
+    """Penalize a number under a `Previous` or `Normal range` caption that has no number."""
     if select_tokens(row_above, TokenKind.NUMBER, TokenKind.RANGE):
         return 0
     is_previous = any(
-        vocabulary.PREVIOUS.search(caption.folded_text)
-        and vocabulary.RESULT_HEADING.search(caption.folded_text)
+        (
+            vocabulary.PREVIOUS.search(caption.folded_text)
+            or vocabulary.GUIDE_TITLE.search(caption.folded_text)
+        )
         and caption.box.get_horizontal_overlap(token.box) > 0
         for caption in row_above
     )

@@ -8,8 +8,8 @@ CHINESE_CHARACTER = re.compile(r"[\u4e00-\u9fff]")
 _REPLACEMENTS = {
     **dict.fromkeys("\u2010\u2011\u2012\u2013\u2014\u2212", "-"),
     **dict.fromkeys("\u2018\u2019`", "'"),
-    **dict.fromkeys("\u2264\u2039\u00ab\u300a", "<"),
-    **dict.fromkeys("\u2265\u203a\u00bb\u300b", ">"),
+    **dict.fromkeys("\u2264\u2039\u00ab\u300a\u3008\u2266\u2a7d", "<"),
+    **dict.fromkeys("\u2265\u203a\u00bb\u300b\u3009\u2267\u2a7e", ">"),
     **dict.fromkeys("\u00b5\u03bc", "u"),
     **dict.fromkeys("\u00df\u03b2", "b"),
     "\u3002": ".",

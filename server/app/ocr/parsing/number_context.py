@@ -5,6 +5,7 @@ from collections.abc import Sequence
 
 from app.ocr.parsing import vocabulary
 from app.ocr.parsing.lines import get_preceding_text, select_tokens
+from app.ocr.parsing.normalization import fold_text
 from app.ocr.parsing.tokens import Token, TokenKind
 from app.ocr.parsing.units import parse_unit
 
@@ -20,8 +21,9 @@ def is_excluded_number(token: Token, tokens: Sequence[Token]) -> bool:
     """True if the text around `token` shows that it is not a result."""
     is_in_brackets = re.search(rf"[(\[] ?{re.escape(token.text)}[^()\[\]]*[)\]]", token.cell.text)
     following = tokens[tokens.index(token) + 1 :]
+    is_qualitative = vocabulary.QUALITATIVE_RESULT.search(fold_text(token.cell.text))
     return (
-        is_in_brackets is not None
+        (is_in_brackets is not None and not is_qualitative)
         or _has_threshold_suffix(token, following)
         or _is_misread_sign(token, following)
         or _has_excluding_caption(token, tokens)
@@ -60,14 +62,17 @@ def _has_excluding_caption(token: Token, tokens: Sequence[Token]) -> bool:
     return any(pattern.search(caption.folded_text) for pattern in _REFERENCE_CAPTIONS)
 
 
-def may_be_split(token: Token, tokens: Sequence[Token]) -> bool:
-    """True for a whole number right beside another, as `2 3` is for 2.3 without its point."""
-    return token.text.isdigit() and any(
+def may_be_fragment(token: Token, tokens: Sequence[Token]) -> bool:
+    """True if part of the number may lie outside `token`: `2 3` for 2.3, or `12S0` for 1250."""
+    words, text = " ".join(word.text for word in token.words), re.escape(token.text)
+    touches_letter = re.search(rf"[A-Za-z][-.,]?{text}|{text}[BIOSZilsz]\d*(?![A-Za-z/])", words)
+    touches_digits = token.text.isdigit() and any(
         other is not token
         and other.text.isdigit()
         and other.box.get_horizontal_overlap(token.box) > -token.box.height
         for other in tokens
     )
+    return touches_letter is not None or touches_digits
 
 
 def get_following_unit(token: Token, tokens: Sequence[Token]) -> str | None:
@@ -96,7 +101,7 @@ def is_followed_by_prose(value: Token, tokens: Sequence[Token]) -> bool:
     """True for a threshold in a note, such as `>25 IU/L: positive`."""
     following = select_tokens(tokens[tokens.index(value) :], TokenKind.TEXT)
     return any(
-        len(token.text.split()) >= 3 or (value.text[0] in "<>" and len(token.text) > 6)
+        len(token.text.split()) >= 3 or (value.is_limit and len(token.text) > 6)
         for token in following
         if token.cell is value.cell and not vocabulary.REFERENCE.search(token.folded_text)
     )

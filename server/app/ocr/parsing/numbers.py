@@ -10,7 +10,14 @@ from app.ocr.parsing.normalization import fold_text
 Comparator = Literal["<", ">"]
 DecimalMark = Literal[".", ","]
 
-_NUMBER = re.compile(r"(?P<comparator>[<>]|less than|(?:greater|more) than)?=?\s*(?P<digits>.*)")
+# Words that also occur in notes, such as "below", count only at the start of a cell.
+_LESS = r"<=?|less than|inf(?:\.|erieure?) a|menor (?:de|que|a)|kleiner(?: als)?|^(?:below|小于)"
+_GREATER = (
+    r">=?|(?:greater|more) than|sup(?:\.|erieure?) a|mayor (?:de|que|a)|grober(?: als)?"
+    r"|^(?:above|大于)"
+)
+COMPARATOR = re.compile(f"(?:{_LESS}|{_GREATER})")
+_NUMBER = re.compile(rf"(?:(?P<less>{_LESS})|(?P<greater>{_GREATER}))?\s*(?P<digits>.*)")
 _DIGIT_LOOKALIKES = str.maketrans("o@\u00a7li|]", "0051111", " '")
 _AMBIGUOUS_DIGITS = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
 _PLAIN_DIGITS = re.compile(r"(?:0|[1-9]\d*)(?:[.,]\d+)?|[.,]\d+")
@@ -49,9 +56,9 @@ def parse_number(text: str) -> PrintedNumber | None:
     digits = match["digits"].translate(_DIGIT_LOOKALIKES)
     if not (_PLAIN_DIGITS.fullmatch(digits) or _GROUPED_DIGITS.fullmatch(digits)):
         return None
-    if match["comparator"] is None:
-        return PrintedNumber(None, digits)
-    return PrintedNumber("<" if match["comparator"] in ("<", "less than") else ">", digits)
+    if match["less"]:
+        return PrintedNumber("<", digits)
+    return PrintedNumber(">" if match["greater"] else None, digits)
 
 
 def infer_decimal_mark(texts: Iterable[str]) -> DecimalMark | None:

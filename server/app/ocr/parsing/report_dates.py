@@ -1,5 +1,6 @@
 """Chooses among the dates that stand outside the rows and columns of the results."""
 
+from bisect import bisect_right
 from collections.abc import Sequence
 from dataclasses import dataclass
 
@@ -18,7 +19,7 @@ class DateChoice:
     is_certain: bool = True
 
 
-def find_free_dates(values: Sequence[ValueChoice], layout: Layout) -> dict[Token, DateRole]:
+def find_unbound_dates(values: Sequence[ValueChoice], layout: Layout) -> dict[Token, DateRole]:
     """Return the possible collection dates that belong to no single row or column."""
     value_tokens = {value.token for value in values}
     column_dates = {
@@ -31,7 +32,7 @@ def find_free_dates(values: Sequence[ValueChoice], layout: Layout) -> dict[Token
     collection_dates = [
         token for token, role in layout.date_roles.items() if role is DateRole.COLLECTION
     ]
-    free_dates: dict[Token, DateRole] = {}
+    unbound_dates: dict[Token, DateRole] = {}
     for line in layout.lines:
         for token in select_tokens(line.tokens, TokenKind.DATE):
             column = find_column(layout.headers[line], token.box)
@@ -51,23 +52,23 @@ def find_free_dates(values: Sequence[ValueChoice], layout: Layout) -> dict[Token
                 printed is not None and (printed.year is not None or "/" not in token.text)
             )
             if is_date and role is not DateRole.UNRELATED and not is_history and not is_bound:
-                free_dates[token] = role
-    return free_dates
+                unbound_dates[token] = role
+    return unbound_dates
 
 
 def choose_report_date(
-    label: Token, labels: Sequence[Token], free_dates: dict[Token, DateRole]
+    label: Token, labels: Sequence[Token], unbound_dates: dict[Token, DateRole]
 ) -> DateChoice | None:
     for role in (DateRole.COLLECTION, DateRole.TEST, DateRole.GENERIC, DateRole.UNKNOWN):
-        if dates := [token for token in free_dates if free_dates[token] is role]:
+        if dates := [token for token in unbound_dates if unbound_dates[token] is role]:
             choice = _choose_section_date(
                 label, labels, sorted(dates, key=lambda token: token.box.top)
             )
-            rivals = [token for token in free_dates if token not in dates]
+            alternatives = [token for token in unbound_dates if token not in dates]
             # A sample is collected before anything else is done with it.
             is_certain = role is DateRole.COLLECTION or (
                 role is not DateRole.UNKNOWN
-                and not any(_is_earlier(rival, choice.token) for rival in rivals)
+                and not any(_is_earlier(alternative, choice.token) for alternative in alternatives)
             )
             return DateChoice(choice.token, choice.is_certain and is_certain)
     return None
@@ -92,20 +93,22 @@ def _choose_section_date(label: Token, labels: Sequence[Token], dates: list[Toke
     if len({parse_date(token.text) for token in dates}) == 1:
         return DateChoice(dates[0])
 
+    label_tops = sorted(other.box.top for other in labels)
+
     def get_section_index(token: Token) -> int:
-        return sum(other.box.top <= token.box.center_y for other in labels)
+        return bisect_right(label_tops, token.box.center_y)
 
     has_leading_date = get_section_index(dates[0]) == 0
     has_trailing_date = get_section_index(dates[-1]) == len(labels)
     before = [token for token in dates if token.box.center_y < label.box.top]
     after = [token for token in dates if token not in before]
     nearest = before[-1] if before and (has_leading_date or not after) else after[0]
-    rivals = [
+    alternatives = [
         token
         for token in dates
         if get_section_index(token) == get_section_index(nearest)
         and parse_date(token.text) != parse_date(nearest.text)
     ]
-    for rival in rivals:
-        nearest = rival if _is_earlier(rival, nearest) else nearest
-    return DateChoice(nearest, has_leading_date != has_trailing_date and not rivals)
+    for alternative in alternatives:
+        nearest = alternative if _is_earlier(alternative, nearest) else nearest
+    return DateChoice(nearest, has_leading_date != has_trailing_date and not alternatives)

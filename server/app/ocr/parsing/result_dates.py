@@ -4,12 +4,12 @@ from collections.abc import Sequence
 
 from app.ocr.parsing import vocabulary
 from app.ocr.parsing.columns import DATE_KINDS, ColumnKind, Header, find_column
-from app.ocr.parsing.date_roles import DateRole, has_collection_caption
+from app.ocr.parsing.date_roles import DateRole, has_unread_collection_date
 from app.ocr.parsing.dates import parse_date
 from app.ocr.parsing.entries import Entry
 from app.ocr.parsing.layout import Layout
 from app.ocr.parsing.lines import select_tokens
-from app.ocr.parsing.report_dates import DateChoice, choose_report_date, find_free_dates
+from app.ocr.parsing.report_dates import DateChoice, choose_report_date, find_unbound_dates
 from app.ocr.parsing.tokens import Token, TokenKind
 from app.ocr.parsing.values import ValueChoice
 
@@ -22,34 +22,42 @@ def choose_dates(
         _find_own_date(value, layout.headers[entry.line], layout) for entry, value in results
     ]
     own_dates = _spread_centered_dates(results, own_dates, layout)
-    free_dates = find_free_dates([value for _, value in results], layout)
+    unbound_dates = find_unbound_dates([value for _, value in results], layout)
     labels = [entry.labels[0] for entry, _ in results]
-    has_collection_date = DateRole.COLLECTION in free_dates.values()
-    is_collection_date_unread = not has_collection_date and has_collection_caption(layout.lines)
+    is_collection_date_unread = has_unread_collection_date(layout.lines, layout.date_roles)
+    # Under a report-wide collection date, a row's date can be that of its analysis or history.
+    collection_dates = {
+        parse_date(token.text)
+        for token, role in unbound_dates.items()
+        if role is DateRole.COLLECTION
+    }
+    are_row_dates_confirmed = not collection_dates or (
+        all(own_dates)
+        and any(date and parse_date(date.token.text) in collection_dates for date in own_dates)
+    )
     choices: list[DateChoice | None] = []
     date_above: Token | None = None
     for (entry, value), own_date in zip(results, own_dates, strict=True):
         if own_date:
-            # A date on only some rows, under a report-wide one, can be that of a previous result.
-            is_stray = (
-                has_collection_date
-                and not all(own_dates)
-                and layout.date_roles[own_date.token] is not DateRole.COLLECTION
+            is_confirmed = are_row_dates_confirmed or (
+                layout.date_roles[own_date.token] is DateRole.COLLECTION
             )
-            choices.append(DateChoice(own_date.token, own_date.is_certain and not is_stray))
+            choices.append(DateChoice(own_date.token, own_date.is_certain and is_confirmed))
             date_above = None if value.column and value.column.date else own_date.token
-        elif date_above and not has_collection_date:
-            is_only_date = len({date.token for date in own_dates if date}) == 1 and not free_dates
+        elif date_above and not collection_dates:
+            is_only_date = (
+                len({date.token for date in own_dates if date}) == 1 and not unbound_dates
+            )
             is_certain = is_only_date or _has_blank_date_cell(entry, layout.headers[entry.line])
             choices.append(DateChoice(date_above, is_certain))
         else:
-            choice = choose_report_date(entry.labels[0], labels, free_dates)
+            choice = choose_report_date(entry.labels[0], labels, unbound_dates)
             # Where other rows have dates of their own, this row's may have been unreadable.
             is_doubtful = (
-                any(date and date.token not in free_dates for date in own_dates)
+                any(date and date.token not in unbound_dates for date in own_dates)
                 or _is_under_history_title(entry, layout)
                 or is_collection_date_unread
-                or (choice and _is_letter_date(choice.token, layout))
+                or (choice and _may_be_issue_date(choice.token, layout))
             )
             choices.append(
                 choice and DateChoice(choice.token, choice.is_certain and not is_doubtful)
@@ -106,7 +114,7 @@ def _find_own_date(value: ValueChoice, header: Header, layout: Layout) -> DateCh
         # A date after a second number is the date of that earlier result.
         between = select_tokens(tokens[value_index + 1 : tokens.index(token)], TokenKind.NUMBER)
         is_unrelated = (
-            any(number.text[0] not in "<>" for number in between)
+            any(not number.is_limit for number in between)
             or kind in (ColumnKind.PREVIOUS, ColumnKind.UNRELATED_DATE)
             or layout.date_roles[token] is DateRole.UNRELATED
         )
@@ -122,10 +130,11 @@ def _find_own_date(value: ValueChoice, header: Header, layout: Layout) -> DateCh
     return DateChoice(nearest, len({parse_date(token.text) for token in dates}) == 1)
 
 
-def _is_letter_date(token: Token, layout: Layout) -> bool:
-    """True for a date without a caption above a salutation."""
+def _may_be_issue_date(token: Token, layout: Layout) -> bool:
+    """True for a date without a caption at the top of a letter or a printed web page."""
     return layout.date_roles[token] is DateRole.GENERIC and any(
-        line.box.top > token.box.top and vocabulary.SALUTATION.search(line.tokens[0].folded_text)
+        line.box.top > token.box.top
+        and vocabulary.LETTER_OR_PRINTOUT.search(line.tokens[0].folded_text)
         for line in layout.lines
     )
 
@@ -133,7 +142,8 @@ def _is_letter_date(token: Token, layout: Layout) -> bool:
 def _is_under_history_title(entry: Entry, layout: Layout) -> bool:
     """True below a line such as `Previous results (01/02/2026)`."""
     return any(
-        [token.kind for token in line.tokens] == [TokenKind.TEXT, TokenKind.DATE]
+        len(line.tokens) <= 2
+        and line.box.left < entry.box.right
         and vocabulary.HISTORY_TITLE.search(line.tokens[0].folded_text)
         for line in layout.lines[: layout.lines.index(entry.line)]
     )

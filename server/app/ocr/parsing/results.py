@@ -12,12 +12,12 @@ from app.ocr.parsing.analytes import (
     has_unread_prefix,
     is_progesterone_initial,
 )
-from app.ocr.parsing.dates import PrintedDate, parse_date
+from app.ocr.parsing.dates import PrintedDate, may_be_misparsed, parse_date
 from app.ocr.parsing.entries import Entry
 from app.ocr.parsing.layout import Layout, build_layout
 from app.ocr.parsing.lines import Line, select_tokens
 from app.ocr.parsing.nearby_values import choose_nearby_values
-from app.ocr.parsing.number_context import get_following_unit, may_be_split
+from app.ocr.parsing.number_context import get_following_unit, may_be_fragment
 from app.ocr.parsing.report_dates import DateChoice
 from app.ocr.parsing.result_dates import choose_dates
 from app.ocr.parsing.result_units import find_unit
@@ -109,12 +109,14 @@ def _build_result(
     unit = find_unit(entry, value, layout)
     is_certain = (
         value.is_certain
-        and not entry.has_conflicting_labels
+        and not entry.is_marker_doubtful
         and not (marker is Marker.P4 and has_unread_prefix(entry.label))
-        and not may_be_split(value.token, value.row_tokens)
+        and not may_be_fragment(value.token, value.row_tokens)
         and not has_indirect_word(entry.label)
-        and not (value.token.text[0] in "<>" and _may_be_threshold(entry, layout))
+        and not (value.token.is_limit and _may_be_threshold(entry, layout))
     )
+    if date and may_be_misparsed(date.token.text):
+        date = replace(date, is_certain=False)
     unknown_label = entry.labels[0] if entry.marker is None else None
     return ParsedResult(marker, entry.label, value.token, unit, date, is_certain, unknown_label)
 
@@ -126,7 +128,7 @@ def _may_be_threshold(entry: Entry, layout: Layout) -> bool:
             return True
         numbers = select_tokens(line.tokens, TokenKind.NUMBER)
         has_marker = any(other.marker for other in layout.entries[line])
-        if not has_marker or any(number.text[0] not in "<>" for number in numbers):
+        if not has_marker or any(not number.is_limit for number in numbers):
             break
     return has_interpretation_word(entry.label)
 
@@ -135,20 +137,20 @@ def _is_remark(result: ParsedResult, entries: dict[ParsedResult, Entry]) -> bool
     """True for a threshold or a doubtful number in a note on a marker that has a better result."""
     if result.marker is Marker.OTHER:
         return False
-    rivals = [
+    alternatives = [
         other
         for other, entry in entries.items()
         if other.marker is result.marker
         and entry is not entries[result]
         and _get_printed_date(other) == _get_printed_date(result)
     ]
-    if not _has_unit(result) and any(map(_has_unit, rivals)):
+    if not _has_unit(result) and any(map(_has_unit, alternatives)):
         return True
-    is_doubtful = result.value.text[0] in "<>" or not result.is_layout_certain
+    is_doubtful = result.value.is_limit or not result.is_layout_certain
     return is_doubtful and any(
-        rival.value.box.center_y < result.value.box.top
-        and (_has_unit(rival) or not _has_unit(result))
-        for rival in rivals
+        alternative.value.box.center_y < result.value.box.top
+        and (_has_unit(alternative) or not _has_unit(result))
+        for alternative in alternatives
     )
 
 

@@ -10,6 +10,7 @@ _KEYWORDS = (
     "collection",
     "previous",
     "printed",
+    "prior",
     "received",
     "reference",
     "reported",
@@ -21,7 +22,7 @@ _KEYWORDS = (
 
 def correct_spelling(folded_text: str) -> str:
     """Replace each word that is one edit away from a keyword."""
-    return re.sub("[a-z]{6,}", _correct_word, folded_text)
+    return re.sub("[a-z]{5,}", _correct_word, folded_text)
 
 
 def _correct_word(word: re.Match[str]) -> str:

@@ -8,6 +8,7 @@ from enum import Enum, auto
 from app.ocr.box import Box, merge_boxes
 from app.ocr.parsing.dates import DATE_PATTERNS, YEARLESS_DATE_PATTERNS
 from app.ocr.parsing.normalization import CHINESE_CHARACTER, fold_text
+from app.ocr.parsing.numbers import COMPARATOR
 from app.ocr.parsing.units import resembles_unit
 from app.ocr.text import Cell, Word
 
@@ -34,9 +35,13 @@ class Token:
     def folded_text(self) -> str:
         return fold_text(self.text)
 
+    @property
+    def is_limit(self) -> bool:
+        """True for a number with a comparator."""
+        return COMPARATOR.match(self.folded_text) is not None
+
 
 _DIGITS = r"\d+(?:[.,]\d+)*"
-_COMPARATOR = r"(?:(?:[<>]=?|less than|greater than|more than) ?)"
 _TIME = re.compile(r"(?<![\d.,])[0-2]?\d[:h][0-5]\d(?::\d\d)?(?: ?[ap]m\b)?(?![\d.,]\d)")
 _UNIT_CANDIDATE = re.compile(
     r"(?<![a-z])(?:m[il1] u|[a-z][a-z1|!0]{0,5}|(?<![\d.,])[1|][ue]) ?/ ?[a-z1|!]{1,3}(?![a-z])"
@@ -48,7 +53,8 @@ _DESCRIPTIVE_DIGITS = re.compile(
     r"|(?<![\d.,])17(?: *[\w-][\w -]{0,16}(?=prog)|(?= ?- ?[a-z]))|[£€]2(?![.,]?\d)"
     r"|\b(?:day|cd|week|tag|jour|dia|page|gen|ca|note|aged?)[ -]?\d{1,3}(?:-\d+)?(?![.,]?\d)"
     rf"|(?<![\d.,]){_DIGITS}(?: ?- ?\d+)? ?"
-    r"(?:(?:st|nd|rd|th|years?|yrs?|months?|weeks?|wks?|days?|hours?|hrs?|[ap]m)\b|[岁周天楼号])"
+    r"(?:(?:st|nd|rd|th|years?|yrs?|months?|weeks?|wks?|days?|hours?|hrs?|[ap]m|dp\w+)\b"
+    r"|[岁周天楼号])"
 )
 _RANGE = re.compile(
     rf"(?<![a-z\d])(?:{_DIGITS}|o) ?(?:[-~]{{1,2}}|to|bis|a|\.\.+|[至一]) ?{_DIGITS}"
@@ -57,11 +63,13 @@ _GROUPED_NUMBER = r"[1-9]\d{0,2}(?:[ ']\d{3})+(?:[.,]\d+)?(?![\d.,])"
 # Some letters and signs are digits misread: o and @ for 0, l and i for 1, the section sign for 5.
 _NUMBER_START = r"(?:[o@\u00a7li|][.,]|[@\u00a7]|(?<![\w.])[.,])?\d"
 _NUMBER_REST = r"(?:[\d@\u00a7]|o(?![a-z])| ?[.,] ?(?=[\d@])|[.,]o\b)*"
+# Digits that touch a name are part of it, as in E2 and B12, unless a space was plainly lost.
+_UNSPACED_NUMBER_START = r"(?:(?<=[a-z])|(?<=[a-z]-))(?=\d+[.,]\d)|(?<=[a-z]{7})"
 _NUMBER = re.compile(
     # A cell of two digit groups is one number whose decimal mark was read as a space.
     r"^\d+ \d{1,2}$|[<>] ?[il|\]](?!\w)"
-    rf"|{_COMPARATOR}?(?<![a-z\d])(?<![a-z]-)(?:{_GROUPED_NUMBER}|{_NUMBER_START}{_NUMBER_REST})"
-    r"(?![a-z]{3}|\d)"
+    rf"|(?:{COMPARATOR.pattern} ?)?(?:(?<![a-z\d])(?<![a-z]-)|{_UNSPACED_NUMBER_START})"
+    rf"(?>{_GROUPED_NUMBER}|{_NUMBER_START}{_NUMBER_REST})(?:(?=high|low)|(?![a-z]{{3}}|\d))"
 )
 _MISREAD_ARROW = re.compile(r"(?<=[.,]\d) [147]$|(?<=[.,]\d\d) [147]$|(?<=[<>]\d) [147]$")
 _MASK = "\0"

@@ -57,10 +57,10 @@ def choose_inline_values(entry: Entry, header: Header) -> list[ValueChoice]:
     if choices := _choose_value_after_history(numbers, tokens):
         return choices
     # A bare limit such as "<5" beside an exact number is that number's reference range.
-    exact = [token for token in numbers if token.text[0] not in "<>"]
+    exact = [token for token in numbers if not token.is_limit]
     value = numbers[0] if not exact or get_following_unit(numbers[0], tokens) else exact[0]
     has_unit = get_following_unit(value, tokens) is not None
-    has_rival = any(
+    has_alternative = any(
         other is not value
         and not is_conversion(value, other, tokens)
         and not (has_unit and is_followed_by_date(other, tokens))
@@ -77,7 +77,7 @@ def choose_inline_values(entry: Entry, header: Header) -> list[ValueChoice]:
     )
     may_be_reference = not exact and not has_unit and (len(numbers) > 1 or follows_unit)
     is_doubtful = (
-        has_rival
+        has_alternative
         or may_be_reference
         or may_be_previous
         or is_outside_table
@@ -104,7 +104,7 @@ def _choose_leading_value(entry: Entry) -> list[ValueChoice]:
     if first.cell is entry.labels[0].cell or not get_following_unit(first, entry.tokens):
         return []
     # A leading "<5 IU/L" may be the reference range of a test without a result.
-    return [ValueChoice(first, entry.tokens, is_certain=first.text[0] not in "<>")]
+    return [ValueChoice(first, entry.tokens, is_certain=not first.is_limit)]
 
 
 def _choose_value_after_history(
@@ -144,7 +144,7 @@ def choose_column_values(tokens: Sequence[Token], header: Header) -> list[ValueC
     ]
     occupied = [columns[token] for token in numbers]
 
-    def is_placed_clearly(token: Token) -> bool:
+    def has_known_heading(token: Token) -> bool:
         heading = find_column(header, token.box)
         return heading is None or heading.kind is not ColumnKind.UNKNOWN
 
@@ -157,7 +157,7 @@ def choose_column_values(tokens: Sequence[Token], header: Header) -> list[ValueC
                 tokens,
                 column,
                 occupied.count(column) == 1
-                and is_placed_clearly(token)
+                and has_known_heading(token)
                 and not (column.date and has_undated),
             )
             for token, column in zip(numbers, occupied, strict=True)
@@ -166,7 +166,7 @@ def choose_column_values(tokens: Sequence[Token], header: Header) -> list[ValueC
         columns[other].unit or is_conversion(numbers[0], other, tokens) for other in numbers[1:]
     )
     return [
-        ValueChoice(token, tokens, columns[token], is_only_value and is_placed_clearly(token))
+        ValueChoice(token, tokens, columns[token], is_only_value and has_known_heading(token))
         for token in numbers[:1]
     ]
 

@@ -24,7 +24,7 @@ PREVIOUS = _compile(
     r"\b(?:prev\w*|prior|last(?! name)|earlier|histor\w+|change|delta|vorwert\w*|vorbefund\w*)\b",
     r"\b(?:anterio\w+|anterieur\w*|antecedent\w*|preceden\w+|vorige)\b",
     r"^(?:old|past|former|was)$|\b(?:old|past|former|baseline) (?:result|value|level)",
-    "上次|前次|前回|历史|上一次|既往",
+    "上次|[上前].结果|前次|前回|历史|上一次|既往",
 )
 REFERENCE = _compile(
     r"(?<!in )(?<!in)(?<!of )(?<!of)(?<!outside )\branges?\b",
@@ -41,7 +41,7 @@ GUIDE_TITLE = _compile(
     r"^\W*(?:(?:reference|expected|normal) \w+|interpret\w+(?: \w+)?|参考.{1,2})\W*$",
     r"^\W*(?:comments?|notes?)\W*$",
 )
-HISTORY_TITLE = _compile(r"^(?:previous|prior|earlier|past) (?:results|values)\b")
+HISTORY_TITLE = _compile(r"^(?:previous|prior|earlier|past) (?:results|values|tests)\b")
 LIMIT_CAPTION = _compile(r"\b(?:up to|max|min|median|from|between)\W*$")
 THRESHOLD_SUFFIX = _compile(
     r"^(?:or|and) (?:less|lower|below|more|greater|higher|above)|^以[上下]",
@@ -90,7 +90,9 @@ UNRELATED_DATE = _compile(
     "复诊|下次|预约|开单|医嘱|移植|取卵|发布|校准|效期",
     r"informe|emisi|impres|refert|报告|打印|审核|接收|签收|收样|申请|核收|末次|告[时日]",
 )
-SALUTATION = _compile(r"^(?:dear|to whom)\b")
+OTHER_OCCASION = _compile(r"\b(?:next|previous|prior|to be|collected (?:from|after))\b|下次|上次")
+LETTER_OR_PRINTOUT = _compile(r"^(?:dear|to whom|https?)\b")
+QUALIFIED_DATE = _compile(r"[a-z]{4} (?:date|time)|[\u4e00-\u9fff]{2}(?:日期|时间)")
 NEXT_VISIT = _compile(r"\bnext\b|appointment|复诊|下次")
 TEST_DATE = _compile(
     r"\b(?:test\w*|visit|service|dos|panel|labs?|blood\w*|specimen|samples?|exam\w*|obs|observ\w+)\b",
@@ -100,16 +102,20 @@ GENERIC_DATE = _compile(r"\b(?:dated?|datum|fecha|data|results?|day|today)\b|日
 
 INTERPRETATION = _compile(
     r"\b(?:above|below|over|under|between|exceed\w*|suggest\w*|indicat\w+|consistent|confirms?)\b",
-    r"\b(?:if|when|may|should|usually|typically|associated|considered|predict\w*|repeat|until)\b",
+    r"\b(?:if|when|may|should|usually|typically|associated|considered|predict\w*|until)\b",
+    r"\b(?:likely|poor|clinical|diagnosis|indication)\b",
+    r"repeat (?:in|on|after)|(?:please|to) repeat",
     r"^\W*(?:comments?|notes?)\b|\b(?:interpret\w+|doubl\w+|spricht|indique|indica|sugiere|hinweis)\b",
-    "建议|大于|小于|高于|低于|提示.|说明|备注",
+    "建议|大于|小于|高于|低于|提示.|说明|备注|诊断|病史",
 )
 DOSE = _compile(
     r"\b(?:doses?|dosage|trigger|inject\w*|tablets?|pessar\w+|patch\w*|valerate|daily|mg|mcg|oil)\b",
     r"tropin (?:al[fp]h?a|beta|delta)|\br-?h?(?:fsh|lh)\b|\b(?:gel|capsules?|vaginal\w*)\b",
     r"^\W*(?:[il1]u|units)\b(?!/)|\(iu\)|剂量|注射|戊酸|地屈|胶囊|凝胶|口服",
 )
+QUALITATIVE_RESULT = _compile(r"^(?:negative|positive|阴性|阳性) ?\(")
 NO_RESULT = _compile(
+    r"\bawait",
     r"pending|progress|to follow|cancel|not (?:done|performed|available)|insufficient|\btnp\b",
     r"\bqns\b|ha?emoly|folgt|en cours|pendiente|待查|未出",
     r"^\W*(?:n/?a|n/?d|nil|none|neg|pos|tba|阴性|阳性)\W*$",
@@ -141,6 +147,7 @@ REFERENCE_HEADING = _compile(
 )
 UNRELATED_DATE_HEADING = _compile(
     r"\b(?:reported|printed|received|registered|resulted|released|authori[sz]ed|verified)\b",
+    r"\b(?:tested|analy[sz]ed|completed)\b",
     r"\b(?:ordered|requested|issued|updated|(?:report|result|order|print) date|eingang)\b",
     "(?:报告|打印|审核|接收|申请)[时日]",
 )

@@ -47,7 +47,7 @@ def _join_labels(upper: Entry, lower: Entry) -> None:
         upper.marker = identify_analyte(upper.wrapped_label)
     is_translation = CHINESE_CHARACTER.search(upper.label) and lower.label.isascii()
     if is_translation and upper.marker is None and upper.has_number:
-        upper.marker, upper.has_conflicting_labels = lower.marker, True
+        upper.marker, upper.is_marker_doubtful = lower.marker, True
     lower_text = fold_text(lower.label)
     is_continuation = _CONTINUATION.match(lower_text) or vocabulary.METHOD.match(lower_text)
     if lower.marker is None and is_continuation:
@@ -56,7 +56,7 @@ def _join_labels(upper: Entry, lower: Entry) -> None:
         if holder.marker is None and (marker := identify_analyte(label)):
             holder.marker, holder.wrapped_label = marker, label
     elif lower.marker is None and _may_hold_result_of(lower, upper):
-        lower.marker, lower.has_conflicting_labels = upper.marker, True
+        lower.marker, lower.is_marker_doubtful = upper.marker, True
         lower.wrapped_label = f"{upper.label} {lower.label}"
 
 
