@@ -22,8 +22,8 @@ def test_number_cut_short_by_a_misread_digit_is_doubtful():
     assert describe_results("hCG    12S0    IU/L") == ["HCG 12 IU/L ?"]
 
 
-def test_first_digit_of_a_day_read_as_a_letter():
-    assert describe_results("Collected: l4/03/2026\nLH 5.1 IU/L") == ["LH 5.1 IU/L 2026-03-14"]
+def test_first_digit_of_a_day_read_as_a_letter_is_restored_and_doubtful():
+    assert describe_results("Collected: l4/03/2026\nLH 5.1 IU/L") == ["LH 5.1 IU/L 2026-03-14 ?"]
 
 
 @pytest.mark.parametrize("printed_date", ["1 4/03/2026", "2026-03-1S", "26-03-14"])

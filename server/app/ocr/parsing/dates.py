@@ -47,7 +47,7 @@ DATE_PATTERNS = tuple(
         rf"(?P<day>[0-3@o]?\d)[.,] ?(?P<month>[0-3@o]?\d)[.,] ?{_FULL_YEAR}",
         rf"(?P<first>[0-3]\d) (?P<second>[0-3]\d) {_FULL_YEAR}",
         r"(?P<day>[0-3]\d)\.(?P<month>[01]\d)\.(?P<year>\d\d)",
-        r"(?P<day>[0-3]?\d)\.(?P<month>[01]?\d)\.(?P<year>[23]\d)",
+        r"(?P<day>[0-3]?\d)\.(?P<month>1[0-2]|0?[1-9])\.(?P<year>[23]\d)",
         rf"{_DAY}(?: de | of |[-/. ]{{0,2}}){_MONTH}(?: de |[-/,' ]{{0,2}}){_YEAR}",
         rf"(?<![a-z]){_MONTH}[-/ ]?{_DAY}[-/,. ]{{1,2}}{_FULL_YEAR}",
         rf"(?<![a-z]){_MONTH} {_DAY},? '{_YEAR}",
