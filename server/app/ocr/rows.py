@@ -18,17 +18,14 @@ from app.ocr.parsing.numbers import Comparator, PrintedNumber, parse_number
 from app.ocr.parsing.results import ParsedResult
 from app.ocr.parsing.tokens import Token
 from app.ocr.parsing.units import match_unit, parse_unit
-from app.ocr.recognition.verification import may_hide_decimal_mark, verify_token
+from app.ocr.recognition.number_shapes import may_hide_decimal_mark
+from app.ocr.recognition.verification import verify_token
 from app.ocr.schemas import FLAG_THRESHOLD, OcrRow
 
 MAX_CONFIDENCE = 0.99
 DOUBTFUL_CONFIDENCE = 0.6
 MISSING_CONFIDENCE = 0.5
 IMPLAUSIBLE_CONFIDENCE = 0.3
-
-
-DECIMAL_MARKERS = (Marker.LH, Marker.FSH, Marker.P4, Marker.AMH)
-"""Laboratories usually print these with decimals."""
 
 
 def build_rows(
@@ -135,10 +132,9 @@ def _is_format_certain(
         return False
     if re.search(r"\d ?[.,]", result.value.text) or result.value.text[0] in "<>":
         return True
-    is_usually_decimal = result.marker in DECIMAL_MARKERS and value >= 10 and value.is_integer()
-    return result.value.text[0] not in ".," and not (
-        is_usually_decimal and may_hide_decimal_mark(image, result.value)
-    )
+    if result.value.text[0] in ".,":
+        return False
+    return value < 10 or not value.is_integer() or not may_hide_decimal_mark(image, result.value)
 
 
 def _read_date(image: MatLike, token: Token, conventions: Conventions) -> tuple[date | None, float]:

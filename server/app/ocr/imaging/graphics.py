@@ -1,6 +1,7 @@
-"""Finds the ink that is not text: table rules, dotted leaders, and outlines around values."""
+"""Finds the ink that is not text: table rules, dotted leaders, outlines and arrows."""
 
 import cv2
+import numpy as np
 from cv2.typing import MatLike, Rect
 
 from app.ocr.box import Box
@@ -22,6 +23,30 @@ def find_graphics(ink: MatLike, text_height: float) -> MatLike:
         corners = (dot.left - 2, dot.top - 2), (dot.right + 1, dot.bottom + 1)
         cv2.rectangle(graphics, *corners, 255, cv2.FILLED)
     return graphics
+
+
+def is_arrow(shape: MatLike) -> bool:
+    """True if the mask `shape` is an arrow or a solid triangle that points up or down."""
+    return any(_is_up_arrow(rows) or _is_up_triangle(rows) for rows in (shape, shape[::-1]))
+
+
+def _is_up_arrow(shape: MatLike) -> bool:
+    """True for a thin, centred shaft under a head that narrows to a tip."""
+    height, width = shape.shape
+    lefts, rights = (np.argmax(rows > 0, axis=1) for rows in (shape, shape[:, ::-1]))
+    margins = np.minimum(lefts, rights)
+    return bool(
+        width < 0.9 * height
+        and np.abs(lefts - rights).max() <= max(2, 0.25 * width)
+        and min(margins[0], margins[int(0.55 * height) :].min()) >= max(2, 0.2 * width)
+    )
+
+
+def _is_up_triangle(shape: MatLike) -> bool:
+    height, width = shape.shape
+    offsets = np.abs(np.linspace(-1, 1, width))
+    triangle = offsets <= np.linspace(0.1, 1.1, height)[:, np.newaxis]
+    return 0.8 < width / height < 1.5 and bool(np.mean(triangle == (shape > 0)) > 0.9)
 
 
 def _find_rules(ink: MatLike, rectangles: list[Rect], text_height: float) -> MatLike:

@@ -9,6 +9,7 @@ import numpy as np
 from cv2.typing import MatLike
 
 from app.ocr.box import Box, merge_boxes
+from app.ocr.imaging.graphics import is_arrow
 from app.ocr.imaging.ink import find_components
 
 MAX_GAP_IN_TEXT_HEIGHTS = 1.2
@@ -18,8 +19,25 @@ def find_segments(ink: MatLike, text_height: float) -> list[Box]:
     components = [box for box in find_components(ink) if _is_text_shaped(box, text_height)]
     groups = _attach_fragments(_group_components(components, ink.shape, text_height), text_height)
     return [
-        merge_boxes(part) for group in groups for part in _split_at_size_changes(group, text_height)
+        merge_boxes(glyphs)
+        for group in groups
+        for part in _split_at_size_changes(group, text_height)
+        if (glyphs := _trim_arrows(part, ink, text_height))
     ]
+
+
+def _trim_arrows(components: list[Box], ink: MatLike, text_height: float) -> list[Box]:
+    """Drop a high or low arrow at either end, which otherwise reads as 1, 4 or 7."""
+    glyphs = sorted(components, key=lambda box: box.left)
+    for end, neighbour in ((0, 1), (-1, -2)):
+        if not glyphs:
+            break
+        box = glyphs[end]
+        gap = -box.get_horizontal_overlap(glyphs[neighbour]) if len(glyphs) > 1 else math.inf
+        shape = ink[box.top : box.bottom, box.left : box.right]
+        if gap > 0.25 * text_height and box.height > 0.45 * text_height and is_arrow(shape):
+            del glyphs[end]
+    return glyphs
 
 
 def _group_components(

@@ -8,6 +8,7 @@ from cv2.typing import MatLike
 from numpy.typing import NDArray
 
 from app.ocr.box import Box
+from app.ocr.imaging.graphics import is_arrow
 from app.ocr.imaging.ink import find_components
 
 MAX_SPREAD_SHAPE_COUNT = 16
@@ -41,18 +42,9 @@ def _erase_arrows(image: MatLike, text_height: int) -> MatLike:
     result = image.copy()
     for box in (glyphs[0], glyphs[-1]) if len(glyphs) > 1 else ():
         shape = ink[box.top : box.bottom, box.left : box.right]
-        if _is_up_arrow(shape) or _is_up_arrow(shape[::-1]):
+        if is_arrow(shape):
             result[:, max(0, box.left - 2) : box.right + 2] = 255
     return result
-
-
-def _is_up_arrow(shape: MatLike) -> bool:
-    """True for a thin, centred shaft under a head that narrows to a tip."""
-    height, width = shape.shape
-    shaft = np.flatnonzero(shape[int(0.55 * height) :].any(axis=0))
-    overhang = min(shaft[0], width - 1 - shaft[-1])
-    is_pointed = np.count_nonzero(shape[1]) < 0.6 * width
-    return bool(overhang >= max(2, 0.2 * width) and is_pointed and width < 0.7 * height)
 
 
 def _hollow_zeros(image: MatLike, text_height: int) -> MatLike:

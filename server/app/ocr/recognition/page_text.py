@@ -53,10 +53,12 @@ def read_page(page: Page) -> tuple[Page, list[Cell]]:
         language = Language.CHINESE if is_chinese_first else Language.ENGLISH
         is_probed = language is probe.language and index in probe.readings
         cell = probe.readings[index] if is_probed else read_once(page.image, box, language)
-        if is_chinese or stroke_count >= CLEARLY_CHINESE_STROKE_COUNT:
-            cells.append(improve_bilingual_reading(page.image, box, cell, language))
+        is_dense = stroke_count >= CLEARLY_CHINESE_STROKE_COUNT and box.width > 1.5 * box.height
+        if is_chinese or is_dense:
+            cell = improve_bilingual_reading(page.image, box, cell, language, is_dense=is_dense)
         else:
-            cells.append(improve_english_reading(page.image, box, cell))
+            cell = improve_english_reading(page.image, box, cell)
+        cells.append(cell)
     return page, [cell for cell in cells if cell]
 
 

@@ -1,5 +1,6 @@
 """Reads one region of a page, under one of several renderings that fail in different ways."""
 
+import re
 from dataclasses import dataclass
 
 import cv2
@@ -26,8 +27,12 @@ class Rendering:
     gamma: float = 1.0
     """Above 1 thickens strokes; below 1 thins them."""
     sharpening: float = 1.5
+    smoothing: float = 0
+    """The blur before sharpening, in text heights. It keeps sharpening from amplifying noise."""
     cleans_digits: bool = False
     spreads_glyphs: bool = False
+    is_repeated: bool = False
+    """Copies side by side give a lone character the line that Tesseract needs to size it."""
 
 
 def read_region(image: MatLike, box: Box, rendering: Rendering) -> Cell | None:
@@ -35,6 +40,8 @@ def read_region(image: MatLike, box: Box, rendering: Rendering) -> Cell | None:
     left = max(0, box.left - CROP_MARGIN)
     scale_x = rendering.height / box.height * rendering.stretch
     rendered = render_region(image, box, rendering)
+    if rendering.is_repeated:
+        return _read_copies(rendered, box, rendering)
 
     def convert_x(x: int) -> int:
         return min(max(round(left + (x - BORDER_WIDTH) / scale_x), box.left), box.right)
@@ -50,6 +57,15 @@ def read_region(image: MatLike, box: Box, rendering: Rendering) -> Cell | None:
     return Cell(words) if words else None
 
 
+def _read_copies(rendered: MatLike, box: Box, rendering: Rendering) -> Cell | None:
+    """Return None unless every copy of `rendered` reads the same."""
+    inner = rendered[:, BORDER_WIDTH:-BORDER_WIDTH]
+    line = np.hstack([rendered[:, :-BORDER_WIDTH], inner, rendered[:, BORDER_WIDTH:]])
+    words = recognize_line(line, rendering.language, rendering.mode)
+    match = re.fullmatch(r"(.+)\1\1", "".join(word.text for word in words))
+    return match and Cell((Word(match[1], box, min(word.confidence for word in words)),))
+
+
 def render_region(image: MatLike, box: Box, rendering: Rendering) -> MatLike:
     """Return `box` as black text on white, with a border."""
     left, top = max(0, box.left - CROP_MARGIN), max(0, box.top - CROP_MARGIN)
@@ -59,6 +75,8 @@ def render_region(image: MatLike, box: Box, rendering: Rendering) -> MatLike:
     size = (max(1, round(crop.shape[1] * scale_x)), max(1, round(crop.shape[0] * scale_y)))
     interpolation = cv2.INTER_CUBIC if scale_y >= 1 else cv2.INTER_AREA
     scaled = cv2.resize(crop, size, interpolation=interpolation)
+    if rendering.smoothing:
+        scaled = cv2.GaussianBlur(scaled, (0, 0), rendering.height * rendering.smoothing)
     if rendering.sharpening:
         blurred = cv2.GaussianBlur(scaled, (0, 0), rendering.height / 14)
         scaled = cv2.addWeighted(

@@ -8,6 +8,7 @@ import cv2
 import numpy as np
 from cv2.typing import MatLike
 from rapidfuzz import fuzz
+from rapidfuzz.distance import Levenshtein
 
 from app.ocr.box import Box, merge_boxes
 from app.ocr.parsing.normalization import CHINESE_CHARACTER, fold_text
@@ -17,11 +18,10 @@ from app.ocr.text import Cell, Word
 
 SAMPLE_HEIGHT = 32
 LATIN_RENDERING = Rendering(height=30, stretch=0.9)
-MIN_TRUSTED_CONFIDENCE = 0.92
 MIN_RUN_SIMILARITY = 55
 # The Chinese model reads the "/L" of a unit as one of these characters.
 _LATIN_RUN = re.compile(
-    r"(?:[^\u4e00-\u9fff]|(?<=[A-Za-z\d/])[儿几凡作](?![\u4e00-\u9fff]))+", re.ASCII
+    r"[A-Za-z\d(<>\[](?:[^\u4e00-\u9fff]|(?<=[A-Za-z\d/])[儿几凡作](?![\u4e00-\u9fff]))*"
 )
 
 
@@ -52,15 +52,20 @@ def reread_latin_runs(image: MatLike, segment: Box, cell: Cell) -> Cell:
     index = 0
     for match in _LATIN_RUN.finditer(text):
         run = list(_slice_words(cell.words, *match.span()))
-        is_doubtful = any(
-            word.confidence < MIN_TRUSTED_CONFIDENCE or CHINESE_CHARACTER.search(word.text)
-            for word in run
-        )
-        may_matter = re.search(r"[A-Za-z]\W*\w|\d.{6}", match[0])
-        if is_doubtful and may_matter and (replacement := _reread_run(image, segment, run)):
+        if _is_doubtful(run, match[0]) and (replacement := _reread_run(image, segment, run)):
             words += [*_slice_words(cell.words, index, match.start()), *replacement]
             index = match.end()
     return Cell((*words, *_slice_words(cell.words, index, len(text))))
+
+
+def _is_doubtful(run: Sequence[Word], text: str) -> bool:
+    """The Chinese model reads digits better than it reads letters."""
+    confidence = min(word.confidence for word in run)
+    if CHINESE_CHARACTER.search(text):
+        return True
+    if re.search(r"[A-Za-z]\W*\w", text):
+        return confidence < 0.92
+    return len(text) >= 7 and confidence < 0.75
 
 
 def _reread_run(image: MatLike, segment: Box, run: Sequence[Word]) -> list[Word]:
@@ -83,8 +88,9 @@ def _reread_run(image: MatLike, segment: Box, run: Sequence[Word]) -> list[Word]
     unit_ends = set(compress(ends, (resembles_unit(word.text) for word in english.words)))
 
     def score_span(span: tuple[int, int]) -> float:
-        bonus = 12 * len(boundaries & set(span)) + 15 * (span[1] in unit_ends)
-        return fuzz.ratio(original, text[slice(*span)]) + bonus
+        start, end = span
+        bonus = 0.9 * (start in boundaries) + 1.5 * (end in boundaries) + 2 * (end in unit_ends)
+        return bonus - Levenshtein.distance(original, text[start:end])
 
     best = max(spans, key=score_span, default=(0, 0))
     if fuzz.ratio(original, text[slice(*best)]) < MIN_RUN_SIMILARITY:

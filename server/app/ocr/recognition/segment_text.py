@@ -18,19 +18,21 @@ from app.ocr.recognition.tesseract import Language, SegmentationMode
 from app.ocr.text import Cell
 
 # Recognition time is proportional to the rendered width.
-ENGLISH = Rendering()
-ENGLISH_CONDENSED = Rendering(height=24, stretch=0.76)
+ENGLISH = Rendering(sharpening=5, smoothing=0.05)
+ENGLISH_REPEATED = Rendering(sharpening=5, smoothing=0.05, is_repeated=True)
+ENGLISH_CONDENSED = Rendering(height=24, stretch=0.76, sharpening=3, smoothing=0.03)
 CHINESE = Rendering(Language.CHINESE, height=26, stretch=0.85, sharpening=0.7)
 ENGLISH_RETRIES = (
-    Rendering(height=44, sharpening=2.5, spreads_glyphs=True),
-    Rendering(height=40, sharpening=0),
+    Rendering(height=40, stretch=1.1),
+    Rendering(height=44, sharpening=6, smoothing=0.055, spreads_glyphs=True),
     Rendering(mode=SegmentationMode.RAW_LINE),
 )
-FULL_WIDTH_RETRY = Rendering(height=34)
+FULL_WIDTH_RETRY = Rendering(height=36, sharpening=5, smoothing=0.045)
 CHINESE_RETRIES = (
     Rendering(Language.CHINESE, height=44, gamma=0.7, sharpening=2),
     Rendering(Language.CHINESE, SegmentationMode.RAW_LINE, sharpening=0),
 )
+MAX_REPEATED_ASPECT_RATIO = 1.0
 MIN_CONDENSED_ASPECT_RATIO = 4.5
 MAX_RETRIED_ASPECT_RATIO = 12
 LEGIBLE_SCORE = 0.6
@@ -39,6 +41,8 @@ LEGIBLE_SCORE = 0.6
 def read_once(image: MatLike, box: Box, language: Language) -> Cell | None:
     if language is Language.CHINESE:
         return read_region(image, box, CHINESE)
+    if box.width < MAX_REPEATED_ASPECT_RATIO * box.height:
+        return read_region(image, box, ENGLISH_REPEATED)
     is_long = box.width > MIN_CONDENSED_ASPECT_RATIO * box.height
     return read_spaced_region(image, box, ENGLISH_CONDENSED if is_long else ENGLISH)
 
@@ -58,38 +62,38 @@ def improve_english_reading(image: MatLike, box: Box, cell: Cell | None) -> Cell
 
 
 def improve_bilingual_reading(
-    image: MatLike, box: Box, cell: Cell | None, language: Language
+    image: MatLike, box: Box, cell: Cell | None, language: Language, *, is_dense: bool
 ) -> Cell | None:
     """Prefer the Chinese model for characters, and the English one for digits and units.
 
-    `cell` is the first reading, by the model for `language`.
+    `cell` is the first reading, by the model for `language`. `is_dense` means that the segment
+    has too many strokes for Latin text.
     """
-    if language is Language.CHINESE and cell and count_chinese_characters(cell) >= 2:
-        chinese = _retry_chinese(image, box, cell)
-        return chinese and reread_latin_runs(image, box, chinese)
-    english = cell if language is Language.ENGLISH else read_once(image, box, Language.ENGLISH)
-    if language is Language.ENGLISH and english and _is_plainly_latin(english):
-        return english
+    if language is Language.ENGLISH and cell and _is_plainly_latin(cell):
+        return cell
     chinese = cell if language is Language.CHINESE else read_once(image, box, Language.CHINESE)
-    has_characters = chinese is not None and len(CHINESE_CHARACTER.findall(chinese.text)) >= 2
-    if english and not has_characters and _is_plainly_latin(english):
-        return english
-    if has_characters or language is Language.CHINESE:
+    if _has_characters(chinese, 2) or (is_dense and language is Language.CHINESE):
         chinese = _retry_chinese(image, box, chinese)
-    # An arrow beside a number is read as a character or two, at the cost of the number.
-    has_number = english is not None and re.search(r"^[<>]? ?\d+[.,]?\d", english.text)
     if chinese and (
-        count_chinese_characters(chinese) >= 2
-        or score_cell(chinese) == 1
-        or (len(CHINESE_CHARACTER.findall(chinese.text)) >= 2 and not has_number)
+        count_chinese_characters(chinese) >= 2 or (is_dense and _has_characters(chinese, 1))
     ):
         return reread_latin_runs(image, box, chinese)
-    # The Chinese model reads "/L" and "1" as characters.
+
+    english = cell if language is Language.ENGLISH else read_once(image, box, Language.ENGLISH)
+    # The Chinese model reads "/L", "1" and an arrow as characters, at the cost of the number.
     if english and _is_measurement(english):
         return english
-    if chinese and count_chinese_characters(chinese) and score_cell(chinese) > score_cell(english):
+    has_number = english is not None and re.search(r"^[<>]? ?\d+[.,]?\d", english.text)
+    if chinese and (
+        (_has_characters(chinese, 2) and not has_number)
+        or (count_chinese_characters(chinese) and score_cell(chinese) > score_cell(english))
+    ):
         return reread_latin_runs(image, box, chinese)
-    return improve_english_reading(image, box, english or chinese)
+    return improve_english_reading(image, box, max(english, chinese, key=score_cell))
+
+
+def _has_characters(cell: Cell | None, min_count: int) -> bool:
+    return cell is not None and len(CHINESE_CHARACTER.findall(cell.text)) >= min_count
 
 
 def _retry_chinese(image: MatLike, box: Box, cell: Cell | None) -> Cell | None:
@@ -141,7 +145,9 @@ def count_chinese_characters(cell: Cell | None) -> int:
 
 
 def _has_broken_date(cell: Cell) -> bool:
-    has_date_shape = re.search(r"\d\S?/\S*\d\d|[-./]20\d\d\b|\b20\d\d[-./]", cell.text)
+    has_date_shape = re.search(
+        r"\d\S?/\S*\d\d|[-./]20\d\d\b|\b20\d\d[-./]|\d{4} ?年 ?\d", cell.text
+    )
     return has_date_shape is not None and parse_date(cell.text) is None
 
 

@@ -1,13 +1,14 @@
-"""Restores the space between a number and its unit, without which `5.1 IU/L` reads as `5.11U/L`."""
+"""Locates words by the gaps in the image, since Tesseract loses spaces and misplaces boxes."""
 
 import re
+from collections.abc import Sequence
 from dataclasses import replace
 from itertools import pairwise
 
 import numpy as np
 from cv2.typing import MatLike
 
-from app.ocr.box import Box
+from app.ocr.box import Box, merge_boxes
 from app.ocr.parsing.numbers import parse_number
 from app.ocr.parsing.units import parse_unit, resembles_unit
 from app.ocr.recognition.rendering import Rendering, read_region
@@ -18,19 +19,37 @@ _JOINED_UNIT = re.compile(
 )
 
 
-def find_gaps(image: MatLike, box: Box) -> list[tuple[int, int]]:
-    """Return the start and end of each run of blank pixel columns inside `box`."""
-    columns = (np.flatnonzero(find_ink(image, box).any(axis=0)) + box.left).tolist()
-    return [(start + 1, end) for start, end in pairwise(columns) if end - start > 1]
+def find_word_bounds(image: MatLike, words: Sequence[Word], cell: Cell) -> Box:
+    """Return the box of `words`, cut at the widest nearby gaps and fitted to their own height."""
+    cell_box, box = cell.box, merge_boxes(word.box for word in words)
+    if len(words) == len(cell.words):
+        return cell_box
+    ink, gaps = _find_ink(image, cell_box), _find_gaps(image, cell_box)
 
+    def find_widest_gap(min_x: float, max_x: float) -> tuple[int, int] | None:
+        nearby = [(start, end) for start, end in gaps if end >= min_x and start <= max_x]
+        return max(nearby, key=lambda gap: gap[1] - gap[0], default=None)
 
-def find_ink(image: MatLike, box: Box) -> MatLike:
-    pixels = image[box.top : box.bottom, box.left : box.right]
-    return (pixels <= (int(pixels.min()) + 255) // 2).astype(np.uint8)
+    left, right = cell_box.left, cell_box.right
+    if words[0] is not cell.words[0]:
+        gap = find_widest_gap(box.left - 1.5 * box.height, box.left + 0.3 * box.height)
+        left = gap[1] if gap else left
+    if words[-1] is not cell.words[-1]:
+        gap = find_widest_gap(box.right - 0.3 * box.height, box.right + 1.5 * box.height)
+        right = gap[0] if gap else right
+    rows = np.flatnonzero(ink[:, left - cell_box.left : right - cell_box.left].any(axis=1))
+    if len(rows) < 0.4 * box.height:
+        return cell_box
+    return Box(
+        left,
+        cell_box.top + max(0, int(rows[0]) - 1),
+        right,
+        min(cell_box.bottom, cell_box.top + int(rows[-1]) + 2),
+    )
 
 
 def read_spaced_region(image: MatLike, box: Box, rendering: Rendering) -> Cell | None:
-    """Like `read_region`, but a unit joined to the text before it is read apart from that text."""
+    """Like `read_region`, but `5.11U/L` is read again in two parts, as `5.1` and `IU/L`."""
     cell = read_region(image, box, rendering)
     if cell is None:
         return None
@@ -47,7 +66,7 @@ def _separate_unit(
     box, rendering = word.box, replace(rendering, stretch=1)
     gaps = [
         (start, end)
-        for start, end in find_gaps(image, segment)
+        for start, end in _find_gaps(image, segment)
         if start > box.left + 0.15 * box.height and end < box.right - box.height
     ]
     for start, end in sorted(gaps, key=lambda gap: gap[0] - gap[1])[:2]:
@@ -57,3 +76,14 @@ def _separate_unit(
             if number and parse_number(number.text):
                 return number.words + unit.words
     return (word,)
+
+
+def _find_gaps(image: MatLike, box: Box) -> list[tuple[int, int]]:
+    """Return the start and end of each run of blank pixel columns inside `box`."""
+    columns = (np.flatnonzero(_find_ink(image, box).any(axis=0)) + box.left).tolist()
+    return [(start + 1, end) for start, end in pairwise(columns) if end - start > 1]
+
+
+def _find_ink(image: MatLike, box: Box) -> MatLike:
+    pixels = image[box.top : box.bottom, box.left : box.right]
+    return (pixels <= (int(pixels.min()) + 255) // 2).astype(np.uint8)

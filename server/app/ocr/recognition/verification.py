@@ -6,30 +6,26 @@ from collections.abc import Callable, Hashable, Sequence
 from dataclasses import dataclass, replace
 from typing import Generic, TypeVar
 
-import numpy as np
 from cv2.typing import MatLike
 
-from app.ocr.box import Box, merge_boxes
 from app.ocr.parsing.normalization import CHINESE_CHARACTER
 from app.ocr.parsing.tokens import Token, TokenKind, tokenize_cell
-from app.ocr.recognition.digits import has_comparator, has_decimal_mark, has_room_for_decimal_mark
-from app.ocr.recognition.rendering import Rendering, render_region
-from app.ocr.recognition.spacing import find_gaps, find_ink, read_spaced_region
-from app.ocr.recognition.tesseract import Language, SegmentationMode
+from app.ocr.recognition.number_shapes import measure_number
+from app.ocr.recognition.rendering import Rendering
+from app.ocr.recognition.spacing import find_word_bounds, read_spaced_region
+from app.ocr.recognition.tesseract import Language
 
 Value = TypeVar("Value", bound=Hashable)
 
 MAX_WHOLE_CELL_ASPECT_RATIO = 12
-MIN_TOTAL_WEIGHT = 2.5
+MIN_TOTAL_WEIGHT = 5
 """A token that few renderings can read at all gets low agreement."""
 OMISSION_WEIGHT = 0.35
 CONTRADICTED_WEIGHT = 0.1
-"""For a reading that lacks a decimal mark or a comparator which is plainly in the image."""
-MIN_UNANIMOUS_WEIGHT = 1.07
+"""For a reading that lacks a decimal mark, a comparator or a digit which is plainly in the image."""
+MIN_UNANIMOUS_WEIGHT = 1.14
 """The mean weight at which identical readings need no further witness."""
 MIN_CONFIRMING_CONFIDENCE = 0.9
-SHAPE_RENDERING = Rendering(height=48, sharpening=2.5)
-SIGN_RENDERING = Rendering(sharpening=1)
 
 
 @dataclass(frozen=True, slots=True)
@@ -40,16 +36,19 @@ class Witness:
     """Tesseract's word boxes sometimes clip a digit, so some witnesses do not rely on them."""
 
 
-SECOND_WITNESS = Witness(Rendering(height=44, sharpening=3, cleans_digits=True), is_whole_cell=True)
-THIRD_WITNESS = Witness(Rendering(stretch=1.12, sharpening=2.5, cleans_digits=True))
+SHARP = Rendering(height=44, sharpening=3, cleans_digits=True)
+SMOOTH = Rendering(sharpening=6, smoothing=0.055, cleans_digits=True)
+# Unsmoothed, it is unsure of small or noisy digits, which then go to the other witnesses.
+SECOND_WITNESS = Witness(SHARP, is_whole_cell=True)
+THIRD_WITNESS = Witness(replace(SMOOTH, stretch=1.12, gamma=1.3))
 TIE_BREAKING_WITNESSES = (
-    Witness(Rendering(height=38, gamma=0.7, sharpening=3, cleans_digits=True)),
-    Witness(Rendering(height=44, sharpening=2.5, cleans_digits=True, spreads_glyphs=True)),
-    Witness(Rendering(stretch=1.2, sharpening=0, cleans_digits=True), is_whole_cell=True),
-    Witness(Rendering(height=36, gamma=1.4, sharpening=3, cleans_digits=True)),
-    Witness(Rendering(mode=SegmentationMode.RAW_LINE, stretch=1.15, cleans_digits=True), 0.6),
+    Witness(replace(SMOOTH, height=44), is_whole_cell=True),
+    Witness(replace(SMOOTH, height=38, gamma=0.7)),
+    Witness(replace(SMOOTH, height=44, smoothing=0.04, spreads_glyphs=True)),
+    Witness(replace(SHARP, height=32, stretch=1.2, sharpening=0), is_whole_cell=True),
+    Witness(replace(SMOOTH, height=26, stretch=1.1, sharpening=10, smoothing=0.065)),
     # The Chinese model is less accurate on digits, but its mistakes are independent.
-    Witness(Rendering(Language.CHINESE, sharpening=0, cleans_digits=True), 0.6, is_whole_cell=True),
+    Witness(replace(SMOOTH, language=Language.CHINESE, sharpening=4), 0.6, is_whole_cell=True),
 )
 
 
@@ -71,25 +70,22 @@ def verify_token(
     image: MatLike, token: Token, parse: Callable[[str], Value | None]
 ) -> Verdict[Value] | None:
     """Return the value that most readings of `token` parse to, or None if none parses."""
-    is_number = token.kind is TokenKind.NUMBER
-    second_reading = _reread_token(image, token, SECOND_WITNESS)
-    has_sign = is_number and _is_preceded_by_comparator(image, token)
-    is_confirmed = _is_confirmed(token, second_reading) and (not has_sign or token.text[0] in "<>")
-    if is_confirmed and (value := parse(token.text)) is not None:
-        return Verdict(value, 1)
-
-    has_mark = is_number and has_decimal_mark(_render_shapes(image, token), SHAPE_RENDERING.height)
+    shape = measure_number(image, token) if token.kind is TokenKind.NUMBER else None
 
     def cast_vote(reading: Token | None, weight: float) -> list[Vote[Value]]:
         if reading is None or (value := parse(reading.text)) is None:
             return []
-        lacks_mark = has_mark and not re.search("[.,]", reading.text)
-        if lacks_mark or (has_sign and not re.search("[<>]", reading.folded_text)):
+        if shape and shape.contradicts(reading):
             weight *= CONTRADICTED_WEIGHT
-        if is_number and _has_unread_character(reading):
+        if shape and _has_unread_character(reading):
             weight *= OMISSION_WEIGHT
         confidence = min(word.confidence for word in reading.words)
         return [Vote(value, reading.text.replace(" ", ""), weight * (0.3 + confidence))]
+
+    second_reading = _reread_token(image, token, SECOND_WITNESS)
+    is_confirmed = _is_confirmed(token, second_reading) and not (shape and shape.contradicts(token))
+    if is_confirmed and (value := parse(token.text)) is not None:
+        return Verdict(value, 1)
 
     votes = cast_vote(token, 1) + cast_vote(second_reading, SECOND_WITNESS.weight)
     votes += cast_vote(_reread_token(image, token, THIRD_WITNESS), THIRD_WITNESS.weight)
@@ -99,32 +95,14 @@ def verify_token(
             is_unanimous
             and sum(vote.weight for vote in votes) >= MIN_UNANIMOUS_WEIGHT * reading_count
         ):
-            break
+            return Verdict(votes[0].value, 1)
         votes += cast_vote(_reread_token(image, token, witness), witness.weight)
     return count_votes(votes)
-
-
-def may_hide_decimal_mark(image: MatLike, token: Token) -> bool:
-    """True unless the image of the whole number `token` rules out a point that no reading saw."""
-    shapes = _render_shapes(image, token)
-    return has_room_for_decimal_mark(shapes, SHAPE_RENDERING.height, len(token.text))
 
 
 def _has_unread_character(number: Token) -> bool:
     """True for a word such as `9}`, whose other character is probably a digit."""
     return any(re.search(r"\d[{}|!?$%&]|[{}|!?$%&]\d", word.text) for word in number.words)
-
-
-def _render_shapes(image: MatLike, token: Token) -> MatLike:
-    return render_region(image, _find_word_bounds(image, token), SHAPE_RENDERING)
-
-
-def _is_preceded_by_comparator(image: MatLike, token: Token) -> bool:
-    """Look beyond the token's segment too, since a thin sign can be too faint to be part of it."""
-    box = _find_word_bounds(image, token)
-    left = max(0, box.left - round(1.6 * box.height))
-    region = Box(left, box.top, min(box.right, box.left + round(1.2 * box.height)), box.bottom)
-    return has_comparator(render_region(image, region, SIGN_RENDERING), SIGN_RENDERING.height)
 
 
 def _is_confirmed(token: Token, second_reading: Token | None) -> bool:
@@ -165,7 +143,7 @@ def _reread_token(image: MatLike, token: Token, witness: Witness) -> Token | Non
     if (witness.is_whole_cell and is_short_cell) or CHINESE_CHARACTER.search(token.cell.text):
         region = cell_box
     else:
-        region = _find_word_bounds(image, token)
+        region = find_word_bounds(image, token.words, token.cell)
     rendering = witness.rendering
     if token.kind is not TokenKind.NUMBER:
         rendering = replace(rendering, spreads_glyphs=False)
@@ -183,25 +161,3 @@ def _reread_token(image: MatLike, token: Token, witness: Witness) -> Token | Non
     return max(
         readings, key=lambda other: other.box.get_horizontal_overlap(token.box), default=None
     )
-
-
-def _find_word_bounds(image: MatLike, token: Token) -> Box:
-    """Return the token's words, cut at the widest nearby gaps and fitted to their own height."""
-    cell_box, box = token.cell.box, merge_boxes(word.box for word in token.words)
-    ink, gaps = find_ink(image, cell_box), find_gaps(image, cell_box)
-
-    def find_widest_gap(min_x: float, max_x: float) -> tuple[int, int] | None:
-        nearby = [(start, end) for start, end in gaps if end >= min_x and start <= max_x]
-        return max(nearby, key=lambda gap: gap[1] - gap[0], default=None)
-
-    left, right = cell_box.left, cell_box.right
-    if token.words[0] is not token.cell.words[0]:
-        gap = find_widest_gap(box.left - 1.5 * box.height, box.left + 0.3 * box.height)
-        left = gap[1] if gap else left
-    if token.words[-1] is not token.cell.words[-1]:
-        gap = find_widest_gap(box.right - 0.3 * box.height, box.right + 1.5 * box.height)
-        right = gap[0] if gap else right
-    rows = np.flatnonzero(ink[:, left - cell_box.left : right - cell_box.left].any(axis=1))
-    if len(rows) < 0.4 * box.height:
-        return cell_box
-    return Box(left, cell_box.top + int(rows[0]), right, cell_box.top + int(rows[-1]) + 1)
