@@ -19,13 +19,15 @@ from app.ocr.parsing.results import ParsedResult
 from app.ocr.parsing.tokens import Token
 from app.ocr.parsing.units import match_unit, parse_unit
 from app.ocr.recognition.number_shapes import may_hide_decimal_mark
-from app.ocr.recognition.verification import verify_token
+from app.ocr.recognition.verification import MAX_READING_COUNT, Verdict, verify_token
 from app.ocr.schemas import FLAG_THRESHOLD, OcrRow
 
 MAX_CONFIDENCE = 0.99
 DOUBTFUL_CONFIDENCE = 0.6
 MISSING_CONFIDENCE = 0.5
 IMPLAUSIBLE_CONFIDENCE = 0.3
+BRIEF_READING_COUNT = 4
+"""For analytes that are not charted, of which a report can list dozens."""
 
 
 def build_rows(
@@ -36,9 +38,7 @@ def build_rows(
     rows = []
     for result in (_reread_unknown_label(image, result) for result in results):
         unit, unit_confidence = _read_unit(image, result)
-        number = verify_token(
-            image, result.value, partial(_parse_value, result.marker, unit, conventions)
-        )
+        number = _read_value(image, result, unit, conventions)
         if number is None or (
             result.marker is Marker.OTHER and unit is None and number.agreement < FLAG_THRESHOLD
         ):
@@ -79,7 +79,7 @@ def _reread_unknown_label(image: MatLike, result: ParsedResult) -> ParsedResult:
     markers = [marker for marker, ranges in PLAUSIBLE_RANGES.items() if unit in ranges]
     if result.unknown_label is None or not markers:
         return result
-    verdict = verify_token(image, result.unknown_label, identify_analyte)
+    verdict = verify_token(image, result.unknown_label, identify_analyte, BRIEF_READING_COUNT)
     if verdict is None or verdict.value not in markers:
         return result
     return replace(result, marker=verdict.value, is_layout_certain=False)
@@ -93,11 +93,25 @@ def _read_unit(image: MatLike, result: ParsedResult) -> tuple[str | None, float]
     if unit and match_unit(unit, result.marker):
         return unit, MAX_CONFIDENCE
     verdict = verify_token(
-        image, result.unit, lambda text: match_unit(text, result.marker) or parse_unit(text)
+        image,
+        result.unit,
+        lambda text: match_unit(text, result.marker) or parse_unit(text),
+        _get_max_reading_count(result),
     )
     if verdict is None or match_unit(verdict.value, result.marker) is None:
         return None, MISSING_CONFIDENCE
     return verdict.value, verdict.agreement
+
+
+def _read_value(
+    image: MatLike, result: ParsedResult, unit: str | None, conventions: Conventions
+) -> Verdict[tuple[Comparator | None, float]] | None:
+    parse = partial(_parse_value, result.marker, unit, conventions)
+    return verify_token(image, result.value, parse, _get_max_reading_count(result))
+
+
+def _get_max_reading_count(result: ParsedResult) -> int:
+    return BRIEF_READING_COUNT if result.marker is Marker.OTHER else MAX_READING_COUNT
 
 
 def _parse_value(

@@ -74,3 +74,18 @@ def test_keeps_the_stems_of_large_digits():
     draw.text((60, 420), "414", 0, ImageFont.load_default(70))
 
     assert read_added_text(image) == ["414"]
+
+
+def test_leaves_out_an_arrow_beside_a_value():
+    image, draw = create_report()
+    draw.text((60, 460), "12.6", 0, FONT)
+    draw.line([(140, 490), (140, 466), (134, 474), (140, 466), (146, 474)], 0, 2)
+
+    assert read_added_text(image) == ["12.6"]
+
+
+def test_reads_a_lone_letter():
+    image, draw = create_report()
+    draw.text((60, 460), "P", 0, FONT)
+
+    assert read_added_text(image) == ["P"]

@@ -72,6 +72,12 @@ def test_does_not_flag_a_clear_result():
     assert row.confidence >= 0.8
 
 
+def test_does_not_flag_a_sharp_whole_number():
+    [row] = read_printed_lines("Collected 14 March 2026", "FSH 28 IU/L")
+
+    assert (row.value, row.confidence >= 0.8) == (28, True)
+
+
 def test_flags_an_implausible_value():
     [row] = read_printed_lines("Collected 14 March 2026", "Progesterone 950.5 ng/mL")
 
@@ -105,6 +111,6 @@ def test_flags_two_values_for_one_marker_and_date():
 
 
 def test_a_reading_with_a_decimal_point_outvotes_two_that_lost_it():
-    verdict = count_votes([Vote(13, "13", 1), Vote(13, "13", 1), Vote(1.3, "1.3", 1)])
+    verdict = count_votes([Vote(13, "13", 1), Vote(13, "13", 1), Vote(1.3, "1.3", 1)], 3)
 
     assert (verdict.value, verdict.agreement < 0.8) == (1.3, True)

@@ -105,8 +105,8 @@ def _find_bounds(
     """Return the extent of the text, leaving out stray marks above and below it."""
     grid_cells = x // (5 * text_height) + 1j * (y // text_height)
     _, cell_indexes = np.unique(grid_cells, return_inverse=True)
-    coverage = np.bincount(cell_indexes, widths)
-    word_y = y[coverage[cell_indexes] >= min(1.8 * text_height, coverage.max())]
+    coverage = np.bincount(cell_indexes, np.minimum(widths, 1.2 * text_height))
+    word_y = y[coverage[cell_indexes] >= min(2 * text_height, coverage.max())]
     is_near = (y > word_y.min() - 6 * text_height) & (y < word_y.max() + 6 * text_height)
     x, y, widths = x[is_near], y[is_near], widths[is_near]
     return (x - widths / 2).min(), y.min(), (x + widths / 2).max(), y.max()

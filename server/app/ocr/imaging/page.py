@@ -75,7 +75,10 @@ def _warp_text_region(image: MatLike, geometry: TextGeometry) -> tuple[MatLike, 
         cv2.resize(coordinates.astype(np.float32), None, fx=MAP_STEP, fy=MAP_STEP)
         for coordinates in geometry.map_to_image(grid_x, grid_y)
     )
-    is_inside = (map_x >= 0) & (map_x < image.shape[1]) & (map_y >= 0) & (map_y < image.shape[0])
+    is_inside = cv2.bitwise_and(
+        cv2.inRange(map_x, np.array(0), np.array(image.shape[1])),
+        cv2.inRange(map_y, np.array(0), np.array(image.shape[0])),
+    )
     interpolation = cv2.INTER_CUBIC if scale > 0.85 else cv2.INTER_LINEAR
     level_image = cv2.remap(image, map_x, map_y, interpolation, borderMode=cv2.BORDER_REPLICATE)
-    return level_image, is_inside.astype(np.uint8) * np.uint8(255)
+    return level_image, is_inside

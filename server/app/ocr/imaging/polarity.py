@@ -9,6 +9,8 @@ from app.ocr.imaging.ink import create_kernel
 POLARITY_SAMPLE_PIXEL_COUNT = 120_000
 MAX_PANEL_BRIGHTNESS = 0.8
 """Relative to the paper."""
+MIN_TALL_PANEL_HEIGHT = 6
+"""In text heights."""
 MAX_FINELY_SAMPLED_PIXEL_COUNT = 200_000
 
 
@@ -22,16 +24,20 @@ def normalize_polarity(image: MatLike) -> MatLike:
 
 def invert_dark_panels(image: MatLike, text_height: float) -> MatLike:
     """Turn light text on a dark panel of any size or shape into dark text on light."""
-    reduced = np.ascontiguousarray(image[::2, ::2])
-    unit = text_height / 2
-    # Closing follows shadows but also tall panels; the brightest level follows neither.
-    local_paper = cv2.morphologyEx(reduced, cv2.MORPH_CLOSE, create_kernel(unit * 12, unit * 12))
-    brightest_paper = np.full_like(reduced, np.percentile(local_paper[::8, ::8], 95))
-    result = image.copy()
-    for paper in (brightest_paper, local_paper):
-        for contour in _find_panels(result[::2, ::2].copy(), paper, unit):
-            left, top, _, _ = cv2.boundingRect(contour)
-            _invert_light_text(result, contour * 2, int(paper[top, left]), text_height)
+    result, sample = image.copy(), np.ascontiguousarray(image[::4, ::4])
+    # Closing follows shadows but also tall panels, so these are compared with the brightest paper.
+    kernel = create_kernel(text_height * 3, text_height * 3)
+    paper = cv2.morphologyEx(sample, cv2.MORPH_CLOSE, kernel)
+    brightest = int(np.percentile(paper[::4, ::4], 95))
+    for contour in _find_panels(sample, np.full_like(sample, brightest), text_height / 4):
+        if cv2.boundingRect(contour)[3] * 4 > MIN_TALL_PANEL_HEIGHT * text_height:
+            _invert_light_text(result, contour * 4, brightest, text_height)
+    sample = np.ascontiguousarray(result[::2, ::2])
+    paper = cv2.morphologyEx(np.ascontiguousarray(sample[::2, ::2]), cv2.MORPH_CLOSE, kernel)
+    paper = cv2.resize(paper, sample.shape[::-1], interpolation=cv2.INTER_NEAREST)
+    for contour in _find_panels(sample, paper, text_height / 2):
+        left, top, _, _ = cv2.boundingRect(contour)
+        _invert_light_text(result, contour * 2, int(paper[top, left]), text_height)
     return result
 
 
@@ -61,14 +67,14 @@ def _is_panel_shaped(contour: MatLike, text_height: float) -> bool:
     """False for large bold characters, whose counters would pass for light text."""
     _, _, width, height = cv2.boundingRect(contour)
     is_convex = cv2.contourArea(contour) > 0.93 * cv2.contourArea(cv2.convexHull(contour))
-    return height > 6 * text_height or (is_convex and width > 1.15 * height)
+    return height > MIN_TALL_PANEL_HEIGHT * text_height or (is_convex and width > 1.15 * height)
 
 
 def _invert_light_text(image: MatLike, contour: MatLike, paper: int, text_height: float) -> None:
     """Repaint the inside of `contour` in place, if its detail is lighter than its background."""
     left, top, width, height = cv2.boundingRect(contour)
-    left, top = max(0, left - 4), max(0, top - 4)
-    region = image[top : top + height + 10, left : left + width + 10]
+    left, top = max(0, left - 5), max(0, top - 5)
+    region = image[top : top + height + 11, left : left + width + 11]
     mask = np.zeros_like(region)
     cv2.drawContours(mask, [contour], 0, 255, cv2.FILLED, offset=(-left, -top))
     inside = cv2.erode(mask, create_kernel(7, 7))
@@ -86,4 +92,4 @@ def _invert_light_text(image: MatLike, contour: MatLike, paper: int, text_height
     inverted = cv2.subtract(
         np.full_like(text, paper), cv2.convertScaleAbs(text, alpha=0.85 * paper / contrast)
     )
-    cv2.copyTo(inverted, cv2.dilate(mask, create_kernel(9, 9)), region)
+    cv2.copyTo(inverted, cv2.dilate(mask, create_kernel(11, 11)), region)

@@ -22,12 +22,12 @@ def find_segments(ink: MatLike, text_height: float) -> list[Box]:
         merge_boxes(glyphs)
         for group in groups
         for part in _split_at_size_changes(group, text_height)
-        if (glyphs := _trim_arrows(part, ink, text_height))
+        if (glyphs := _trim_marks(part, ink, text_height))
     ]
 
 
-def _trim_arrows(components: list[Box], ink: MatLike, text_height: float) -> list[Box]:
-    """Drop a high or low arrow at either end, which otherwise reads as 1, 4 or 7."""
+def _trim_marks(components: list[Box], ink: MatLike, text_height: float) -> list[Box]:
+    """Drop an arrow at either end and the comma of an earlier segment, which read as digits."""
     glyphs = sorted(components, key=lambda box: box.left)
     for end, neighbour in ((0, 1), (-1, -2)):
         if not glyphs:
@@ -37,7 +37,13 @@ def _trim_arrows(components: list[Box], ink: MatLike, text_height: float) -> lis
         shape = ink[box.top : box.bottom, box.left : box.right]
         if gap > 0.25 * text_height and box.height > 0.45 * text_height and is_arrow(shape):
             del glyphs[end]
+        elif end == 0 and 0.8 * text_height < gap < math.inf and _is_comma(box, glyphs[1]):
+            del glyphs[0]
     return glyphs
+
+
+def _is_comma(box: Box, neighbour: Box) -> bool:
+    return box.top > neighbour.top + 0.45 * neighbour.height and box.width < box.height
 
 
 def _group_components(
@@ -79,10 +85,21 @@ def _attach_fragments(groups: list[list[Box]], text_height: float) -> list[list[
     # Small marks may be noise, so they join only a line that already spans them.
     for box, group in fragments:
         for line, line_box in zip(lines, bounds, strict=True):
-            if line_box.top < box.top < line_box.bottom and _is_part_of(box, line_box):
+            is_point = line_box.top < box.top < line_box.bottom and _is_part_of(box, line_box)
+            if is_point or _is_broken_off(box, line_box, text_height):
                 line += [mark for mark in group if line_box.left < mark.center_x < line_box.right]
                 break
     return lines
+
+
+def _is_broken_off(box: Box, line: Box, text_height: float) -> bool:
+    """True for the top or bottom of short characters whose hairlines are too faint to see."""
+    return (
+        line.height < 0.7 * text_height
+        and box.get_vertical_overlap(line) > -0.2 * text_height
+        and box.get_horizontal_overlap(line) > 0.8 * box.width
+        and max(box.bottom, line.bottom) - min(box.top, line.top) < text_height
+    )
 
 
 def _is_part_of(box: Box, line: Box) -> bool:

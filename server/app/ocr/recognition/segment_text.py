@@ -7,9 +7,9 @@ from statistics import fmean
 from cv2.typing import MatLike
 
 from app.ocr.box import Box
-from app.ocr.parsing.analytes import identify_analyte
+from app.ocr.parsing.analytes import find_markers, identify_analyte
 from app.ocr.parsing.dates import parse_date
-from app.ocr.parsing.normalization import CHINESE_CHARACTER
+from app.ocr.parsing.normalization import CHINESE_CHARACTER, fold_text
 from app.ocr.parsing.units import resembles_unit
 from app.ocr.recognition.rendering import Rendering, read_region
 from app.ocr.recognition.scripts import reread_latin_runs
@@ -29,7 +29,7 @@ ENGLISH_RETRIES = (
 )
 FULL_WIDTH_RETRY = Rendering(height=36, sharpening=5, smoothing=0.045)
 CHINESE_RETRIES = (
-    Rendering(Language.CHINESE, height=44, gamma=0.7, sharpening=2),
+    Rendering(Language.CHINESE, gamma=0.8, sharpening=1),
     Rendering(Language.CHINESE, SegmentationMode.RAW_LINE, sharpening=0),
 )
 MAX_REPEATED_ASPECT_RATIO = 1.0
@@ -72,7 +72,7 @@ def improve_bilingual_reading(
     if language is Language.ENGLISH and cell and _is_plainly_latin(cell):
         return cell
     chinese = cell if language is Language.CHINESE else read_once(image, box, Language.CHINESE)
-    if _has_characters(chinese, 2) or (is_dense and language is Language.CHINESE):
+    if _has_characters(chinese, 2) or (language is Language.CHINESE and (is_dense or not chinese)):
         chinese = _retry_chinese(image, box, chinese)
     if chinese and (
         count_chinese_characters(chinese) >= 2 or (is_dense and _has_characters(chinese, 1))
@@ -97,9 +97,20 @@ def _has_characters(cell: Cell | None, min_count: int) -> bool:
 
 
 def _retry_chinese(image: MatLike, box: Box, cell: Cell | None) -> Cell | None:
-    if box.width > MAX_RETRIED_ASPECT_RATIO * box.height:
-        return cell
-    return _retry_until_legible(image, box, cell, CHINESE_RETRIES)
+    if box.width <= MAX_RETRIED_ASPECT_RATIO * box.height:
+        return _retry_until_legible(image, box, cell, CHINESE_RETRIES)
+    # A sentence is slow to read, so it is retried only for the name of a result.
+    if cell and re.search("[a-zA-Z]/", cell.text) and _has_doubtful_character(cell):
+        return max(cell, read_region(image, box, CHINESE_RETRIES[0]), key=_count_markers)
+    return cell
+
+
+def _has_doubtful_character(cell: Cell) -> bool:
+    return any(word.confidence < 0.3 and CHINESE_CHARACTER.match(word.text) for word in cell.words)
+
+
+def _count_markers(cell: Cell | None) -> int:
+    return len(find_markers(fold_text(cell.text.replace(" ", "")))) if cell else 0
 
 
 def _is_plainly_latin(cell: Cell) -> bool:

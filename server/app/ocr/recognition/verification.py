@@ -18,11 +18,11 @@ from app.ocr.recognition.tesseract import Language
 Value = TypeVar("Value", bound=Hashable)
 
 MAX_WHOLE_CELL_ASPECT_RATIO = 12
-MIN_TOTAL_WEIGHT = 5
+MIN_MEAN_WEIGHT = 0.55
 """A token that few renderings can read at all gets low agreement."""
 OMISSION_WEIGHT = 0.35
 CONTRADICTED_WEIGHT = 0.1
-"""For a reading that lacks a decimal mark, a comparator or a digit which is plainly in the image."""
+"""For a reading that lacks a decimal mark, a comparator or a digit that the image shows."""
 MIN_UNANIMOUS_WEIGHT = 1.14
 """The mean weight at which identical readings need no further witness."""
 MIN_CONFIRMING_CONFIDENCE = 0.9
@@ -50,6 +50,7 @@ TIE_BREAKING_WITNESSES = (
     # The Chinese model is less accurate on digits, but its mistakes are independent.
     Witness(replace(SMOOTH, language=Language.CHINESE, sharpening=4), 0.6, is_whole_cell=True),
 )
+MAX_READING_COUNT = 3 + len(TIE_BREAKING_WITNESSES)
 
 
 @dataclass(frozen=True, slots=True)
@@ -67,7 +68,10 @@ class Verdict(Generic[Value]):
 
 
 def verify_token(
-    image: MatLike, token: Token, parse: Callable[[str], Value | None]
+    image: MatLike,
+    token: Token,
+    parse: Callable[[str], Value | None],
+    max_reading_count: int = MAX_READING_COUNT,
 ) -> Verdict[Value] | None:
     """Return the value that most readings of `token` parse to, or None if none parses."""
     shape = measure_number(image, token) if token.kind is TokenKind.NUMBER else None
@@ -89,15 +93,13 @@ def verify_token(
 
     votes = cast_vote(token, 1) + cast_vote(second_reading, SECOND_WITNESS.weight)
     votes += cast_vote(_reread_token(image, token, THIRD_WITNESS), THIRD_WITNESS.weight)
-    for reading_count, witness in enumerate(TIE_BREAKING_WITNESSES, start=3):
-        is_unanimous = len({vote.value for vote in votes}) == 1
-        if (
-            is_unanimous
-            and sum(vote.weight for vote in votes) >= MIN_UNANIMOUS_WEIGHT * reading_count
-        ):
+    witnesses = TIE_BREAKING_WITNESSES[: max_reading_count - 3]
+    for reading_count, witness in enumerate(witnesses, start=3):
+        is_sure = sum(vote.weight for vote in votes) >= MIN_UNANIMOUS_WEIGHT * reading_count
+        if is_sure and len({vote.value for vote in votes}) == 1:
             return Verdict(votes[0].value, 1)
         votes += cast_vote(_reread_token(image, token, witness), witness.weight)
-    return count_votes(votes)
+    return count_votes(votes, reading_count=3 + len(witnesses))
 
 
 def _has_unread_character(number: Token) -> bool:
@@ -118,7 +120,7 @@ def _is_confirmed(token: Token, second_reading: Token | None) -> bool:
     )
 
 
-def count_votes(votes: Sequence[Vote[Value]]) -> Verdict[Value] | None:
+def count_votes(votes: Sequence[Vote[Value]], reading_count: int) -> Verdict[Value] | None:
     """Tesseract loses a decimal mark far more often than it invents one, so `13` counts for
     little against `1.3`."""
     texts_without_marks = {
@@ -132,16 +134,20 @@ def count_votes(votes: Sequence[Vote[Value]]) -> Verdict[Value] | None:
     if not totals:
         return None
     winner = max(totals, key=totals.__getitem__)
-    agreement = totals[winner] / max(sum(totals.values()), MIN_TOTAL_WEIGHT)
+    agreement = totals[winner] / max(sum(totals.values()), MIN_MEAN_WEIGHT * reading_count)
     return Verdict(winner, agreement)
 
 
 def _reread_token(image: MatLike, token: Token, witness: Witness) -> Token | None:
     cell_box = token.cell.box
     is_short_cell = cell_box.width <= MAX_WHOLE_CELL_ASPECT_RATIO * cell_box.height
-    # The Chinese model's word boxes are unreliable.
-    if (witness.is_whole_cell and is_short_cell) or CHINESE_CHARACTER.search(token.cell.text):
+    if witness.is_whole_cell and is_short_cell:
         region = cell_box
+    elif CHINESE_CHARACTER.search(token.cell.text):
+        # The Chinese model's word boxes can be a character or two off.
+        margin = 3 * cell_box.height
+        left, right = token.box.left - margin, token.box.right + margin
+        region = replace(cell_box, left=max(left, cell_box.left), right=min(right, cell_box.right))
     else:
         region = find_word_bounds(image, token.words, token.cell)
     rendering = witness.rendering
