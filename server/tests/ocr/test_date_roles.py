@@ -163,3 +163,13 @@ def test_column_of_testing_dates_is_ignored():
     """
 
     assert describe_results(report) == ["LH 5.1 IU/L 2026-03-14"]
+
+
+def test_date_that_wraps_to_the_next_line_of_a_message():
+    report = """
+        Here is your bloodwork from September
+        9, 2026
+        LH = 5.1 IU/L
+    """
+
+    assert describe_results(report) == ["LH 5.1 IU/L 2026-09-09"]

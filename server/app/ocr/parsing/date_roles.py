@@ -7,14 +7,13 @@ from enum import Enum, auto
 from app.ocr.parsing import vocabulary
 from app.ocr.parsing.analytes import identify_analyte
 from app.ocr.parsing.dates import parse_date
-from app.ocr.parsing.lines import Line, get_preceding_text, select_tokens
+from app.ocr.parsing.lines import MIN_SENTENCE_WORD_COUNT, Line, get_preceding_text, select_tokens
 from app.ocr.parsing.spelling import correct_spelling
 from app.ocr.parsing.tokens import Token, TokenKind
 
 MIN_COLLECTION_YEAR = 2012
 """An earlier date is a date of birth, whatever its label was read as."""
 MAX_CAPTION_LENGTH = 32
-MIN_SENTENCE_WORD_COUNT = 6
 
 
 class DateRole(Enum):

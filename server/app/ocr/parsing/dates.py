@@ -59,7 +59,7 @@ YEARLESS_DATE_PATTERNS = tuple(
     for pattern in (
         r"(?P<first>[0-3]?\d)/(?P<second>[0-3]?\d)",
         r"(?P<month>[01]?\d) ?月 ?(?P<day>[0-3]?\d) ?日",
-        rf"{_DAY}[- ]?{_MONTH}",
+        rf"{_DAY}[- ]?(?!may [a-z]){_MONTH}",
         rf"(?!gen){_MONTH} ?{_DAY}",
     )
 )

@@ -1,7 +1,8 @@
 """Groups cells into lines of tokens."""
 
+import re
 from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from app.ocr.box import Box, merge_boxes
 from app.ocr.parsing.dates import DATE_PATTERNS
@@ -10,6 +11,8 @@ from app.ocr.parsing.numbers import COMPARATOR
 from app.ocr.parsing.side_panels import find_side_panels
 from app.ocr.parsing.tokens import Token, TokenKind, tokenize_cell
 from app.ocr.text import Cell
+
+MIN_SENTENCE_WORD_COUNT = 6
 
 
 @dataclass(frozen=True, slots=True, eq=False)
@@ -43,11 +46,29 @@ def build_lines(cells: Iterable[Cell]) -> list[Line]:
     tokens_by_cell = {tokens[0].cell: tokens for tokens in tokenized}
     panel_cells = [tokens[0].cell for tokens in find_side_panels(tokenized)]
     main_cells = [cell for cell in tokens_by_cell if cell not in panel_cells]
-    lines = []
+    lines: list[Line] = []
     for row in (*_group_rows(panel_cells), *_group_rows(main_cells)):
-        row_tokens = tuple(token for cell in row for token in tokens_by_cell[cell])
+        first, *rest = (token for cell in row for token in tokens_by_cell[cell])
+        row_tokens = (
+            _complete_wrapped_date(first, lines[-1].tokens[-1]) if lines else first,
+            *rest,
+        )
         lines.append(Line(row_tokens, merge_boxes(token.box for token in row_tokens)))
     return lines
+
+
+def _complete_wrapped_date(token: Token, token_above: Token) -> Token:
+    """Return `token` as the whole date, if a sentence above ends with that date's first part."""
+    is_sentence = len(token_above.cell.words) >= MIN_SENTENCE_WORD_COUNT
+    if not is_sentence or TokenKind.DATE in (token.kind, token_above.kind):
+        return token
+    date_text = _find_split_date(token_above.cell, token.cell)
+    has_month_name = date_text and re.search("[a-z]{3}", date_text)
+    return (
+        replace(token, kind=TokenKind.DATE, text=date_text)
+        if date_text and has_month_name
+        else token
+    )
 
 
 def _group_rows(cells: Iterable[Cell]) -> list[list[Cell]]:
@@ -82,14 +103,15 @@ def _ends_with_comparator(cell: Cell) -> bool:
 
 
 def _splits_date(left: Cell, right: Cell) -> bool:
-    if right.box.left - left.box.right > 2 * left.box.height:
-        return False
-    text, boundary = fold_text(f"{left.text} {right.text}"), len(left.text)
-    return any(
-        match.start() < boundary < match.end()
-        for pattern in DATE_PATTERNS
-        for match in pattern.finditer(text)
-    )
+    is_close = right.box.left - left.box.right <= 2 * left.box.height
+    return is_close and _find_split_date(left, right) is not None
+
+
+def _find_split_date(first: Cell, second: Cell) -> str | None:
+    """Return the date that starts in `first` and ends in `second`."""
+    text, boundary = fold_text(f"{first.text} {second.text}"), len(first.text)
+    matches = (match for pattern in DATE_PATTERNS for match in pattern.finditer(text))
+    return next((match[0] for match in matches if match.start() < boundary < match.end()), None)
 
 
 def _measure_continuity(previous: Box, box: Box) -> float:

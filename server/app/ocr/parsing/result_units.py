@@ -1,6 +1,6 @@
 """Finds the token that gives a value's unit."""
 
-from app.ocr.markers import Marker
+from app.ocr.markers import PLAUSIBLE_RANGES, Marker
 from app.ocr.parsing.entries import Entry
 from app.ocr.parsing.layout import Layout
 from app.ocr.parsing.lines import select_tokens
@@ -8,6 +8,8 @@ from app.ocr.parsing.nearby_values import MAX_CARD_LINE_COUNT
 from app.ocr.parsing.tokens import Token, TokenKind
 from app.ocr.parsing.units import match_unit
 from app.ocr.parsing.values import ValueChoice
+
+MAX_UNIT_LENGTH = 7
 
 
 def find_unit(entry: Entry, value: ValueChoice, layout: Layout) -> Token | None:
@@ -29,7 +31,15 @@ def find_unit(entry: Entry, value: ValueChoice, layout: Layout) -> Token | None:
             return token
     block = list(layout.iterate_block(entry))[:MAX_CARD_LINE_COUNT]
     below = (token for block_line in block for token in block_line.tokens)
-    return next(iter(select_tokens(below, TokenKind.UNIT)), _find_section_unit(entry, layout))
+    unit_below = next(iter(select_tokens(below, TokenKind.UNIT)), None)
+    return unit_below or _find_section_unit(entry, layout) or _find_garbled_unit(entry, value)
+
+
+def _find_garbled_unit(entry: Entry, value: ValueChoice) -> Token | None:
+    """Return a few letters after a marker's value, which further readings may show to be a unit."""
+    following = value.row_tokens[value.row_tokens.index(value.token) + 1 :]
+    texts = select_tokens(following, TokenKind.TEXT) if entry.marker in PLAUSIBLE_RANGES else []
+    return next((token for token in texts if 3 <= len(token.text) <= MAX_UNIT_LENGTH), None)
 
 
 def _find_section_unit(entry: Entry, layout: Layout) -> Token | None:

@@ -74,7 +74,7 @@ COLLECTION_DATE = _compile(
     r"\bcoll\b|\bdrawn?\b|\btaken\b|\bsampl(?:ed|ing)|obtained|phlebotom|\bbled\b",
     r"(?:sample|specimen) ?(?:date|time)|date of (?:sample|specimen)",
     r"ntnahme|abnahme|entnommen|prelev|\btoma\b|extracci|recogida|muestra|prelievo|coleta|afname",
-    r"extraction|venipunct|venepunct|\bspec\W* ?(?:date|dt)\b|\bcoll?n\b|probe",
+    r"extraction|withdraw|venipunct|venepunct|\bspec\W* ?(?:date|dt)\b|\bcoll?n\b|probe",
     "[采抽取][样集血]|采.[时日]|[^收接送]样[时日]",
 )
 UNRELATED_DATE = _compile(
@@ -85,7 +85,7 @@ UNRELATED_DATE = _compile(
     r"period|appoint|transfer|retriev|expir|eingang|ausgang|befund|druck|\bedit|\brecu|rendu",
     r"prescri|consult|follow.?up|answered|\bfiled\b|publish|download|accession|admi[st]|trigger",
     r"\b(?:referr\w+|logged|arriv\w+|booked|billed|typed|dictated|checked|created|stored)\b",
-    r"\b(?:calibr\w+|cycle day 1)\b",
+    r"authentic|findings|\b(?:entry|calibr\w+|cycle day 1)\b",
     r"(?:egg|oocyte|semen|sperm) (?:collect|pick)\w*|\b(?:planned|scheduled|insemination|scan)\b",
     "复诊|下次|预约|开单|医嘱|移植|取卵|发布|校准|效期",
     r"informe|emisi|impres|refert|报告|打印|审核|接收|签收|收样|申请|核收|末次|告[时日]",
