@@ -106,8 +106,12 @@ def _find_bounds(
     grid_cells = x // (5 * text_height) + 1j * (y // text_height)
     _, cell_indexes = np.unique(grid_cells, return_inverse=True)
     coverage = np.bincount(cell_indexes, np.minimum(widths, 1.2 * text_height))
-    word_y = y[coverage[cell_indexes] >= min(2 * text_height, coverage.max())]
-    is_near = (y > word_y.min() - 6 * text_height) & (y < word_y.max() + 6 * text_height)
+    word_y = y[coverage[cell_indexes] >= min(1.6 * text_height, coverage.max())]
+    # Short cells form no words, so the extent grows for as long as the lines are close together.
+    ordered = np.sort(y)
+    blocks = np.split(ordered, np.flatnonzero(np.diff(ordered) > 5 * text_height) + 1)
+    kept = [block for block in blocks if block[-1] >= word_y.min() and block[0] <= word_y.max()]
+    is_near = (y >= kept[0][0]) & (y <= kept[-1][-1])
     x, y, widths = x[is_near], y[is_near], widths[is_near]
     return (x - widths / 2).min(), y.min(), (x + widths / 2).max(), y.max()
 

@@ -11,13 +11,14 @@ from rapidfuzz import fuzz
 from rapidfuzz.distance import Levenshtein
 
 from app.ocr.box import Box, merge_boxes
+from app.ocr.parsing.dates import parse_date
 from app.ocr.parsing.normalization import CHINESE_CHARACTER, fold_text
 from app.ocr.parsing.units import resembles_unit
 from app.ocr.recognition.rendering import Rendering, read_region
 from app.ocr.text import Cell, Word
 
 SAMPLE_HEIGHT = 32
-LATIN_RENDERING = Rendering(height=30, stretch=0.9)
+LATIN_RENDERING = Rendering(height=30, stretch=0.95, sharpening=3, smoothing=0.03)
 MIN_RUN_SIMILARITY = 55
 # The Chinese model reads the "/L" of a unit as one of these characters.
 _LATIN_RUN = re.compile(
@@ -52,20 +53,21 @@ def reread_latin_runs(image: MatLike, segment: Box, cell: Cell) -> Cell:
     index = 0
     for match in _LATIN_RUN.finditer(text):
         run = list(_slice_words(cell.words, *match.span()))
-        if _is_doubtful(run, match[0]) and (replacement := _reread_run(image, segment, run)):
+        if _is_doubtful(run) and (replacement := _reread_run(image, segment, run)):
             words += [*_slice_words(cell.words, index, match.start()), *replacement]
             index = match.end()
     return Cell((*words, *_slice_words(cell.words, index, len(text))))
 
 
-def _is_doubtful(run: Sequence[Word], text: str) -> bool:
+def _is_doubtful(run: Sequence[Word]) -> bool:
     """The Chinese model reads digits better than it reads letters."""
-    confidence = min(word.confidence for word in run)
+    text, confidence = " ".join(word.text for word in run), min(word.confidence for word in run)
     if CHINESE_CHARACTER.search(text):
         return True
     if re.search(r"[A-Za-z]\W*\w", text):
         return confidence < 0.92
-    return len(text) >= 7 and confidence < 0.75
+    has_broken_date = re.search(r"20[23]\d\W", text) and parse_date(text) is None
+    return len(text) >= 7 and (confidence < 0.75 or bool(has_broken_date))
 
 
 def _reread_run(image: MatLike, segment: Box, run: Sequence[Word]) -> list[Word]:

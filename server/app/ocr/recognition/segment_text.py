@@ -2,6 +2,8 @@
 
 import re
 from collections.abc import Sequence
+from dataclasses import replace
+from itertools import pairwise
 from statistics import fmean
 
 from cv2.typing import MatLike
@@ -10,10 +12,11 @@ from app.ocr.box import Box
 from app.ocr.parsing.analytes import find_markers, identify_analyte
 from app.ocr.parsing.dates import parse_date
 from app.ocr.parsing.normalization import CHINESE_CHARACTER, fold_text
-from app.ocr.parsing.units import resembles_unit
+from app.ocr.parsing.numbers import parse_number
+from app.ocr.parsing.units import parse_unit, resembles_unit
 from app.ocr.recognition.rendering import Rendering, read_region
 from app.ocr.recognition.scripts import reread_latin_runs
-from app.ocr.recognition.spacing import read_spaced_region
+from app.ocr.recognition.spacing import has_joined_unit, read_spaced_region
 from app.ocr.recognition.tesseract import Language, SegmentationMode
 from app.ocr.text import Cell
 
@@ -21,7 +24,9 @@ from app.ocr.text import Cell
 ENGLISH = Rendering(sharpening=5, smoothing=0.05)
 ENGLISH_REPEATED = Rendering(sharpening=5, smoothing=0.05, is_repeated=True)
 ENGLISH_CONDENSED = Rendering(height=24, stretch=0.76, sharpening=3, smoothing=0.03)
+ENGLISH_SENTENCE = replace(ENGLISH_CONDENSED, stretch=0.68)
 CHINESE = Rendering(Language.CHINESE, height=26, stretch=0.85, sharpening=0.7)
+CHINESE_SENTENCE = replace(CHINESE, height=24, stretch=0.78)
 ENGLISH_RETRIES = (
     Rendering(height=40, stretch=1.1),
     Rendering(height=44, sharpening=6, smoothing=0.055, spreads_glyphs=True),
@@ -34,17 +39,22 @@ CHINESE_RETRIES = (
 )
 MAX_REPEATED_ASPECT_RATIO = 1.0
 MIN_CONDENSED_ASPECT_RATIO = 4.5
-MAX_RETRIED_ASPECT_RATIO = 12
+MIN_SENTENCE_ASPECT_RATIO = 12
 LEGIBLE_SCORE = 0.6
+GRAPHIC_SCORE = 0.15
+"""A wide segment that two renderings read no better than this is a logo, barcode or signature."""
 
 
 def read_once(image: MatLike, box: Box, language: Language) -> Cell | None:
+    aspect_ratio = box.width / box.height
+    is_sentence = aspect_ratio > MIN_SENTENCE_ASPECT_RATIO
     if language is Language.CHINESE:
-        return read_region(image, box, CHINESE)
-    if box.width < MAX_REPEATED_ASPECT_RATIO * box.height:
+        return read_region(image, box, CHINESE_SENTENCE if is_sentence else CHINESE)
+    if aspect_ratio < MAX_REPEATED_ASPECT_RATIO:
         return read_region(image, box, ENGLISH_REPEATED)
-    is_long = box.width > MIN_CONDENSED_ASPECT_RATIO * box.height
-    return read_spaced_region(image, box, ENGLISH_CONDENSED if is_long else ENGLISH)
+    if aspect_ratio < MIN_CONDENSED_ASPECT_RATIO:
+        return read_spaced_region(image, box, ENGLISH)
+    return read_spaced_region(image, box, ENGLISH_SENTENCE if is_sentence else ENGLISH_CONDENSED)
 
 
 def improve_english_reading(image: MatLike, box: Box, cell: Cell | None) -> Cell | None:
@@ -54,9 +64,11 @@ def improve_english_reading(image: MatLike, box: Box, cell: Cell | None) -> Cell
         retry = read_region(image, box, FULL_WIDTH_RETRY)
         if retry and parse_date(retry.text):
             return retry
-    if cell and _has_broken_result(cell):
-        cell = max(cell, read_spaced_region(image, box, FULL_WIDTH_RETRY), key=score_cell)
-    if box.width > MAX_RETRIED_ASPECT_RATIO * box.height or (cell and _ends_with_unit(cell)):
+    is_sentence = box.width > MIN_SENTENCE_ASPECT_RATIO * box.height
+    if cell and _has_broken_measurement(cell) and (not is_sentence or identify_analyte(cell.text)):
+        retry = read_spaced_region(image, box, FULL_WIDTH_RETRY) or cell
+        cell = max(cell, retry, key=lambda other: (_count_measurements(other), score_cell(other)))
+    if is_sentence or (cell and _ends_with_unit(cell)):
         return cell
     return _retry_until_legible(image, box, cell, ENGLISH_RETRIES)
 
@@ -97,7 +109,7 @@ def _has_characters(cell: Cell | None, min_count: int) -> bool:
 
 
 def _retry_chinese(image: MatLike, box: Box, cell: Cell | None) -> Cell | None:
-    if box.width <= MAX_RETRIED_ASPECT_RATIO * box.height:
+    if box.width <= MIN_SENTENCE_ASPECT_RATIO * box.height:
         return _retry_until_legible(image, box, cell, CHINESE_RETRIES)
     # A sentence is slow to read, so it is retried only for the name of a result.
     if cell and re.search("[a-zA-Z]/", cell.text) and _has_doubtful_character(cell):
@@ -124,12 +136,23 @@ def _ends_with_unit(cell: Cell) -> bool:
     return resembles_unit(cell.words[-1].text)
 
 
-def _has_broken_result(cell: Cell) -> bool:
-    """True for a line that names an analyte, and has a doubtful word that may be its value."""
-    return any(
-        word.confidence < 0.6 and re.search(r"[\d/]", word.text) and not resembles_unit(word.text)
-        for word in cell.words[1:]
-    ) and bool(identify_analyte(cell.text))
+def _has_broken_measurement(cell: Cell) -> bool:
+    """True if a doubtful word may be a unit, or the number before one."""
+    previous_texts = ["", *(word.text for word in cell.words)]
+    next_texts = [*(word.text for word in cell.words[1:]), ""]
+    return any(map(has_joined_unit, cell.words)) or any(
+        word.confidence < 0.7
+        and not (parse_unit(word.text) or parse_number(word.text))
+        and (parse_number(previous) or resembles_unit(following) or re.search("[Ugl]/", word.text))
+        for previous, word, following in zip(previous_texts, cell.words, next_texts, strict=False)
+    )
+
+
+def _count_measurements(cell: Cell) -> int:
+    return sum(
+        bool(parse_number(first.text) and parse_unit(second.text))
+        for first, second in pairwise(cell.words)
+    )
 
 
 def _is_measurement(cell: Cell) -> bool:
@@ -145,6 +168,8 @@ def _retry_until_legible(
     for rendering in renderings:
         if score_cell(cell) < LEGIBLE_SCORE:
             cell = max(cell, read_spaced_region(image, box, rendering), key=score_cell)
+        if cell and score_cell(cell) < GRAPHIC_SCORE and box.width > 3 * box.height:
+            break
     return cell
 
 
@@ -157,7 +182,7 @@ def count_chinese_characters(cell: Cell | None) -> int:
 
 def _has_broken_date(cell: Cell) -> bool:
     has_date_shape = re.search(
-        r"\d\S?/\S*\d\d|[-./]20\d\d\b|\b20\d\d[-./]|\d{4} ?年 ?\d", cell.text
+        r"\d\S?/\S*\d\d|[-./]20[23]\d\b|\b20[23]\d[-./]|\d{4} ?年 ?\d", cell.text
     )
     return has_date_shape is not None and parse_date(cell.text) is None
 
@@ -167,7 +192,7 @@ def score_cell(cell: Cell | None) -> float:
     if cell is None:
         return 0
     # A lone 2:22 may be a time, but the colon may also be a misread decimal point.
-    if re.fullmatch(r"\d+:\d+", cell.text) or _has_broken_date(cell):
+    if re.fullmatch(r"(?!0\d)\d+:\d+", cell.text) or _has_broken_date(cell):
         return 0.2
     if CHINESE_CHARACTER.search(cell.text) and identify_analyte(cell.text.replace(" ", "")):
         # Medical characters get a low confidence even when they are read correctly.

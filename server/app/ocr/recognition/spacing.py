@@ -10,7 +10,7 @@ from cv2.typing import MatLike
 
 from app.ocr.box import Box, merge_boxes
 from app.ocr.parsing.numbers import parse_number
-from app.ocr.parsing.units import parse_unit, resembles_unit
+from app.ocr.parsing.units import parse_unit
 from app.ocr.recognition.rendering import Rendering, read_region
 from app.ocr.text import Cell, Word
 
@@ -58,10 +58,14 @@ def read_spaced_region(image: MatLike, box: Box, rendering: Rendering) -> Cell |
     )
 
 
+def has_joined_unit(word: Word) -> bool:
+    return _JOINED_UNIT.fullmatch(word.text) is not None and parse_unit(word.text) is None
+
+
 def _separate_unit(
     image: MatLike, segment: Box, word: Word, rendering: Rendering
 ) -> tuple[Word, ...]:
-    if not _JOINED_UNIT.fullmatch(word.text) or parse_unit(word.text):
+    if not has_joined_unit(word):
         return (word,)
     box, rendering = word.box, replace(rendering, stretch=1)
     gaps = [
@@ -71,9 +75,9 @@ def _separate_unit(
     ]
     for start, end in sorted(gaps, key=lambda gap: gap[0] - gap[1])[:2]:
         unit = read_region(image, replace(box, left=end), replace(rendering, cleans_digits=False))
-        if unit and len(unit.words) == 1 and resembles_unit(unit.text):
+        if unit and len(unit.words) == 1 and parse_unit(unit.text):
             number = read_region(image, replace(box, right=start), rendering)
-            if number and parse_number(number.text):
+            if number and re.search(r"\d", number.text) and parse_number(number.text):
                 return number.words + unit.words
     return (word,)
 
