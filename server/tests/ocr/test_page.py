@@ -89,3 +89,18 @@ def test_reads_a_lone_letter():
     draw.text((60, 460), "P", 0, FONT)
 
     assert read_added_text(image) == ["P"]
+
+
+def test_does_not_invert_the_bowl_of_a_large_bold_digit():
+    image, draw = create_report()
+    draw.text((60, 400), "469", 0, ImageFont.load_default(90), stroke_width=3)
+
+    assert read_added_text(image) == ["469"]
+
+
+def test_reads_a_banner_far_from_the_dark_text():
+    image, draw = create_report()
+    draw.rectangle((0, 0, 800, 140), 110)
+    draw.text((60, 40), "Collected 14 March 2026", 255, ImageFont.load_default(20))
+
+    assert read_added_text(image) == ["Collected 14 March 2026"]

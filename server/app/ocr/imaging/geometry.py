@@ -16,12 +16,14 @@ from app.ocr.imaging.alignment import (
     fit_rows,
     measure_alignment,
 )
-from app.ocr.imaging.ink import flatten_illumination, threshold_ink
+from app.ocr.imaging.ink import create_kernel, flatten_illumination, threshold_ink
 
 ANALYSIS_PIXEL_COUNT = 2_500_000
 MIN_GLYPH_COUNT = 8
 MAX_GLYPH_COUNT = 3000
 DIRECTION_SAMPLE_COUNT = 300
+
+Bounds = tuple[float, float, float, float]
 
 
 @dataclass(frozen=True)
@@ -34,7 +36,7 @@ class TextGeometry:
     rows: RowModel
     columns: ColumnModel
     text_height: float
-    bounds: tuple[float, float, float, float]
+    bounds: Bounds
     """The left, top, right and bottom of the text, in page coordinates."""
 
     def map_to_image(self, x: Vector, y: Vector) -> tuple[Vector, Vector]:
@@ -47,7 +49,8 @@ def estimate_text_geometry(image: MatLike) -> TextGeometry | None:
     """Return None if `image` has too few glyph-like shapes to hold text."""
     scale = min(1.0, math.sqrt(ANALYSIS_PIXEL_COUNT / image.size))
     size = (math.ceil(image.shape[1] * scale), math.ceil(image.shape[0] * scale))
-    ink = threshold_ink(flatten_illumination(cv2.resize(image, size), 21), 15, max_paper_noise=1.3)
+    reduced = cv2.resize(image, size)
+    ink = threshold_ink(flatten_illumination(reduced, 21), 15, max_paper_noise=1.3)
     outlines = _find_glyph_outlines(ink)
     if len(outlines) < MIN_GLYPH_COUNT:
         return None
@@ -87,6 +90,8 @@ def estimate_text_geometry(image: MatLike) -> TextGeometry | None:
     y = rows.level(x, (tops + bottoms) / 2)
     columns = fit_columns(lefts, rights, y, text_height)
     bounds = _find_bounds(columns.straighten(x, y), y, rights - lefts, text_height)
+    if direction == 1 and not rows.coefficients.any():
+        bounds = _include_light_text(bounds, reduced, scale, origin)
     return TextGeometry(origin, direction, rows, columns, text_height, bounds)
 
 
@@ -99,9 +104,7 @@ def _select_text_sized(widths: Vector, heights: Vector) -> NDArray[np.bool_]:
     return (heights >= 0.33 * typical_height) & (heights <= 4 * typical_height)
 
 
-def _find_bounds(
-    x: Vector, y: Vector, widths: Vector, text_height: float
-) -> tuple[float, float, float, float]:
+def _find_bounds(x: Vector, y: Vector, widths: Vector, text_height: float) -> Bounds:
     """Return the extent of the text, leaving out stray marks above and below it."""
     grid_cells = x // (5 * text_height) + 1j * (y // text_height)
     _, cell_indexes = np.unique(grid_cells, return_inverse=True)
@@ -114,6 +117,26 @@ def _find_bounds(
     is_near = (y >= kept[0][0]) & (y <= kept[-1][-1])
     x, y, widths = x[is_near], y[is_near], widths[is_near]
     return (x - widths / 2).min(), y.min(), (x + widths / 2).max(), y.max()
+
+
+def _include_light_text(bounds: Bounds, image: MatLike, scale: float, origin: complex) -> Bounds:
+    """Extend the `bounds` of a level `image` to its banners, whose light text is not ink."""
+    strokes = cv2.morphologyEx(image, cv2.MORPH_TOPHAT, create_kernel(7, 7))
+    left, top, width, height = cv2.boundingRect(
+        cv2.threshold(strokes, 50, 255, cv2.THRESH_BINARY)[1]
+    )
+    if width == 0:
+        return bounds
+    start, end = (
+        corner / scale - origin
+        for corner in (complex(left, top), complex(left + width, top + height))
+    )
+    return (
+        min(bounds[0], start.real),
+        min(bounds[1], start.imag),
+        max(bounds[2], end.real),
+        max(bounds[3], end.imag),
+    )
 
 
 def _find_glyph_outlines(ink: MatLike) -> list[MatLike]:

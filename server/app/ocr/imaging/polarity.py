@@ -31,13 +31,13 @@ def invert_dark_panels(image: MatLike, text_height: float) -> MatLike:
     brightest = int(np.percentile(paper[::4, ::4], 95))
     for contour in _find_panels(sample, np.full_like(sample, brightest), text_height / 4):
         if cv2.boundingRect(contour)[3] * 4 > MIN_TALL_PANEL_HEIGHT * text_height:
-            _invert_light_text(result, contour * 4, brightest, text_height)
+            _repaint_panel(result, contour * 4, brightest, text_height)
     sample = np.ascontiguousarray(result[::2, ::2])
     paper = cv2.morphologyEx(np.ascontiguousarray(sample[::2, ::2]), cv2.MORPH_CLOSE, kernel)
     paper = cv2.resize(paper, sample.shape[::-1], interpolation=cv2.INTER_NEAREST)
     for contour in _find_panels(sample, paper, text_height / 2):
         left, top, _, _ = cv2.boundingRect(contour)
-        _invert_light_text(result, contour * 2, int(paper[top, left]), text_height)
+        _repaint_panel(result, contour * 2, int(paper[top, left]), text_height)
     return result
 
 
@@ -55,7 +55,13 @@ def _find_panels(image: MatLike, paper: MatLike, text_height: float) -> list[Mat
     panel_kernel = create_kernel(text_height * 1.8, text_height * 1.2)
     cores = cv2.morphologyEx(solid, cv2.MORPH_OPEN, panel_kernel)
     # Opening cuts off the round ends of a badge.
-    panels = cv2.bitwise_and(solid, cv2.dilate(cores, create_kernel(text_height / 2, 1)))
+    panels = cv2.bitwise_and(
+        solid, cv2.dilate(cores, create_kernel(text_height * 0.6, text_height * 0.6))
+    )
+    # The bowl of a large bold 6 or 9 is solid too, but it is only a part of its shape.
+    for left, top, width, height in map(cv2.boundingRect, contours):
+        if 2 * text_height < height < 5 * text_height and width < 0.9 * height:
+            panels[top : top + height, left : left + width] = 0
     return [
         contour
         for contour in cv2.findContours(panels, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)[0]
@@ -67,11 +73,11 @@ def _is_panel_shaped(contour: MatLike, text_height: float) -> bool:
     """False for large bold characters, whose counters would pass for light text."""
     _, _, width, height = cv2.boundingRect(contour)
     is_convex = cv2.contourArea(contour) > 0.93 * cv2.contourArea(cv2.convexHull(contour))
-    return height > MIN_TALL_PANEL_HEIGHT * text_height or (is_convex and width > 1.15 * height)
+    return height > MIN_TALL_PANEL_HEIGHT * text_height or (is_convex and width > 0.95 * height)
 
 
-def _invert_light_text(image: MatLike, contour: MatLike, paper: int, text_height: float) -> None:
-    """Repaint the inside of `contour` in place, if its detail is lighter than its background."""
+def _repaint_panel(image: MatLike, contour: MatLike, paper: int, text_height: float) -> None:
+    """Repaint the inside of `contour` in place as dark text on `paper`, if it holds text."""
     left, top, width, height = cv2.boundingRect(contour)
     left, top = max(0, left - 5), max(0, top - 5)
     region = image[top : top + height + 11, left : left + width + 11]
@@ -80,16 +86,20 @@ def _invert_light_text(image: MatLike, contour: MatLike, paper: int, text_height
     inside = cv2.erode(mask, create_kernel(7, 7))
     if not inside[::4, ::4].any():
         return
-    typical = np.percentile(region[::4, ::4][inside[::4, ::4] > 0], 30)
+    typical = np.median(region[(inside > 0) & (cv2.erode(inside, create_kernel(5, 5)) == 0)])
     panel = np.where(inside, region, np.uint8(typical))
     step = 2 if panel.size < MAX_FINELY_SAMPLED_PIXEL_COUNT else 4
     sample = np.ascontiguousarray(panel[::step, ::step])
     detail = sample.astype(np.int16) - cv2.medianBlur(sample, int(2 * text_height / step) | 1)
     darkest, lower, contrast = np.percentile(detail[inside[::step, ::step] > 0], [0.5, 20, 99.7])
-    if contrast < max(0.15 * paper, -2 * darkest, -8 * lower):
+    is_light = contrast > max(0.15 * paper, -2 * darkest, -8 * lower)
+    # The round ends of a grey badge would survive flattening, and read as brackets.
+    is_grey_badge = -darkest > max(0.15 * paper, 2 * contrast) and width < 12 * text_height
+    if not (is_light or (is_grey_badge and height < 5 * text_height)):
         return
-    text = cv2.morphologyEx(panel, cv2.MORPH_TOPHAT, create_kernel(text_height, text_height))
-    inverted = cv2.subtract(
-        np.full_like(text, paper), cv2.convertScaleAbs(text, alpha=0.85 * paper / contrast)
+    operation, peak = (cv2.MORPH_TOPHAT, contrast) if is_light else (cv2.MORPH_BLACKHAT, -darkest)
+    text = cv2.morphologyEx(panel, operation, create_kernel(text_height, text_height))
+    repainted = cv2.subtract(
+        np.full_like(text, paper), cv2.convertScaleAbs(text, alpha=0.85 * paper / peak)
     )
-    cv2.copyTo(inverted, cv2.dilate(mask, create_kernel(11, 11)), region)
+    cv2.copyTo(repainted, cv2.dilate(mask, create_kernel(11, 11)), region)

@@ -11,6 +11,7 @@ from rapidfuzz import fuzz
 from rapidfuzz.distance import Levenshtein
 
 from app.ocr.box import Box, merge_boxes
+from app.ocr.parsing.analytes import identify_analyte
 from app.ocr.parsing.dates import parse_date
 from app.ocr.parsing.normalization import CHINESE_CHARACTER, fold_text
 from app.ocr.parsing.units import resembles_unit
@@ -64,6 +65,8 @@ def _is_doubtful(run: Sequence[Word]) -> bool:
     text, confidence = " ".join(word.text for word in run), min(word.confidence for word in run)
     if CHINESE_CHARACTER.search(text):
         return True
+    if identify_analyte(text):
+        return False
     if re.search(r"[A-Za-z]\W*\w", text):
         return confidence < 0.92
     has_broken_date = re.search(r"20[23]\d\W", text) and parse_date(text) is None

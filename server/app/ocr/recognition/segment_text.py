@@ -121,8 +121,12 @@ def _has_doubtful_character(cell: Cell) -> bool:
     return any(word.confidence < 0.3 and CHINESE_CHARACTER.match(word.text) for word in cell.words)
 
 
+def _join_characters(cell: Cell) -> str:
+    return re.sub(r"(?<=[\u4e00-\u9fff]) (?=[\u4e00-\u9fff])", "", cell.text)
+
+
 def _count_markers(cell: Cell | None) -> int:
-    return len(find_markers(fold_text(cell.text.replace(" ", "")))) if cell else 0
+    return len(find_markers(fold_text(_join_characters(cell)))) if cell else 0
 
 
 def _is_plainly_latin(cell: Cell) -> bool:
@@ -194,7 +198,7 @@ def score_cell(cell: Cell | None) -> float:
     # A lone 2:22 may be a time, but the colon may also be a misread decimal point.
     if re.fullmatch(r"(?!0\d)\d+:\d+", cell.text) or _has_broken_date(cell):
         return 0.2
-    if CHINESE_CHARACTER.search(cell.text) and identify_analyte(cell.text.replace(" ", "")):
+    if CHINESE_CHARACTER.search(cell.text) and identify_analyte(_join_characters(cell)):
         # Medical characters get a low confidence even when they are read correctly.
         return 1
     return fmean([word.confidence for word in cell.words], [len(word.text) for word in cell.words])
