@@ -7,13 +7,18 @@ from cv2.typing import MatLike, Rect
 from app.ocr.box import Box
 from app.ocr.imaging.ink import create_kernel, find_components
 
+MIN_FAINT_LEVEL = 200
 
-def find_graphics(ink: MatLike, text_height: float) -> MatLike:
+
+def find_graphics(flat_image: MatLike, ink: MatLike, text_height: float) -> MatLike:
     """Return a mask of the lines in `ink`, with their blurred edges."""
     contours, hierarchy = cv2.findContours(ink, cv2.RETR_TREE, cv2.CHAIN_APPROX_SIMPLE)
     rectangles = [cv2.boundingRect(contour) for contour in contours]
     graphics = _find_rules(ink, rectangles, text_height)
     for index, (_, _, width, height) in enumerate(rectangles):
+        is_corner_sized = 1.2 * text_height < height < 5 * text_height and width < 15 * text_height
+        if is_corner_sized and hierarchy[0, index, 3] < 0:
+            _mark_if_faint(graphics, contours[index], flat_image)
         is_badge_sized = 1.3 * text_height < height < 5 * text_height and width > 0.95 * height
         hole_index = hierarchy[0, index, 2]
         if is_badge_sized and hole_index >= 0 and hierarchy[0, hole_index, 2] >= 0:
@@ -57,6 +62,16 @@ def _find_rules(ink: MatLike, rectangles: list[Rect], text_height: float) -> Mat
         if 2 * text_height <= height < 5 * text_height and 0.13 < width / height < 1.3:
             vertical[top : top + height, left : left + width] = 0
     return cv2.max(horizontal, vertical)
+
+
+def _mark_if_faint(mask: MatLike, contour: MatLike, flat_image: MatLike) -> None:
+    """Only parts of a faint grid are ink, and its corners are too short to be found as rules."""
+    left, top, width, height = cv2.boundingRect(contour)
+    area = np.s_[top : top + height, left : left + width]
+    shape = np.zeros((height, width), np.uint8)
+    cv2.drawContours(shape, [contour], 0, 255, cv2.FILLED, offset=(-left, -top))
+    if cv2.minMaxLoc(cv2.blur(flat_image[area], (3, 3)), shape)[0] > MIN_FAINT_LEVEL:
+        mask[area] = cv2.max(mask[area], shape)
 
 
 def _mark_outline(mask: MatLike, contour: MatLike, hole: MatLike) -> None:

@@ -42,7 +42,11 @@ def _get_slices(box: Box, margin: int) -> tuple[slice, slice]:
 
 
 def _measure_texture(darkness: MatLike, is_background: NDArray[np.bool_], box: Box) -> int:
-    """Return the upper quartile of the darkness around `box`, outside every segment."""
+    """Return the typical darkness around `box`, outside every segment.
+
+    A speck at the edge of the paper has texture on one side only, but so has a line above a rule.
+    """
+    quantile = 0.5 if box.width > 3 * box.height else 0.75
     slices = _get_slices(box, SURROUNDINGS_WIDTH)
     levels = darkness[slices][::2, ::2][is_background[slices][::2, ::2]]
-    return int(np.sort(levels, kind="stable")[levels.size * 3 // 4]) if levels.size else 0
+    return int(np.sort(levels, kind="stable")[int(levels.size * quantile)]) if levels.size else 0

@@ -47,7 +47,7 @@ def prepare_page(image: MatLike) -> Page | None:
     # Paper in shadow is noisier. Texture that this lets through is dropped with its segments.
     ink = threshold_ink(flat_image, TEXT_HEIGHT * 0.7, max_paper_noise=1.7)
     ink = cv2.bitwise_and(ink, is_inside)
-    graphics = find_graphics(ink, TEXT_HEIGHT)
+    graphics = find_graphics(flat_image, ink, TEXT_HEIGHT)
     segments = find_segments(cv2.subtract(ink, graphics), TEXT_HEIGHT)
     text_image = cv2.max(flat_image, graphics)
     return Page(text_image, drop_noise_segments(segments, text_image))
