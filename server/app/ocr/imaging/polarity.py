@@ -87,11 +87,17 @@ def _repaint_panel(image: MatLike, contour: MatLike, paper: int, text_height: fl
     if not inside[::4, ::4].any():
         return
     typical = np.median(region[(inside > 0) & (cv2.erode(inside, create_kernel(5, 5)) == 0)])
+    outside = cv2.subtract(
+        cv2.dilate(mask, create_kernel(11, 11)), cv2.dilate(mask, create_kernel(7, 7))
+    )
+    # A shadow has a gradual edge.
+    if outside.any() and np.percentile(region[outside > 0], 75) - typical < 0.12 * paper:
+        return
     panel = np.where(inside, region, np.uint8(typical))
     step = 2 if panel.size < MAX_FINELY_SAMPLED_PIXEL_COUNT else 4
     sample = np.ascontiguousarray(panel[::step, ::step])
     detail = sample.astype(np.int16) - cv2.medianBlur(sample, int(2 * text_height / step) | 1)
-    darkest, lower, contrast = np.percentile(detail[inside[::step, ::step] > 0], [0.5, 20, 99.7])
+    darkest, lower, contrast = np.percentile(detail[inside[::step, ::step] > 0], [0.3, 20, 99.7])
     is_light = contrast > max(0.15 * paper, -2 * darkest, -8 * lower)
     # The round ends of a grey badge would survive flattening, and read as brackets.
     is_grey_badge = -darkest > max(0.15 * paper, 2 * contrast) and width < 12 * text_height

@@ -35,7 +35,8 @@ def _trim_marks(components: list[Box], ink: MatLike, text_height: float) -> list
         box = glyphs[end]
         gap = -box.get_horizontal_overlap(glyphs[neighbour]) if len(glyphs) > 1 else math.inf
         shape = ink[box.top : box.bottom, box.left : box.right]
-        if gap > 0.25 * text_height and box.height > 0.45 * text_height and is_arrow(shape):
+        is_distinct = gap > 0.25 * text_height or box.height > 1.1 * glyphs[neighbour].height
+        if is_distinct and box.height > 0.45 * text_height and is_arrow(shape):
             del glyphs[end]
         elif end == 0 and 0.8 * text_height < gap < math.inf and _is_comma(box, glyphs[1]):
             del glyphs[0]

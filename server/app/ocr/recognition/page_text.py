@@ -21,6 +21,7 @@ MAX_SEGMENT_COUNT = 600
 PROBE_COUNT = 5
 DECISIVE_SCORE = 0.75
 HOPELESS_SCORE = 0.4
+MIN_CHINESE_CHARACTER_COUNT = 4
 LIKELY_CHINESE_STROKE_COUNT = 3.0
 CLEARLY_CHINESE_STROKE_COUNT = 3.5
 
@@ -46,9 +47,12 @@ def read_page(page: Page) -> tuple[Page, list[Cell]]:
     probe = _find_best_probe(page, stroke_counts)
     if probe.is_turned:
         page = page.rotate_half_turn()
-    is_chinese = sum(map(count_chinese_characters, probe.readings.values())) >= 4
+    character_count = sum(map(count_chinese_characters, probe.readings.values()))
     cells = []
-    for index, (box, stroke_count) in enumerate(zip(page.segments, stroke_counts, strict=True)):
+    # The densest segments come first, since they show whether the page has any Chinese.
+    for index in sorted(range(len(stroke_counts)), key=lambda i: -stroke_counts[i]):
+        box, stroke_count = page.segments[index], stroke_counts[index]
+        is_chinese = character_count >= MIN_CHINESE_CHARACTER_COUNT
         is_chinese_first = is_chinese and stroke_count >= LIKELY_CHINESE_STROKE_COUNT
         language = Language.CHINESE if is_chinese_first else Language.ENGLISH
         is_probed = language is probe.language and index in probe.readings
@@ -59,6 +63,7 @@ def read_page(page: Page) -> tuple[Page, list[Cell]]:
         else:
             cell = improve_english_reading(page.image, box, cell)
         cells.append(cell)
+        character_count += 0 if is_probed else count_chinese_characters(cell)
     return page, [cell for cell in cells if cell]
 
 

@@ -15,7 +15,8 @@ from app.ocr.recognition.rendering import Rendering, read_region
 from app.ocr.text import Cell, Word
 
 _JOINED_UNIT = re.compile(
-    r"[<>]?[\w.,]{1,7}[I1lT|]?U[/I][LlI]\W?|[<>]?[\d.,]*[A-Z][\w.,]{0,4}[pnm](?:g|mol|[Il]U)/\w+\W?"
+    r"[<>]?[\w.,]{1,7}(?:[I1lT|]?U[/I]|[I1l|]E/)[LlI]\W?"
+    r"|[<>]?[\d.,]*[A-Z][\w.,]{0,4}[pnm](?:g|mol|[Il]U)/\w+\W?"
 )
 
 
