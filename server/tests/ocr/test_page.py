@@ -104,3 +104,13 @@ def test_reads_a_banner_far_from_the_dark_text():
     draw.text((60, 40), "Collected 14 March 2026", 255, ImageFont.load_default(20))
 
     assert read_added_text(image) == ["Collected 14 March 2026"]
+
+
+def test_keeps_dark_text_in_a_shadow_that_touches_a_header():
+    image, draw = create_report()
+    draw.rectangle((500, 100, 800, 460), 165)
+    draw.rectangle((40, 200, 600, 280), 60)
+    draw.text((60, 224), "Results of the second visit", 255, FONT)
+    draw.text((560, 400), "43.9", 0, FONT)
+
+    assert read_added_text(image)[-1] == "43.9"

@@ -30,7 +30,9 @@ def invert_dark_panels(image: MatLike, text_height: float) -> MatLike:
     paper = cv2.morphologyEx(sample, cv2.MORPH_CLOSE, kernel)
     brightest = int(np.percentile(paper[::4, ::4], 95))
     for contour in _find_panels(sample, np.full_like(sample, brightest), text_height / 4):
-        if cv2.boundingRect(contour)[3] * 4 > MIN_TALL_PANEL_HEIGHT * text_height:
+        is_tall = cv2.boundingRect(contour)[3] * 4 > MIN_TALL_PANEL_HEIGHT * text_height
+        # A header that runs into a shadow forms one tall region of two levels.
+        if is_tall and _measure_level_spread(sample, contour) < 0.17 * brightest:
             _repaint_panel(result, contour * 4, brightest, text_height)
     sample = np.ascontiguousarray(result[::2, ::2])
     paper = cv2.morphologyEx(np.ascontiguousarray(sample[::2, ::2]), cv2.MORPH_CLOSE, kernel)
@@ -67,6 +69,13 @@ def _find_panels(image: MatLike, paper: MatLike, text_height: float) -> list[Mat
         for contour in cv2.findContours(panels, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)[0]
         if _is_panel_shaped(contour, text_height)
     ]
+
+
+def _measure_level_spread(image: MatLike, contour: MatLike) -> float:
+    """Return how much the background inside `contour` varies; text is too sparse to count."""
+    mask = cv2.drawContours(np.zeros_like(image), [contour], 0, 255, cv2.FILLED)
+    dark_level, light_level = np.percentile(image[mask > 0], [5, 75])
+    return float(light_level - dark_level)
 
 
 def _is_panel_shaped(contour: MatLike, text_height: float) -> bool:
