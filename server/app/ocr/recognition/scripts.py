@@ -65,7 +65,7 @@ def _is_doubtful(run: Sequence[Word]) -> bool:
     text, confidence = " ".join(word.text for word in run), min(word.confidence for word in run)
     if CHINESE_CHARACTER.search(text):
         return True
-    if identify_analyte(text):
+    if len(run) == 1 and identify_analyte(text):
         return False
     if re.search(r"[A-Za-z]\W*\w", text):
         return confidence < 0.92
