@@ -35,7 +35,8 @@ def invert_dark_panels(image: MatLike, text_height: float) -> MatLike:
         if is_tall and _measure_level_spread(sample, contour) < 0.17 * brightest:
             _repaint_panel(result, contour * 4, brightest, text_height)
     sample = np.ascontiguousarray(result[::2, ::2])
-    paper = cv2.morphologyEx(np.ascontiguousarray(sample[::2, ::2]), cv2.MORPH_CLOSE, kernel)
+    # Without the blur, closing would take the peaks of sensor noise for the paper.
+    paper = cv2.morphologyEx(cv2.blur(sample, (3, 3))[::2, ::2].copy(), cv2.MORPH_CLOSE, kernel)
     paper = cv2.resize(paper, sample.shape[::-1], interpolation=cv2.INTER_NEAREST)
     for contour in _find_panels(sample, paper, text_height / 2):
         left, top, _, _ = cv2.boundingRect(contour)
