@@ -93,3 +93,7 @@ def test_the_locale_is_doubted_if_it_puts_a_month_between_collection_and_report(
 
 def test_a_day_whose_digit_was_read_as_a_slash_is_not_parsed():
     assert parse_date("2/-Mar-26") is None
+
+
+def test_a_year_whose_slashed_zero_was_misread_is_not_parsed():
+    assert parse_date("12 Aug 2626") is None

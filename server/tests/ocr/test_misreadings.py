@@ -47,3 +47,21 @@ def test_section_with_a_garbled_collection_date_is_doubtful():
     """
 
     assert describe_results(report)[-1] == "LH 3.1 IU/L 2026-03-12 ?"
+
+
+def test_list_with_an_unread_value_keeps_the_others_as_doubtful():
+    report = """
+        hCG (IU/L)
+        14 March 2026
+        57
+        17 March 2026
+        #
+        20 March 2026
+        929
+    """
+
+    assert describe_results(report) == ["HCG 57 IU/L 2026-03-14 ?", "HCG 929 IU/L 2026-03-20 ?"]
+
+
+def test_digits_absorbed_by_a_unit_are_offered_for_rereading():
+    assert describe_results("LH: SIU/L") == ["LH SIU/L IU/L ?"]

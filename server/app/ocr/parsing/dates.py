@@ -32,16 +32,17 @@ _MONTH_NAMES = (
 _MONTH = rf"(?P<month_name>{'|'.join(_MONTH_NAMES)})(?![a-z])\.?"
 _DAY_DIGITS = r"(?:[0-3@o]|\b[il])?\d"
 _DAY = rf"(?P<day>{_DAY_DIGITS})(?:st|nd|rd|th|er)?"
-_FULL_YEAR = r"(?P<year>(?:19|20)\d\d)"
+# A slashed zero is read as 6, 8 or 9. Such a date is recognized, so that it is read again.
+_FULL_YEAR = r"(?P<year>(?:19|20)\d\d|2[689]2\d)"
 # Recognition often drops the space between a date and its time.
 _END = r"(?:(?!\d)|(?=\d\d:\d\d))"
-_YEAR = r"(?P<year>(?:19|20)\d\d|\d\d(?!:?\d))"
+_YEAR = r"(?P<year>(?:19|20)\d\d|2[689]2\d|\d\d(?!:?\d))"
 _WEEKDAY = r"(?:\b(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?[.,]{0,2} ?)?"
 
 DATE_PATTERNS = tuple(
     re.compile(rf"{_WEEKDAY}(?<!\d)(?<!\d[.,]){pattern}{_END}")
     for pattern in (
-        rf"{_FULL_YEAR} ?[-/.年] ?(?P<month>[01]?\d) ?[-/.月] ?(?P<day>[0-3]?\d)(?: ?日)?",
+        rf"{_FULL_YEAR} ?[-/.年] ?(?P<month>[01]?\d|1 ?]) ?[-/.月] ?(?P<day>[0-3]?\d)(?: ?日)?",
         rf"(?P<first>{_DAY_DIGITS}) ?(?P<separator>[-/]) ?(?P<second>[0-3@o]?\d) ?(?P=separator)"
         rf" ?{_YEAR}",
         rf"(?P<day>[0-3@o]?\d)[.,] ?(?P<month>[0-3@o]?\d)[.,] ?{_FULL_YEAR}",
@@ -93,7 +94,8 @@ def parse_date(text: str) -> PrintedDate | None:
         return None
     for pattern in DATE_PATTERNS + YEARLESS_DATE_PATTERNS:
         if match := pattern.search(folded):
-            return _build_date(match.groupdict())
+            printed = _build_date(match.groupdict())
+            return printed if (printed.year or 0) < 2100 else None
     return None
 
 
@@ -130,7 +132,7 @@ def _build_date(groups: dict[str, str]) -> PrintedDate:
 
 
 def _parse_integer(text: str) -> int:
-    return int(text.translate(str.maketrans("@oil", "0011")))
+    return int(text.translate(str.maketrans("@oil]", "00111", " ")))
 
 
 def _parse_year(text: str) -> int:

@@ -42,7 +42,11 @@ class Layout:
                 # A dated row continues a table, even where this column is blank.
                 previous = line if select_tokens(line.tokens, TokenKind.DATE) else previous
                 continue
-            others = [other for other in self.entries[line] if other.labels[0] in tokens]
+            others = [
+                other
+                for other in self.entries[line]
+                if other.labels[0] in tokens and not _is_detail_of(other, entry)
+            ]
             if gap > MAX_LINE_GAP_IN_TEXT_HEIGHTS * entry.box.height or any(
                 self._is_next_analyte(other, entry) for other in others
             ):
@@ -112,6 +116,12 @@ def build_layout(lines: Sequence[Line]) -> Layout:
     entries = {line: find_entries(line, headers[line]) for line in lines}
     join_wrapped_labels(lines, entries)
     return Layout(lines, headers, entries, date_roles)
+
+
+def _is_detail_of(other: Entry, entry: Entry) -> bool:
+    """True for unknown text in a later column of a row whose label wraps, such as its method."""
+    is_same_row = other.box.top - entry.box.bottom < 0.3 * entry.box.height
+    return other.marker is None and is_same_row and other.box.left > entry.box.right
 
 
 def _find_panel_owner(siblings: Sequence[Entry], token: Token) -> Entry:

@@ -4,7 +4,7 @@ import math
 import re
 from collections.abc import Collection, Sequence
 from dataclasses import replace
-from itertools import chain, pairwise
+from itertools import chain, pairwise, zip_longest
 
 from app.ocr.markers import PLAUSIBLE_RANGES
 from app.ocr.parsing import vocabulary
@@ -64,12 +64,20 @@ def _choose_alternating_values(block: Sequence[BlockLine], layout: Layout) -> li
         if (token.kind is TokenKind.NUMBER and _is_candidate(token, row.tokens))
         or (token.kind is TokenKind.DATE and layout.date_roles[token] is not DateRole.UNRELATED)
     ]
+    # A date whose value went unread is left out, and casts doubt on the rest.
+    paired_items = [
+        item
+        for item, next_item in zip_longest(items, items[1:])
+        if item[0].kind is TokenKind.NUMBER
+        or items[0][0].kind is TokenKind.NUMBER
+        or (next_item and next_item[0].kind is TokenKind.NUMBER)
+    ]
     is_alternating = all(
         token.kind is not next_token.kind and token.box.center_y < next_token.box.top
-        for (token, _), (next_token, _) in pairwise(items)
+        for (token, _), (next_token, _) in pairwise(paired_items)
     )
-    dates = [token for token, _ in items if token.kind is TokenKind.DATE]
-    values = [item for item in items if item[0].kind is TokenKind.NUMBER]
+    dates = [token for token, _ in paired_items if token.kind is TokenKind.DATE]
+    values = [item for item in paired_items if item[0].kind is TokenKind.NUMBER]
     if not is_alternating or len(dates) < 2 or len(dates) != len(values):
         return []
     # A date above the label would make each later date the heading of the next value instead.
@@ -77,7 +85,7 @@ def _choose_alternating_values(block: Sequence[BlockLine], layout: Layout) -> li
         role is not DateRole.UNRELATED and token.box.top < block[0].line.box.top
         for token, role in layout.date_roles.items()
     )
-    is_certain = items[0][0] is dates[0] or not has_outer_date
+    is_certain = paired_items == items and (items[0][0] is dates[0] or not has_outer_date)
     return [
         ValueChoice(token, [date, *tokens], is_certain=is_certain)
         for date, (token, tokens) in zip(dates, values, strict=True)

@@ -45,7 +45,7 @@ _DIGITS = r"\d+(?:[.,]\d+)*"
 _TIME = re.compile(r"(?<![\d.,])[0-2]?\d[:h][0-5]\d(?::\d\d)?(?: ?[ap]m\b)?(?![\d.,]\d)")
 _UNIT_CANDIDATE = re.compile(
     r"(?<![a-z])(?:m[il1] u|[a-z][a-z1|!0]{0,5}|(?<![\d.,])[1|][ue]) ?/ ?[a-z1|!]{1,3}(?![a-z])"
-    r"|(?<![a-z])(?:[a-z]{4,7}1?|[il1]ua|[uv][il1]l)(?![a-z])"
+    r"|(?<![a-z])(?:[a-z]{4,7}1?|[il1]u[al/]|[uv][il1]l)(?![a-z])"
 )
 # Digits that belong to a name or a description: 17-OH, Day 3, 2nd generation, 5 weeks.
 _DESCRIPTIVE_DIGITS = re.compile(

@@ -16,7 +16,7 @@ _ALTERNATIVE_SPELLINGS = {
     # The English model has no µ, and reads it as p, y or H.
     "µg/L": ("mcg/L", "pg/L", "yg/L", "Hg/L", "pug/L"),
     "mIU/mL": ("mUI/mL", "mU/mL", "mIE/mL", "mIUmL"),
-    "IU/L": ("UI/L", "IE/L"),
+    "IU/L": ("UI/L", "IE/L", "IUL"),
     "U/L": (),
     "mIU/L": ("mUI/L", "mU/L", "mIE/L"),
     "µIU/mL": ("µUI/mL", "µU/mL", "pIU/mL", "pUI/mL", "yIU/mL"),
@@ -64,7 +64,7 @@ def parse_unit(text: str) -> str | None:
 def resembles_unit(text: str) -> bool:
     shape = _get_shape(text)
     if "/" not in text:
-        if not re.search(r"mo[l1iv]|m[l1it]$|^[il1]u(?:.l|a)$|^[uv][il1]l$", fold_text(text)):
+        if not re.search(r"mo[l1iv]|m[l1it]$|^[il1]u(?:.?l|a)$|^[uv][il1]l$", fold_text(text)):
             return False
         max_distance = 1 if len(shape) >= 5 else 0
     else:

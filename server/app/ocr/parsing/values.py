@@ -16,6 +16,7 @@ from app.ocr.parsing.number_context import (
     is_followed_by_prose,
 )
 from app.ocr.parsing.tokens import Token, TokenKind
+from app.ocr.parsing.units import parse_unit
 
 _EXCLUDED_KINDS = (ColumnKind.PREVIOUS, ColumnKind.REFERENCE, ColumnKind.COUNTER)
 _RESULT_WORDS = (vocabulary.NO_RESULT, vocabulary.FLAG)
@@ -121,15 +122,31 @@ def _choose_value_after_history(
 
 
 def choose_unread_value(entry: Entry, header: Header) -> list[ValueChoice]:
-    """Offer a few letters in the result column as a number, which further readings may confirm."""
-    for token in select_tokens(entry.tokens, TokenKind.TEXT):
+    """Offer letters that stand where the value should as a number, for further readings."""
+    for index, token in enumerate(entry.tokens):
         column = find_column(header, token.box)
-        is_word = any(pattern.search(token.folded_text) for pattern in _RESULT_WORDS)
-        if column and column.kind is ColumnKind.RESULT and len(token.text) <= 5 and not is_word:
+        if _is_unread_result(token, column) or _has_absorbed_digits(token):
             number = replace(token, kind=TokenKind.NUMBER)
-            tokens = [number if other is token else other for other in entry.tokens]
+            tokens = [*entry.tokens[:index], number, *entry.tokens[index:]]
             return [ValueChoice(number, tokens, column, is_certain=False)]
     return []
+
+
+def _is_unread_result(token: Token, column: Column | None) -> bool:
+    is_word = any(pattern.search(token.folded_text) for pattern in _RESULT_WORDS)
+    is_in_result_column = column is not None and column.kind is ColumnKind.RESULT
+    return (
+        token.kind is TokenKind.TEXT
+        and len(token.text) <= 5
+        and is_in_result_column
+        and not is_word
+    )
+
+
+def _has_absorbed_digits(token: Token) -> bool:
+    """True for `LUIU/L`, a misreading of `1.1 IU/L`."""
+    is_unknown_unit = token.kind is TokenKind.UNIT and parse_unit(token.text) is None
+    return is_unknown_unit and any(parse_unit(token.text[start:]) for start in (1, 2))
 
 
 def choose_column_values(tokens: Sequence[Token], header: Header) -> list[ValueChoice]:
