@@ -19,7 +19,7 @@ from app.ocr.parsing.results import ParsedResult
 from app.ocr.parsing.tokens import Token
 from app.ocr.parsing.units import match_unit, parse_unit
 from app.ocr.recognition.number_shapes import may_hide_decimal_mark
-from app.ocr.recognition.verification import MAX_READING_COUNT, Verdict, verify_token
+from app.ocr.recognition.verification import MAX_READING_COUNT, Consensus, verify_token
 from app.ocr.schemas import FLAG_THRESHOLD, OcrRow
 
 MAX_CONFIDENCE = 0.99
@@ -79,10 +79,10 @@ def _reread_unknown_label(image: MatLike, result: ParsedResult) -> ParsedResult:
     markers = [marker for marker, ranges in PLAUSIBLE_RANGES.items() if unit in ranges]
     if result.unknown_label is None or not markers:
         return result
-    verdict = verify_token(image, result.unknown_label, identify_analyte, BRIEF_READING_COUNT)
-    if verdict is None or verdict.value not in markers:
+    consensus = verify_token(image, result.unknown_label, identify_analyte, BRIEF_READING_COUNT)
+    if consensus is None or consensus.value not in markers:
         return result
-    return replace(result, marker=verdict.value, is_layout_certain=False)
+    return replace(result, marker=consensus.value, is_layout_certain=False)
 
 
 def _read_unit(image: MatLike, result: ParsedResult) -> tuple[str | None, float]:
@@ -92,20 +92,20 @@ def _read_unit(image: MatLike, result: ParsedResult) -> tuple[str | None, float]
     # A marker's units differ too much for one to be misread as exactly another.
     if unit and match_unit(unit, result.marker):
         return unit, MAX_CONFIDENCE
-    verdict = verify_token(
+    consensus = verify_token(
         image,
         result.unit,
         lambda text: match_unit(text, result.marker) or parse_unit(text),
         _get_max_reading_count(result),
     )
-    if verdict is None or match_unit(verdict.value, result.marker) is None:
+    if consensus is None or match_unit(consensus.value, result.marker) is None:
         return None, MISSING_CONFIDENCE
-    return verdict.value, verdict.agreement
+    return consensus.value, consensus.agreement
 
 
 def _read_value(
     image: MatLike, result: ParsedResult, unit: str | None, conventions: Conventions
-) -> Verdict[tuple[Comparator | None, float]] | None:
+) -> Consensus[tuple[Comparator | None, float]] | None:
     parse = partial(_parse_value, result.marker, unit, conventions)
     return verify_token(image, result.value, parse, _get_max_reading_count(result))
 
@@ -144,7 +144,7 @@ def _is_format_certain(
     if result.value.text.endswith("1") and re.search(r"1[Uu]/", result.value.words[-1].text):
         # The 1 may be the first letter of IU/L.
         return False
-    if re.search(r"\d ?[.,]", result.value.text) or result.value.text[0] in "<>":
+    if re.search(r"\d ?[.,]", result.value.text) or result.value.is_limit:
         return True
     if result.value.text[0] in ".,":
         return False
@@ -152,13 +152,18 @@ def _is_format_certain(
 
 
 def _read_date(image: MatLike, token: Token, conventions: Conventions) -> tuple[date | None, float]:
-    verdict = verify_token(image, token, parse_date)
-    resolved = verdict.value.resolve(conventions.date_order, conventions.year) if verdict else None
-    if verdict is None or resolved is None or resolved.year < MIN_COLLECTION_YEAR:
+    consensus = verify_token(image, token, parse_date)
+    resolved = (
+        consensus.value.resolve(conventions.date_order, conventions.year) if consensus else None
+    )
+    if consensus is None or resolved is None or resolved.year < MIN_COLLECTION_YEAR:
         return None, MISSING_CONFIDENCE
-    printed = verdict.value
+    printed = consensus.value
     is_order_certain = printed.resolve(None, resolved.year) or conventions.is_date_order_certain
-    return resolved, verdict.agreement if is_order_certain and printed.year else DOUBTFUL_CONFIDENCE
+    return (
+        resolved,
+        consensus.agreement if is_order_certain and printed.year else DOUBTFUL_CONFIDENCE,
+    )
 
 
 def _reconcile_repeated_rows(rows: Sequence[OcrRow]) -> list[OcrRow]:

@@ -1,6 +1,7 @@
 """Recognized text with its position: the output of recognition and the input of parsing."""
 
 from dataclasses import dataclass
+from functools import cached_property
 
 from app.ocr.box import Box, merge_boxes
 
@@ -12,16 +13,16 @@ class Word:
     confidence: float
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True, eq=False)
 class Cell:
     """The words of one text segment, from left to right."""
 
     words: tuple[Word, ...]
 
-    @property
+    @cached_property
     def box(self) -> Box:
         return merge_boxes(word.box for word in self.words)
 
-    @property
+    @cached_property
     def text(self) -> str:
         return " ".join(word.text for word in self.words)

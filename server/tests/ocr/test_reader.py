@@ -111,6 +111,6 @@ def test_flags_two_values_for_one_marker_and_date():
 
 
 def test_a_reading_with_a_decimal_point_outvotes_two_that_lost_it():
-    verdict = count_votes([Vote(13, "13", 1), Vote(13, "13", 1), Vote(1.3, "1.3", 1)], 3)
+    consensus = count_votes([Vote(13, "13", 1), Vote(13, "13", 1), Vote(1.3, "1.3", 1)], 3)
 
-    assert (verdict.value, verdict.agreement < 0.8) == (1.3, True)
+    assert (consensus.value, consensus.agreement < 0.8) == (1.3, True)

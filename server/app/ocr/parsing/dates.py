@@ -30,6 +30,8 @@ _MONTH_NAMES = (
     r"de[cz](?:ember|embre|embro)?|dic(?:iembre|embre)?",
 )
 _MONTH = rf"(?P<month_name>{'|'.join(_MONTH_NAMES)})(?![a-z])\.?"
+# The Chinese model reads 1 as a square bracket.
+_CHINESE_DIGITS = r"[0-3\]]? ?](?= ?[月日])|[0-3]?\d"
 _DAY_DIGITS = r"(?:[0-3@o]|\b[il])?\d"
 _DAY = rf"(?P<day>{_DAY_DIGITS})(?:st|nd|rd|th|er)?"
 # A slashed zero is read as 6, 8 or 9. Such a date is recognized, so that it is read again.
@@ -42,7 +44,8 @@ _WEEKDAY = r"(?:\b(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day
 DATE_PATTERNS = tuple(
     re.compile(rf"{_WEEKDAY}(?<!\d)(?<!\d[.,]){pattern}{_END}")
     for pattern in (
-        rf"{_FULL_YEAR} ?[-/.年] ?(?P<month>[01]?\d|1 ?]) ?[-/.月] ?(?P<day>[0-3]?\d)(?: ?日)?",
+        rf"{_FULL_YEAR} ?[-/.年] ?(?P<month>{_CHINESE_DIGITS}) ?[-/.月] ?"
+        rf"(?P<day>{_CHINESE_DIGITS})(?: ?日)?",
         rf"(?P<first>{_DAY_DIGITS}) ?(?P<separator>[-/]) ?(?P<second>[0-3@o]?\d) ?(?P=separator)"
         rf" ?{_YEAR}",
         rf"(?P<day>[0-3@o]?\d)[.,] ?(?P<month>[0-3@o]?\d)[.,] ?{_FULL_YEAR}",

@@ -171,6 +171,8 @@ def _choose_best_number(entry: Entry, rows: Sequence[Sequence[Token]]) -> ValueC
         if _is_candidate(token, tokens)
         and token.box.height > 0.5 * entry.box.height
         and token not in scale_labels
+        # A bare number to the left of the label is a row number or a code.
+        and (token.box.right > entry.box.left or get_following_unit(token, tokens))
         and not _has_foreign_unit(token, tokens, entry)
     ]
     rows_above = {token: above for above, tokens in pairwise(rows) for token in tokens}
@@ -256,4 +258,5 @@ def _is_candidate(token: Token, tokens: Sequence[Token]) -> bool:
         return not is_excluded_number(token, tokens)
     text = caption.folded_text
     is_flag = vocabulary.FLAG.search(text) and caption.cell is not token.cell
-    return bool(is_flag or vocabulary.VALUE_CAPTION.search(text))
+    is_method = vocabulary.METHOD.search(text) and caption.cell is not token.cell
+    return bool(is_flag or is_method or vocabulary.VALUE_CAPTION.search(text))

@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from enum import Enum, auto
+from functools import cached_property
 
 from app.ocr.box import Box, merge_boxes
 from app.ocr.parsing.dates import DATE_PATTERNS, YEARLESS_DATE_PATTERNS
@@ -22,7 +23,7 @@ class TokenKind(Enum):
     UNIT = auto()
 
 
-@dataclass(frozen=True, slots=True, eq=False)
+@dataclass(frozen=True, eq=False)
 class Token:
     kind: TokenKind
     text: str
@@ -31,7 +32,7 @@ class Token:
     """The words that the token covers, wholly or in part."""
     cell: Cell
 
-    @property
+    @cached_property
     def folded_text(self) -> str:
         return fold_text(self.text)
 

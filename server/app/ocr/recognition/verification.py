@@ -24,33 +24,33 @@ OMISSION_WEIGHT = 0.35
 CONTRADICTED_WEIGHT = 0.1
 """For a reading that lacks a decimal mark, a comparator or a digit that the image shows."""
 MIN_UNANIMOUS_WEIGHT = 1.14
-"""The mean weight at which identical readings need no further witness."""
+"""The mean weight at which identical readings need no further pass."""
 MIN_CONFIRMING_CONFIDENCE = 0.9
 
 
 @dataclass(frozen=True, slots=True)
-class Witness:
+class ReadingPass:
     rendering: Rendering
     weight: float = 1
     is_whole_cell: bool = False
-    """Tesseract's word boxes sometimes clip a digit, so some witnesses do not rely on them."""
+    """Tesseract's word boxes sometimes clip a digit, so some passes do not rely on them."""
 
 
 SHARP = Rendering(height=44, sharpening=3, cleans_digits=True)
 SMOOTH = Rendering(sharpening=6, smoothing=0.055, cleans_digits=True)
-# Unsmoothed, it is unsure of small or noisy digits, which then go to the other witnesses.
-SECOND_WITNESS = Witness(SHARP, is_whole_cell=True)
-THIRD_WITNESS = Witness(replace(SMOOTH, stretch=1.12, gamma=1.3))
-TIE_BREAKING_WITNESSES = (
-    Witness(replace(SMOOTH, height=44), is_whole_cell=True),
-    Witness(replace(SMOOTH, height=38, gamma=0.7)),
-    Witness(replace(SMOOTH, height=44, smoothing=0.04, spreads_glyphs=True)),
-    Witness(replace(SHARP, height=32, stretch=1.2, sharpening=0), is_whole_cell=True),
-    Witness(replace(SMOOTH, height=26, stretch=1.1, sharpening=10, smoothing=0.065)),
+# Unsmoothed, it is unsure of small or noisy digits, which then go to the other passes.
+SECOND_PASS = ReadingPass(SHARP, is_whole_cell=True)
+THIRD_PASS = ReadingPass(replace(SMOOTH, stretch=1.12, gamma=1.3))
+TIE_BREAKING_PASSES = (
+    ReadingPass(replace(SMOOTH, height=44), is_whole_cell=True),
+    ReadingPass(replace(SMOOTH, height=38, gamma=0.7)),
+    ReadingPass(replace(SMOOTH, height=44, smoothing=0.04, spreads_glyphs=True)),
+    ReadingPass(replace(SHARP, height=32, stretch=1.2, sharpening=0), is_whole_cell=True),
+    ReadingPass(replace(SMOOTH, height=26, stretch=1.1, sharpening=10, smoothing=0.065)),
     # The Chinese model is less accurate on digits, but its mistakes are independent.
-    Witness(replace(SMOOTH, language=Language.CHINESE, sharpening=4), 0.6, is_whole_cell=True),
+    ReadingPass(replace(SMOOTH, language=Language.CHINESE, sharpening=4), 0.6, is_whole_cell=True),
 )
-MAX_READING_COUNT = 3 + len(TIE_BREAKING_WITNESSES)
+MAX_READING_COUNT = 3 + len(TIE_BREAKING_PASSES)
 
 
 @dataclass(frozen=True, slots=True)
@@ -61,7 +61,7 @@ class Vote(Generic[Value]):
 
 
 @dataclass(frozen=True, slots=True)
-class Verdict(Generic[Value]):
+class Consensus(Generic[Value]):
     value: Value
     agreement: float
     """The winning value's share of the votes, from 0 to 1."""
@@ -72,7 +72,7 @@ def verify_token(
     token: Token,
     parse: Callable[[str], Value | None],
     max_reading_count: int = MAX_READING_COUNT,
-) -> Verdict[Value] | None:
+) -> Consensus[Value] | None:
     """Return the value that most readings of `token` parse to, or None if none parses."""
     shape = measure_number(image, token) if token.kind is TokenKind.NUMBER else None
 
@@ -86,20 +86,20 @@ def verify_token(
         confidence = min(word.confidence for word in reading.words)
         return [Vote(value, reading.text.replace(" ", ""), weight * (0.3 + confidence))]
 
-    second_reading = _reread_token(image, token, SECOND_WITNESS)
+    second_reading = _reread_token(image, token, SECOND_PASS)
     is_confirmed = _is_confirmed(token, second_reading) and not (shape and shape.contradicts(token))
     if is_confirmed and (value := parse(token.text)) is not None:
-        return Verdict(value, 1)
+        return Consensus(value, 1)
 
-    votes = cast_vote(token, 1) + cast_vote(second_reading, SECOND_WITNESS.weight)
-    votes += cast_vote(_reread_token(image, token, THIRD_WITNESS), THIRD_WITNESS.weight)
-    witnesses = TIE_BREAKING_WITNESSES[: max_reading_count - 3]
-    for reading_count, witness in enumerate(witnesses, start=3):
+    votes = cast_vote(token, 1) + cast_vote(second_reading, SECOND_PASS.weight)
+    votes += cast_vote(_reread_token(image, token, THIRD_PASS), THIRD_PASS.weight)
+    passes = TIE_BREAKING_PASSES[: max_reading_count - 3]
+    for reading_count, reading_pass in enumerate(passes, start=3):
         is_sure = sum(vote.weight for vote in votes) >= MIN_UNANIMOUS_WEIGHT * reading_count
         if is_sure and len({vote.value for vote in votes}) == 1:
-            return Verdict(votes[0].value, 1)
-        votes += cast_vote(_reread_token(image, token, witness), witness.weight)
-    return count_votes(votes, reading_count=3 + len(witnesses))
+            return Consensus(votes[0].value, 1)
+        votes += cast_vote(_reread_token(image, token, reading_pass), reading_pass.weight)
+    return count_votes(votes, reading_count=3 + len(passes))
 
 
 def _has_unread_character(number: Token) -> bool:
@@ -120,7 +120,7 @@ def _is_confirmed(token: Token, second_reading: Token | None) -> bool:
     )
 
 
-def count_votes(votes: Sequence[Vote[Value]], reading_count: int) -> Verdict[Value] | None:
+def count_votes(votes: Sequence[Vote[Value]], reading_count: int) -> Consensus[Value] | None:
     """Tesseract loses a decimal mark far more often than it invents one, so `13` counts for
     little against `1.3`."""
     texts_without_marks = {
@@ -135,13 +135,13 @@ def count_votes(votes: Sequence[Vote[Value]], reading_count: int) -> Verdict[Val
         return None
     winner = max(totals, key=totals.__getitem__)
     agreement = totals[winner] / max(sum(totals.values()), MIN_MEAN_WEIGHT * reading_count)
-    return Verdict(winner, agreement)
+    return Consensus(winner, agreement)
 
 
-def _reread_token(image: MatLike, token: Token, witness: Witness) -> Token | None:
+def _reread_token(image: MatLike, token: Token, reading_pass: ReadingPass) -> Token | None:
     cell_box = token.cell.box
     is_short_cell = cell_box.width <= MAX_WHOLE_CELL_ASPECT_RATIO * cell_box.height
-    if witness.is_whole_cell and is_short_cell:
+    if reading_pass.is_whole_cell and is_short_cell:
         region = cell_box
     elif CHINESE_CHARACTER.search(token.cell.text):
         # The Chinese model's word boxes can be a character or two off.
@@ -150,7 +150,7 @@ def _reread_token(image: MatLike, token: Token, witness: Witness) -> Token | Non
         region = replace(cell_box, left=max(left, cell_box.left), right=min(right, cell_box.right))
     else:
         region = find_word_bounds(image, token.words, token.cell)
-    rendering = witness.rendering
+    rendering = reading_pass.rendering
     if token.kind is not TokenKind.NUMBER:
         rendering = replace(rendering, spreads_glyphs=False)
     if CHINESE_CHARACTER.search(token.text):
