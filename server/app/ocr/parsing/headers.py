@@ -121,6 +121,8 @@ def _is_under(column: Column, header: Header) -> bool:
 def _is_header(columns: Sequence[Column], line: Line, open_header: Header) -> bool:
     if sum(map(_is_dated_result, columns)) >= 2 and not _has_captioned_dates(line):
         return True
+    if any(vocabulary.BIRTH_DATE.search(token.folded_text) for token in line.tokens):
+        return False
     kinds = {column.kind for column in columns if not _is_bare_date(column)} & _TABLE_KINDS
     numbers = select_tokens(line.tokens, TokenKind.NUMBER, TokenKind.RANGE)
     is_stray_mark = (

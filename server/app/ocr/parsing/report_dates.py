@@ -48,9 +48,8 @@ def find_unbound_dates(values: Sequence[ValueChoice], layout: Layout) -> dict[To
             )
             printed = parse_date(token.text)
             # Without a year or a caption, "1/2" is more likely a page number.
-            is_date = role is DateRole.COLLECTION or (
-                printed is not None and (printed.year is not None or "/" not in token.text)
-            )
+            is_fraction = printed is not None and printed.year is None and "/" in token.text
+            is_date = role is DateRole.COLLECTION or not is_fraction
             if is_date and role is not DateRole.UNRELATED and not is_history and not is_bound:
                 unbound_dates[token] = role
     return unbound_dates
