@@ -3,11 +3,12 @@
 import cv2
 
 from app.ocr.imaging.decoding import decode_image
-from app.ocr.imaging.page import prepare_page
+from app.ocr.imaging.page import Page, prepare_page
+from app.ocr.markers import Marker
 from app.ocr.parsing.conventions import infer_conventions
-from app.ocr.parsing.lines import build_lines
-from app.ocr.parsing.results import parse_results
-from app.ocr.recognition.page_text import read_page
+from app.ocr.parsing.lines import Line, build_lines
+from app.ocr.parsing.results import ParsedResult, parse_results
+from app.ocr.recognition.page_text import iterate_page_readings
 from app.ocr.recognition.tesseract import Language, load_engine
 from app.ocr.rows import build_rows
 from app.ocr.schemas import OcrRow
@@ -27,6 +28,17 @@ def read_report(content: bytes, locale: str | None) -> list[OcrRow]:
     page = prepare_page(decode_image(content))
     if page is None or not page.segments:
         return []
-    page, cells = read_page(page)
-    lines = build_lines(cells)
-    return build_rows(page.image, parse_results(lines), infer_conventions(lines, locale))
+    page, lines, results = _select_reading(page)
+    return build_rows(page.image, results, infer_conventions(lines, locale))
+
+
+def _select_reading(page: Page) -> tuple[Page, list[Line], list[ParsedResult]]:
+    """Return the first reading that has a marker's value with its unit, or else the likeliest."""
+    rejected = []
+    for upright_page, cells in iterate_page_readings(page):
+        lines = build_lines(cells)
+        results = parse_results(lines)
+        if any(result.marker is not Marker.OTHER and result.has_unit for result in results):
+            return upright_page, lines, results
+        rejected.append((upright_page, lines, results))
+    return rejected[0]

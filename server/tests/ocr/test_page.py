@@ -4,7 +4,7 @@ from PIL import Image, ImageDraw, ImageFont
 
 from app.ocr.imaging.geometry import estimate_text_geometry
 from app.ocr.imaging.page import prepare_page
-from app.ocr.recognition.page_text import read_page
+from app.ocr.recognition.page_text import iterate_page_readings
 
 FONT = ImageFont.load_default(30)
 BODY_LINES = ["Hormone panel results", "Estradiol in serum", "Reviewed by the laboratory"]
@@ -19,7 +19,7 @@ def create_report():
 
 
 def read_added_text(image):
-    _, cells = read_page(prepare_page(np.asarray(image)))
+    _, cells = next(iterate_page_readings(prepare_page(np.asarray(image))))
     return [cell.text for cell in sorted(cells, key=lambda cell: cell.box.top)[: -len(BODY_LINES)]]
 
 
@@ -114,3 +114,19 @@ def test_keeps_dark_text_in_a_shadow_that_touches_a_header():
     draw.text((560, 400), "43.9", 0, FONT)
 
     assert read_added_text(image)[-1] == "43.9"
+
+
+def test_reads_a_dark_header_that_grid_lines_join():
+    image, draw = create_report()
+    draw.rectangle((20, 300, 780, 350), 80)
+    for left in (20, 400, 778):
+        draw.rectangle((left, 350, left + 2, 440), 120)
+    draw.text((60, 308), "Description", 255, FONT)
+
+    assert read_added_text(image) == ["Description"]
+
+
+def test_a_legible_page_has_one_reading():
+    page = prepare_page(np.asarray(create_report()[0]))
+
+    assert len(list(iterate_page_readings(page))) == 1

@@ -4,7 +4,7 @@ from PIL import Image, ImageDraw, ImageFont
 from app.ocr.box import Box
 from app.ocr.imaging.decoding import decode_image
 from app.ocr.imaging.page import prepare_page
-from app.ocr.recognition.page_text import CLEARLY_CHINESE_STROKE_COUNT, read_page
+from app.ocr.recognition.page_text import CLEARLY_CHINESE_STROKE_COUNT, iterate_page_readings
 from app.ocr.recognition.scripts import measure_stroke_count, reread_latin_runs
 from app.ocr.text import Cell, Word
 from tests.ocr.images import FIXTURE_DIRECTORY
@@ -12,7 +12,7 @@ from tests.ocr.images import FIXTURE_DIRECTORY
 
 def test_stroke_count_tells_a_chinese_label_from_a_number():
     content = (FIXTURE_DIRECTORY / "chinese-scan.png").read_bytes()
-    page, cells = read_page(prepare_page(decode_image(content)))
+    page, cells = next(iterate_page_readings(prepare_page(decode_image(content))))
     boxes = {cell.text.replace(" ", ""): cell.box for cell in cells}
 
     label_count, number_count = (

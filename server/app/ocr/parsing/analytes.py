@@ -37,7 +37,7 @@ _SHORT_NAMES = {
     Marker.P4: r"\b(?:p4|prog|prg|prge|pgn|proges|progest)\b"
     r"|[孕孚季孛子]酮|孕[柄酬桐铜醒醐]|孕激素|黄体酮|^[;,. ]*孕[^周期妇早中晚产次前检](?:\W|$)",
     Marker.LH: r"\b[hs]?lh\b|\blu(?:teo)?tropin|促黄体|黄体生成|黄体.?激素",
-    Marker.FSH: r"\b[hs]?fsh\b|\bfol+itropin|促卵泡|卵泡刺激|卵泡生成|促滤泡|卵泡.?激素",
+    Marker.FSH: r"\b[hs]?fsh\b|\bfol+itropin|促[卵孵滤]泡|泡刺激|泡生成|卵泡.?激素",
     Marker.HCG: r"\b(?:beta|[bmpt8]{0,2})h[c¢]{1,2}[g6]b?\b|绒毛|绒促|毛膜促",
     Marker.AMH: r"\bamh\b|勒.?管|抗.勒",
 }
@@ -52,7 +52,7 @@ _OTHER_ANALYTES = re.compile(
 )
 _DERIVED_ANALYTE = re.compile(
     r"\b(?:ratio|quotient|rapport|cociente|index|(?<![+&] )(?<!and )(?<![+&])free|libre)\b"
-    r"|\b(?:frei\w*|vrij\w*|libera|urin\w+|saliva\w*|bioavailable|mom)\b|^f-b?hcg|freeb|ethinyl"
+    r"|\b(?:frei\w*|vrij\w*|libera|urin\w+|saliva\w*|bioavailable|mom)\b|^f-b|freeb|ethinyl"
     r"|receptor|antibod|releasing|比值|游离|受体|抗体|尿",
     re.ASCII,
 )

@@ -42,6 +42,11 @@ class ParsedResult:
     unknown_label: Token | None
     """The label, if it matched no known analyte and so may have been misread."""
 
+    @property
+    def has_unit(self) -> bool:
+        """True if the unit, as first read, is one of the marker's."""
+        return self.unit is not None and match_unit(self.unit.text, self.marker) is not None
+
 
 def parse_results(lines: Sequence[Line]) -> list[ParsedResult]:
     layout = build_layout(lines)
@@ -144,12 +149,12 @@ def _is_remark(result: ParsedResult, entries: dict[ParsedResult, Entry]) -> bool
         and entry is not entries[result]
         and _get_printed_date(other) == _get_printed_date(result)
     ]
-    if not _has_unit(result) and any(map(_has_unit, alternatives)):
+    if not result.has_unit and any(other.has_unit for other in alternatives):
         return True
     is_doubtful = result.value.is_limit or not result.is_layout_certain
     return is_doubtful and any(
         alternative.value.box.center_y < result.value.box.top
-        and (_has_unit(alternative) or not _has_unit(result))
+        and (alternative.has_unit or not result.has_unit)
         for alternative in alternatives
     )
 
@@ -158,7 +163,7 @@ def _doubt_overextended_dates(results: list[ParsedResult]) -> list[ParsedResult]
     """A date that covers two values of one marker has probably absorbed an unread date's rows."""
     texts: defaultdict[tuple[Token, Marker], set[str]] = defaultdict(set)
     for result in results:
-        if result.date and result.marker is not Marker.OTHER and _has_unit(result):
+        if result.date and result.marker is not Marker.OTHER and result.has_unit:
             texts[result.date.token, result.marker].add(result.value.text)
     doubtful = {token for (token, _), values in texts.items() if len(values) > 1}
     return [
@@ -167,10 +172,6 @@ def _doubt_overextended_dates(results: list[ParsedResult]) -> list[ParsedResult]
         else result
         for result in results
     ]
-
-
-def _has_unit(result: ParsedResult) -> bool:
-    return result.unit is not None and match_unit(result.unit.text, result.marker) is not None
 
 
 def _get_printed_date(result: ParsedResult) -> PrintedDate | None:

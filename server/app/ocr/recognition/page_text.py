@@ -1,5 +1,6 @@
 """Reads every segment of a page, after settling which way up it is and its language."""
 
+from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import product
 from statistics import fmean
@@ -21,6 +22,7 @@ MAX_SEGMENT_COUNT = 600
 PROBE_COUNT = 5
 DECISIVE_SCORE = 0.75
 HOPELESS_SCORE = 0.4
+LEGIBLE_PAGE_SCORE = 0.85
 MIN_CHINESE_CHARACTER_COUNT = 4
 LIKELY_CHINESE_STROKE_COUNT = 3.0
 CLEARLY_CHINESE_STROKE_COUNT = 3.5
@@ -40,14 +42,31 @@ class Probe:
         return fmean(map(score_cell, self.readings.values()))
 
 
-def read_page(page: Page) -> tuple[Page, list[Cell]]:
-    """Return the page the right way up, and its text."""
+def iterate_page_readings(page: Page) -> Iterator[tuple[Page, list[Cell]]]:
+    """Yield the page the likeliest way up with its text, then the readings to try if that fails.
+
+    A probe of a few segments can be misled by capitals, which read almost as well upside down,
+    and by a Chinese typeface whose thin strokes blur together.
+    """
     page = Page(page.image, sorted(page.segments, key=lambda box: -box.width)[:MAX_SEGMENT_COUNT])
     stroke_counts = [measure_stroke_count(page.image, box) for box in page.segments]
     probe = _find_best_probe(page, stroke_counts)
     if probe.is_turned:
         page = page.rotate_half_turn()
     character_count = sum(map(count_chinese_characters, probe.readings.values()))
+    cells = _read_segments(page, stroke_counts, probe, character_count)
+    yield page, cells
+    if cells and fmean(map(score_cell, cells)) >= LEGIBLE_PAGE_SCORE:
+        return
+    is_read_as_chinese = sum(map(count_chinese_characters, cells)) >= MIN_CHINESE_CHARACTER_COUNT
+    for candidate in (page.rotate_half_turn(), *(() if is_read_as_chinese else (page,))):
+        yield candidate, _read_segments(candidate, stroke_counts, None, MIN_CHINESE_CHARACTER_COUNT)
+
+
+def _read_segments(
+    page: Page, stroke_counts: list[float], probe: Probe | None, character_count: int
+) -> list[Cell]:
+    """`character_count` is the number of Chinese characters that the page is known to have."""
     cells = []
     # The densest segments come first, since they show whether the page has any Chinese.
     for index in sorted(range(len(stroke_counts)), key=lambda i: -stroke_counts[i]):
@@ -55,16 +74,16 @@ def read_page(page: Page) -> tuple[Page, list[Cell]]:
         is_chinese = character_count >= MIN_CHINESE_CHARACTER_COUNT
         is_chinese_first = is_chinese and stroke_count >= LIKELY_CHINESE_STROKE_COUNT
         language = Language.CHINESE if is_chinese_first else Language.ENGLISH
-        is_probed = language is probe.language and index in probe.readings
-        cell = probe.readings[index] if is_probed else read_once(page.image, box, language)
+        probed = probe.readings if probe and probe.language is language else {}
+        cell = probed[index] if index in probed else read_once(page.image, box, language)
         is_dense = stroke_count >= CLEARLY_CHINESE_STROKE_COUNT and box.width > 1.5 * box.height
         if is_chinese or is_dense:
             cell = improve_bilingual_reading(page.image, box, cell, language, is_dense=is_dense)
         else:
             cell = improve_english_reading(page.image, box, cell)
         cells.append(cell)
-        character_count += 0 if is_probed else count_chinese_characters(cell)
-    return page, [cell for cell in cells if cell]
+        character_count += 0 if index in probed else count_chinese_characters(cell)
+    return [cell for cell in cells if cell]
 
 
 def _find_best_probe(page: Page, stroke_counts: list[float]) -> Probe:
