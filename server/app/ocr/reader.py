@@ -33,12 +33,15 @@ def read_report(content: bytes, locale: str | None) -> list[OcrRow]:
 
 
 def _select_reading(page: Page) -> tuple[Page, list[Line], list[ParsedResult]]:
-    """Return the first reading that has a marker's value with its unit, or else the likeliest."""
-    rejected = []
+    """Return the first reading with a complete result, or else the one with most measurements."""
+    incomplete = []
     for upright_page, cells in iterate_page_readings(page):
         lines = build_lines(cells)
         results = parse_results(lines)
-        if any(result.marker is not Marker.OTHER and result.has_unit for result in results):
+        measured = [
+            result for result in results if result.marker is not Marker.OTHER and result.has_unit
+        ]
+        if any(result.date for result in measured):
             return upright_page, lines, results
-        rejected.append((upright_page, lines, results))
-    return rejected[0]
+        incomplete.append((len(measured), (upright_page, lines, results)))
+    return max(incomplete, key=lambda pair: pair[0])[1]

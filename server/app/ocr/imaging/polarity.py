@@ -83,7 +83,7 @@ def _is_panel_shaped(contour: MatLike, text_height: float) -> bool:
     """False for large bold characters, whose counters would pass for light text."""
     _, _, width, height = cv2.boundingRect(contour)
     # The stubs of a grid, or the curl of a page, make a table's header less convex.
-    min_solidity = 0.8 if width > 10 * height else 0.93
+    min_solidity = 0.8 if width > 5 * height else 0.93
     is_convex = cv2.contourArea(contour) > min_solidity * cv2.contourArea(cv2.convexHull(contour))
     return height > MIN_TALL_PANEL_HEIGHT * text_height or (is_convex and width > 0.95 * height)
 

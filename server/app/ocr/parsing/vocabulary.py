@@ -96,7 +96,7 @@ QUALIFIED_DATE = _compile(r"[a-z]{4} (?:date|time)|[\u4e00-\u9fff]{2}(?:日期|�
 NEXT_VISIT = _compile(r"\bnext\b|appointment|复诊|下次")
 TEST_DATE = _compile(
     r"\b(?:test\w*|visit|service|dos|panel|labs?|blood\w*|specimen|samples?|exam\w*|obs|observ\w+)\b",
-    "monitoring|profile|performed|送检|标本|化验|检[验查测]|监测|就诊",
+    "monitoring|profile|performed|送检|标本|化验|体检|检[验查测]|监测|就诊",
 )
 GENERIC_DATE = _compile(r"\b(?:dated?|datum|fecha|data|results?|day|today)\b|日期|时间")
 
