@@ -65,3 +65,7 @@ def test_list_with_an_unread_value_keeps_the_others_as_doubtful():
 
 def test_digits_absorbed_by_a_unit_are_offered_for_rereading():
     assert describe_results("LH: SIU/L") == ["LH SIU/L IU/L ?"]
+
+
+def test_date_split_into_three_cells():
+    assert describe_results("Sampled:   24.  10.  2026\nLH 5.1 IU/L") == ["LH 5.1 IU/L 2026-10-24"]

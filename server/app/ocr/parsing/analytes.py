@@ -32,11 +32,11 @@ _NAMES = {
 }
 # The Chinese patterns leave out the characters that are most often misread.
 _SHORT_NAMES = {
-    Marker.E2: r"(?:\be|[£€])-?2(?:ii+)?\b|二[醇酵酶醉配]|雌二"
+    Marker.E2: r"(?:\be|[£€])-?2(?:ii+)?\b|^f2$|二[醇酵酶醉配]|雌二"
     r"|\bo?estrogen\b|\b(?:oest|oestr|estr|estrad)\b",
     Marker.P4: r"\b(?:p4|prog|prg|prge|pgn|proges|progest)\b"
     r"|[孕孚季孛子]酮|孕[柄酬桐铜醒醐]|孕激素|黄体酮|^[;,. ]*孕[^周期妇早中晚产次前检](?:\W|$)",
-    Marker.LH: r"\b[hs]?lh\b|\blu(?:teo)?tropin|促黄体|黄体生成|黄体.?激素",
+    Marker.LH: r"\b[hs]?lh\b|\blu(?:teo)?tropin|促黄体|体生成|黄体.?激素",
     Marker.FSH: r"\b[hs]?fsh\b|\bfol+itropin|促[卵孵滤]泡|泡刺激|泡生成|卵泡.?激素",
     Marker.HCG: r"\b(?:beta|[bmpt8]{0,2})h[c¢]{1,2}[g6]b?\b|绒毛|绒促|毛膜促",
     Marker.AMH: r"\bamh\b|勒.?管|抗.勒",

@@ -88,8 +88,10 @@ def _group_rows(cells: Iterable[Cell]) -> list[list[Cell]]:
 def _rejoin_cells(cells: Sequence[Cell]) -> list[Cell]:
     """Undo the splits that wide spacing causes after a comparator and inside a date."""
     joined: list[Cell] = []
-    for cell in cells:
-        if joined and (_ends_with_comparator(joined[-1]) or _splits_date(joined[-1], cell)):
+    for index, cell in enumerate(cells):
+        # The day, the month and the year can each be a cell.
+        rest = Cell(tuple(word for other in cells[index : index + 2] for word in other.words))
+        if joined and (_ends_with_comparator(joined[-1]) or _splits_date(joined[-1], rest)):
             joined[-1] = Cell(joined[-1].words + cell.words)
         else:
             joined.append(cell)
