@@ -58,14 +58,19 @@ class Entry:
         return merge_boxes(token.box for token in self.labels)
 
     @property
+    def following_tokens(self) -> list[Token]:
+        """The `tokens` that do not stand before the label."""
+        left = self.box.left
+        return [token for token in self.tokens if token.box.left >= left]
+
+    @property
     def has_non_range_number(self) -> bool:
         """Unlike `has_number`, false for a line that has only ranges."""
         return self.has_number and bool(select_tokens(self.tokens, TokenKind.NUMBER))
 
     @property
     def has_number(self) -> bool:
-        numbers = select_tokens(self.tokens, TokenKind.NUMBER, TokenKind.RANGE)
-        return any(token.box.left >= self.box.left for token in numbers)
+        return bool(select_tokens(self.following_tokens, TokenKind.NUMBER, TokenKind.RANGE))
 
 
 def find_entries(line: Line, header: Header) -> list[Entry]:
@@ -75,15 +80,12 @@ def find_entries(line: Line, header: Header) -> list[Entry]:
     for token in line.tokens:
         current = entries[-1] if entries else None
         marker = _identify_label(token, header) if token.kind is TokenKind.TEXT else None
+        is_first = current is None and not select_tokens(leading, TokenKind.UNIT)
+        is_after_marker = current is not None and current.marker is not None and not current.tokens
         if current and not current.has_number and _continues_label(current, token, marker):
             _extend_label(current, token, marker)
         elif marker or (
-            not (current and current.marker and not current.tokens)
-            and _starts_unknown_entry(
-                token,
-                header,
-                is_first=current is None and not select_tokens(leading, TokenKind.UNIT),
-            )
+            not is_after_marker and _starts_unknown_entry(token, header, is_first=is_first)
         ):
             if current and current.marker is None and not current.has_number:
                 leading = [*entries.pop().labels, *current.tokens]
@@ -91,7 +93,7 @@ def find_entries(line: Line, header: Header) -> list[Entry]:
             leading = []
         else:
             (current.tokens if current else leading).append(token)
-    return [entry for entry in entries if not _is_prose(entry)]
+    return [entry for entry in entries if not (_is_prose(entry) or _is_dose(entry))]
 
 
 def _identify_label(token: Token, header: Header) -> Marker | None:
@@ -159,7 +161,7 @@ def _starts_unknown_entry(token: Token, header: Header, *, is_first: bool) -> bo
 
 
 def _is_prose(entry: Entry) -> bool:
-    """True for a sentence or a prescription that merely mentions an analyte."""
+    """True for a sentence or a title that merely mentions an analyte."""
     label_cells = {token.cell for token in entry.labels}
     # What follows an exact value, such as "Below range", is a remark on that result.
     numbers = select_tokens(entry.tokens, TokenKind.NUMBER)
@@ -171,21 +173,19 @@ def _is_prose(entry: Entry) -> bool:
         for token in select_tokens(entry.line.tokens[:end], TokenKind.TEXT)
         if token.cell in label_cells
     )
-    units = select_tokens(entry.tokens, TokenKind.UNIT)
-    following = [token for token in entry.tokens if token.box.left >= entry.box.left]
-    is_measured = any(parse_unit(unit.text) for unit in units)
-    has_value = any(token.kind is TokenKind.NUMBER for token in following[:1])
-    is_dose = not is_measured and any(
+    is_range_title = entry.marker and vocabulary.RANGE_TITLE.search(fold_text(entry.label))
+    is_long = len(entry.label.split()) > MAX_LABEL_WORD_COUNT
+    return is_interpretation or bool(is_range_title) or is_long
+
+
+def _is_dose(entry: Entry) -> bool:
+    """True for a medicine with its dose, which has no unit of a laboratory result."""
+    if any(parse_unit(unit.text) for unit in select_tokens(entry.tokens, TokenKind.UNIT)):
+        return False
+    label_cells, following = {token.cell for token in entry.labels}, entry.following_tokens
+    has_value = bool(select_tokens(following[:1], TokenKind.NUMBER))
+    return any(
         vocabulary.DOSE.search(token.folded_text)
         for token in entry.labels + following[:2]
         if has_value or token.cell in label_cells
-    )
-    is_range_title = entry.marker is not None and vocabulary.RANGE_TITLE.search(
-        fold_text(entry.label)
-    )
-    return (
-        is_interpretation
-        or is_dose
-        or bool(is_range_title)
-        or len(entry.label.split()) > MAX_LABEL_WORD_COUNT
     )

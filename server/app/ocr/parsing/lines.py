@@ -73,16 +73,15 @@ def _complete_wrapped_date(token: Token, token_above: Token) -> Token:
 
 def _group_rows(cells: Iterable[Cell]) -> list[list[Cell]]:
     """Return the rows from top to bottom, each with its cells from left to right."""
-    rows: list[list[tuple[Box, Cell]]] = []
-    for box, cell in sorted(((cell.box, cell) for cell in cells), key=lambda pair: pair[0].left):
+    rows: list[list[Cell]] = []
+    for cell in sorted(cells, key=lambda cell: cell.box.left):
         # Comparing with the nearest cell alone lets a row follow the curl of a page.
-        best = max(rows, key=lambda row: _measure_continuity(row[-1][0], box), default=None)
-        if best is not None and _measure_continuity(best[-1][0], box) > 0:
-            best.append((box, cell))
+        best = max(rows, key=lambda row: _measure_continuity(row[-1].box, cell.box), default=None)
+        if best is not None and _measure_continuity(best[-1].box, cell.box) > 0:
+            best.append(cell)
         else:
-            rows.append([(box, cell)])
-    rows.sort(key=lambda row: merge_boxes(box for box, _ in row).center_y)
-    return [[cell for _, cell in row] for row in rows]
+            rows.append([cell])
+    return sorted(rows, key=lambda row: merge_boxes(cell.box for cell in row).center_y)
 
 
 def _rejoin_cells(cells: Sequence[Cell]) -> list[Cell]:

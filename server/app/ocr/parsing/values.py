@@ -33,8 +33,7 @@ class ValueChoice:
 
 def choose_inline_values(entry: Entry, header: Header) -> list[ValueChoice]:
     """Return the results on the label's own line: one, or one for each date column."""
-    tokens = entry.tokens
-    following = [token for token in tokens if token.box.left >= entry.box.left]
+    tokens, following = entry.tokens, entry.following_tokens
     column_choices = choose_column_values(tokens, header)
     if column_choices and column_choices[0].token not in following:
         # The number before the label can be that of an unread label in the panel to its left.
