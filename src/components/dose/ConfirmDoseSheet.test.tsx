@@ -64,6 +64,27 @@ describe('the two steps', () => {
     expect(screen.getByText('Step 1 of 2')).toBeOnTheScreen();
   });
 
+  it('ignores a press while the sheet slides in', async () => {
+    await renderToday({ now: EVENING, medications: [{}] });
+    pressWithoutWaiting(DOSE);
+    await advanceTime(0);
+
+    await press('I took it');
+
+    expect(screen.getByText('Step 1 of 2')).toBeOnTheScreen();
+  });
+
+  it('ignores Confirm while the sheet slides out after Cancel', async () => {
+    const services = await renderToday({ now: EVENING, medications: [{}] });
+    await press(DOSE);
+    await press('I took it');
+    pressWithoutWaiting('Cancel');
+
+    await press('Confirm');
+
+    expect(await listLogs(services)).toEqual([]);
+  });
+
   it('does not let a double tap pass both steps', async () => {
     const services = await renderToday({ now: EVENING, medications: [{}] });
     await press(DOSE);

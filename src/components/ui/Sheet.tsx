@@ -44,16 +44,24 @@ export function Sheet(props: SheetProps) {
   if (isVisible && !hasOpened) {
     setHasOpened(true);
   }
+  // A sliding sheet ignores touches, since the control under the finger changes during the press.
+  const [isSliding, setIsSliding] = useState(true);
   if (isAppCovered || !hasOpened) {
     return null;
   }
+  const handleWillShow = () => {
+    setIsSliding(true);
+    // A keyboard that is already open would cover the sheet's buttons.
+    Keyboard.dismiss();
+  };
   return (
     <Modal
       aria-label={title}
       isVisible={isVisible}
       onBackButtonPress={onClose}
-      // A keyboard that is already open would cover the sheet's buttons.
-      onModalWillShow={Keyboard.dismiss}
+      onModalWillShow={handleWillShow}
+      onModalShow={() => setIsSliding(false)}
+      onModalWillHide={() => setIsSliding(true)}
       animationInTiming={duration}
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
@@ -65,7 +73,10 @@ export function Sheet(props: SheetProps) {
       statusBarTranslucent
       style={styles.modal}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.flexible}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.flexible, isSliding && styles.touchDisabled]}
+      >
         <Pressable
           role="button"
           aria-label={t('common.close')}
@@ -100,6 +111,7 @@ export function Sheet(props: SheetProps) {
 const useStyles = createStyles(({ colors }) => ({
   modal: { margin: 0 },
   flexible: { flex: 1 },
+  touchDisabled: { pointerEvents: 'none' },
   dismissArea: { flexGrow: 1 },
   sheet: {
     flexShrink: 1,
