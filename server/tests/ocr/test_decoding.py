@@ -62,3 +62,9 @@ def test_accepts_a_baseline_jpeg_of_the_same_size():
     content = encode_image(Image.new("CMYK", (4000, 3200)), "JPEG")
 
     assert open_image(content).size == (4000, 3200)
+
+
+def test_decodes_a_png_whose_exif_data_is_malformed():
+    content = encode_image(Image.new("L", (30, 10)), exif=b"Exif\0\0malformed data")
+
+    assert decode_image(content).shape == (10, 30)

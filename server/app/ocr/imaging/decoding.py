@@ -2,6 +2,7 @@
 
 import io
 import math
+from contextlib import suppress
 
 import cv2
 import numpy as np
@@ -94,10 +95,12 @@ def decode_image(content: bytes) -> MatLike:
         try:
             image.draft("L", size)
             grayscale = _convert_to_grayscale(image, size)
-            orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
         except PILLOW_ERRORS as error:
             raise CorruptImageError("image data cannot be decoded") from error
-    grayscale.getexif()[ExifTags.Base.Orientation] = orientation
+        # Malformed EXIF data does no harm, since the text itself shows the rotation.
+        with suppress(*PILLOW_ERRORS):
+            orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+            grayscale.getexif()[ExifTags.Base.Orientation] = orientation
     return np.asarray(ImageOps.exif_transpose(grayscale))
 
 
