@@ -29,7 +29,7 @@ def read_report(content: bytes, locale: str | None) -> list[OcrRow]:
     if page is None or not page.segments:
         return []
     page, lines, results = _select_reading(page)
-    return build_rows(page.image, results, infer_conventions(lines, locale))
+    return build_rows(page, results, infer_conventions(lines, locale))
 
 
 def _select_reading(page: Page) -> tuple[Page, list[Line], list[ParsedResult]]:

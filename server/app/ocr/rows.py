@@ -9,16 +9,18 @@ from functools import partial
 
 from cv2.typing import MatLike
 
+from app.ocr.imaging.page import Page
 from app.ocr.markers import PLAUSIBLE_RANGES, Marker, is_plausible
 from app.ocr.parsing.analytes import identify_analyte
 from app.ocr.parsing.conventions import Conventions
 from app.ocr.parsing.date_roles import MIN_COLLECTION_YEAR
-from app.ocr.parsing.dates import parse_date
+from app.ocr.parsing.dates import is_dotted_date, parse_date
 from app.ocr.parsing.numbers import Comparator, PrintedNumber, parse_number
 from app.ocr.parsing.results import ParsedResult
 from app.ocr.parsing.tokens import Token
 from app.ocr.parsing.units import match_unit, parse_unit
 from app.ocr.recognition.number_shapes import may_hide_decimal_mark
+from app.ocr.recognition.obstruction import is_obstructed
 from app.ocr.recognition.verification import MAX_READING_COUNT, Consensus, verify_token
 from app.ocr.schemas import FLAG_THRESHOLD, OcrRow
 
@@ -31,10 +33,11 @@ BRIEF_READING_COUNT = 4
 
 
 def build_rows(
-    image: MatLike, results: Sequence[ParsedResult], conventions: Conventions
+    page: Page, results: Sequence[ParsedResult], conventions: Conventions
 ) -> list[OcrRow]:
+    image = page.image
     date_tokens = {result.date.token for result in results if result.date}
-    dates = {token: _read_date(image, token, conventions) for token in date_tokens}
+    dates = {token: _read_date(page, token, conventions) for token in date_tokens}
     rows = []
     for result in (_reread_unknown_label(image, result) for result in results):
         unit, unit_confidence = _read_unit(image, result)
@@ -50,6 +53,7 @@ def build_rows(
         is_certain = (
             result.is_layout_certain
             and (result.date is None or result.date.is_certain)
+            and not is_obstructed(page, result.value)
             and _is_format_certain(image, result, value, unit, conventions)
         )
         confidence = min(
@@ -151,19 +155,22 @@ def _is_format_certain(
     return value < 10 or not value.is_integer() or not may_hide_decimal_mark(image, result.value)
 
 
-def _read_date(image: MatLike, token: Token, conventions: Conventions) -> tuple[date | None, float]:
-    consensus = verify_token(image, token, parse_date)
+def _read_date(page: Page, token: Token, conventions: Conventions) -> tuple[date | None, float]:
+    consensus = verify_token(page.image, token, parse_date)
     resolved = (
         consensus.value.resolve(conventions.date_order, conventions.year) if consensus else None
     )
     if consensus is None or resolved is None or resolved.year < MIN_COLLECTION_YEAR:
         return None, MISSING_CONFIDENCE
     printed = consensus.value
-    is_order_certain = printed.resolve(None, resolved.year) or conventions.is_date_order_certain
-    return (
-        resolved,
-        consensus.agreement if is_order_certain and printed.year else DOUBTFUL_CONFIDENCE,
-    )
+    if is_dotted_date(token.text) and printed.is_reversible:
+        is_order_certain = conventions.is_dotted_order_certain
+    else:
+        is_order_certain = conventions.is_date_order_certain or bool(
+            printed.resolve(None, resolved.year)
+        )
+    is_certain = is_order_certain and printed.year and not is_obstructed(page, token)
+    return resolved, consensus.agreement if is_certain else DOUBTFUL_CONFIDENCE
 
 
 def _reconcile_repeated_rows(rows: Sequence[OcrRow]) -> list[OcrRow]:

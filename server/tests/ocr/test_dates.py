@@ -97,3 +97,17 @@ def test_a_day_whose_digit_was_read_as_a_slash_is_not_parsed():
 
 def test_a_year_whose_slashed_zero_was_misread_is_not_parsed():
     assert parse_date("12 Aug 2626") is None
+
+
+@pytest.mark.parametrize(
+    ("text", "locale", "expected"),
+    [
+        ("Collected 03.04.2026", "de-DE", True),
+        ("Collected 03.04.2026", None, True),
+        ("Collected 03.04.2026", "en-US", False),
+        ("Collected 03.04.2026   DOB 23.07.1990", "en-US", True),
+        ("Collected 03.04.2026   DOB 07.23.1990", "en-GB", False),
+    ],
+)
+def test_a_dotted_date_is_doubted_if_it_may_put_its_month_first(text, locale, expected):
+    assert infer_conventions(build_text_lines(text), locale).is_dotted_order_certain is expected

@@ -1,3 +1,4 @@
+import cv2
 import numpy as np
 import pytest
 from PIL import Image, ImageDraw, ImageFont
@@ -130,3 +131,22 @@ def test_a_legible_page_has_one_reading():
     page = prepare_page(np.asarray(create_report()[0]))
 
     assert len(list(iterate_page_readings(page))) == 1
+
+
+def test_a_texture_has_no_text_in_any_reading():
+    noise = cv2.GaussianBlur(np.random.default_rng(1).normal(0, 1, (1200, 1600)), (0, 0), 4)
+    gravel = np.clip(128 + 45 * noise / noise.std(), 0, 255).astype(np.uint8)
+
+    assert not any(cells for _, cells in iterate_page_readings(prepare_page(gravel)))
+
+
+def test_reads_the_narrowest_segment_of_a_crowded_page():
+    image = Image.new("L", (2500, 2000), 255)
+    draw = ImageDraw.Draw(image)
+    draw.text((60, 30), "4.2", 0, FONT)
+    for left in range(60, 2400, 140):
+        draw.multiline_text((left, 90), "Serum\n" * 37, 0, FONT, spacing=20)
+
+    _, cells = next(iterate_page_readings(prepare_page(np.asarray(image))))
+
+    assert "4.2" in [cell.text for cell in cells]

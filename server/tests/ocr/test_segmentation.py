@@ -34,3 +34,12 @@ def test_a_comma_below_the_line_is_not_a_segment():
     ink[70:96, 20:40] = ink[70:96, 56:76] = ink[92:104, 44:50] = 255
 
     assert len(find_segments(ink, 22)) == 1
+
+
+def test_two_lines_that_a_stroke_links_are_separate_segments():
+    ink = np.zeros((120, 400), np.uint8)
+    for left in range(20, 300, 20):
+        ink[30:52, left : left + 14] = ink[56:78, left : left + 14] = 255
+    ink[52:56, 100:104] = 255
+
+    assert len(find_segments(ink, 22)) == 2

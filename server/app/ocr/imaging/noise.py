@@ -20,8 +20,8 @@ def drop_noise_segments(segments: list[Box], image: MatLike) -> list[Box]:
     darkness = cv2.bitwise_not(cv2.blur(image, (3, 3)))
     is_background = np.ones(image.shape, np.bool_)
     for box in segments:
-        is_background[_get_slices(box, 4)] = False
-    peaks = np.array([darkness[_get_slices(box, 0)].max() for box in segments], np.float64)
+        is_background[box.expand(4, 4).slices] = False
+    peaks = np.array([darkness[box.slices].max() for box in segments], np.float64)
     textures = np.array([_measure_texture(darkness, is_background, box) for box in segments])
     paper_texture = np.percentile(textures, 10)
     contrasts = peaks - TEXTURE_PENALTY * np.maximum(textures - 1.5 * paper_texture, 0)
@@ -34,19 +34,12 @@ def drop_noise_segments(segments: list[Box], image: MatLike) -> list[Box]:
     return list(compress(segments, contrasts >= typical_peak * min_ratios))
 
 
-def _get_slices(box: Box, margin: int) -> tuple[slice, slice]:
-    return (
-        slice(max(0, box.top - margin), box.bottom + margin),
-        slice(max(0, box.left - margin), box.right + margin),
-    )
-
-
 def _measure_texture(darkness: MatLike, is_background: NDArray[np.bool_], box: Box) -> int:
     """Return the typical darkness around `box`, outside every segment.
 
     A speck at the edge of the paper has texture on one side only, but so has a line above a rule.
     """
     quantile = 0.5 if box.width > 3 * box.height else 0.75
-    slices = _get_slices(box, SURROUNDINGS_WIDTH)
+    slices = box.expand(SURROUNDINGS_WIDTH, SURROUNDINGS_WIDTH).slices
     levels = darkness[slices][::2, ::2][is_background[slices][::2, ::2]]
     return int(np.sort(levels, kind="stable")[int(levels.size * quantile)]) if levels.size else 0

@@ -24,7 +24,12 @@ MAP_STEP = 16
 @dataclass(frozen=True)
 class Page:
     image: MatLike
+    """Dark text on white, without rules or outlines."""
     segments: list[Box]
+    original: MatLike
+    """The same area before cleaning, which can erase a character along with a mark on it."""
+    is_inside: MatLike
+    """A mask of the part that the photo covers."""
 
     def rotate_half_turn(self) -> "Page":
         height, width = self.image.shape
@@ -32,7 +37,9 @@ class Page:
             Box(width - box.right, height - box.bottom, width - box.left, height - box.top)
             for box in self.segments
         ]
-        return Page(cv2.rotate(self.image, cv2.ROTATE_180), segments)
+        # Reversed views copy no pixels; only `image` is read often enough to need a copy.
+        image = cv2.rotate(self.image, cv2.ROTATE_180)
+        return Page(image, segments, self.original[::-1, ::-1], self.is_inside[::-1, ::-1])
 
 
 def prepare_page(image: MatLike) -> Page | None:
@@ -42,15 +49,16 @@ def prepare_page(image: MatLike) -> Page | None:
     if geometry is None:
         return None
     level_image, is_inside = _warp_text_region(image, geometry)
-    level_image = invert_dark_panels(level_image, TEXT_HEIGHT)
-    flat_image = flatten_illumination(level_image, TEXT_HEIGHT * 1.2)
+    flat_image = flatten_illumination(
+        invert_dark_panels(level_image, TEXT_HEIGHT), TEXT_HEIGHT * 1.2
+    )
     # Paper in shadow is noisier. Texture that this lets through is dropped with its segments.
     ink = threshold_ink(flat_image, TEXT_HEIGHT * 0.7, max_paper_noise=1.7)
     ink = cv2.bitwise_and(ink, is_inside)
     graphics = find_graphics(flat_image, ink, TEXT_HEIGHT)
     segments = find_segments(cv2.subtract(ink, graphics), TEXT_HEIGHT)
     text_image = cv2.max(flat_image, graphics)
-    return Page(text_image, drop_noise_segments(segments, text_image))
+    return Page(text_image, drop_noise_segments(segments, text_image), level_image, is_inside)
 
 
 def _warp_text_region(image: MatLike, geometry: TextGeometry) -> tuple[MatLike, MatLike]:

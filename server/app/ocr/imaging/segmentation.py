@@ -2,6 +2,7 @@
 
 import math
 from collections import defaultdict
+from dataclasses import replace
 from itertools import pairwise
 
 import cv2
@@ -34,7 +35,7 @@ def _trim_marks(components: list[Box], ink: MatLike, text_height: float) -> list
             break
         box = glyphs[end]
         gap = -box.get_horizontal_overlap(glyphs[neighbour]) if len(glyphs) > 1 else math.inf
-        shape = ink[box.top : box.bottom, box.left : box.right]
+        shape = ink[box.slices]
         is_distinct = gap > 0.25 * text_height or box.height > 1.1 * glyphs[neighbour].height
         if is_distinct and box.height > 0.45 * text_height and is_arrow(shape):
             del glyphs[end]
@@ -62,7 +63,33 @@ def _group_components(
     groups: defaultdict[int, list[Box]] = defaultdict(list)
     for box in components:
         groups[int(labels[int(box.center_y) // 2, int(box.center_x) // 2])].append(box)
-    return list(groups.values())
+    lines = []
+    for group in groups.values():
+        if parts := _split_stacked_lines(group, text_height):
+            lines += [
+                line for part in parts for line in _group_components(part, shape, text_height)
+            ]
+        else:
+            lines.append(group)
+    return lines
+
+
+def _split_stacked_lines(group: list[Box], text_height: float) -> list[list[Box]]:
+    """Return the upper and lower parts of tightly set lines that a few shapes link, or nothing."""
+    bounds, margin = merge_boxes(group), round(0.7 * text_height)
+    if bounds.height < 1.9 * text_height:
+        return []
+    coverage = np.zeros(bounds.height)
+    for box in group:
+        coverage[box.top - bounds.top : box.bottom - bounds.top] += box.width
+    gap_index = margin + int(coverage[margin:-margin].argmin())
+    line_coverage = min(coverage[:gap_index].max(), coverage[gap_index:].max())
+    if line_coverage < 2 * text_height or coverage[gap_index] > 0.25 * line_coverage:
+        return []
+    gap_y = bounds.top + gap_index
+    upper = [replace(box, bottom=min(box.bottom, gap_y)) for box in group if box.center_y < gap_y]
+    lower = [replace(box, top=max(box.top, gap_y)) for box in group if box.center_y >= gap_y]
+    return [upper, lower] if upper and lower else []
 
 
 def _attach_fragments(groups: list[list[Box]], text_height: float) -> list[list[Box]]:

@@ -6,7 +6,13 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from app.ocr.parsing.date_roles import MIN_COLLECTION_YEAR
-from app.ocr.parsing.dates import DateOrder, PrintedDate, has_variable_order, parse_date
+from app.ocr.parsing.dates import (
+    DateOrder,
+    PrintedDate,
+    has_variable_order,
+    is_dotted_date,
+    parse_date,
+)
 from app.ocr.parsing.lines import Line, select_tokens
 from app.ocr.parsing.numbers import DecimalMark, infer_decimal_mark
 from app.ocr.parsing.tokens import TokenKind
@@ -23,6 +29,8 @@ MAX_REPORT_SPAN_DAYS = 20
 class Conventions:
     date_order: DateOrder | None
     is_date_order_certain: bool
+    is_dotted_order_certain: bool
+    """False if the report or the locale suggests that `03.04.2026` puts its month first."""
     year: int | None
     """The one recent year that the report mentions, for dates printed without a year."""
     decimal_mark: DecimalMark
@@ -37,7 +45,12 @@ def infer_conventions(lines: Sequence[Line], locale: str | None) -> Conventions:
         if (printed := parse_date(token.text))
     }
     variable = [printed for text, printed in dates.items() if has_variable_order(text)]
-    order, is_certain = _infer_date_order(variable, get_locale_date_order(locale))
+    dotted = [printed for text, printed in dates.items() if is_dotted_date(text)]
+    locale_order = get_locale_date_order(locale)
+    order, is_certain = _infer_date_order(variable, locale_order)
+    dotted_orders = {date.order for date in dotted if max(date.first, date.second) > 12} or {
+        locale_order
+    }
     years = {date.year for date in dates.values() if date.year and date.year >= MIN_COLLECTION_YEAR}
     numbers = select_tokens(tokens, TokenKind.NUMBER, TokenKind.RANGE)
     # The year of a narrow column's date wraps to the next line.
@@ -49,6 +62,7 @@ def infer_conventions(lines: Sequence[Line], locale: str | None) -> Conventions:
     return Conventions(
         order,
         is_certain,
+        DateOrder.MONTH_FIRST not in dotted_orders,
         years.pop() if len(years) == 1 else None,
         printed_mark or ("." if is_point_locale else ","),
         printed_mark is not None,

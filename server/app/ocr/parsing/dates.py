@@ -77,6 +77,11 @@ class PrintedDate:
     order: DateOrder | None
     """The order of `first` and `second`, if the text itself settles it."""
 
+    @property
+    def is_reversible(self) -> bool:
+        """True if the other order gives another valid date."""
+        return self.first != self.second and max(self.first, self.second) <= 12
+
     def resolve(self, order: DateOrder | None, default_year: int | None = None) -> date | None:
         """Return None if the date needs an `order` or a `default_year` that is not given."""
         order, year = self.order or order, self.year or default_year
@@ -117,6 +122,11 @@ def may_be_misparsed(text: str) -> bool:
 def has_variable_order(text: str) -> bool:
     """True for forms such as `23/08/2026`, whose order is a convention of the whole report."""
     return DATE_PATTERNS[1].fullmatch(fold_text(text)) is not None
+
+
+def is_dotted_date(text: str) -> bool:
+    """True for forms such as `03.04.2026`, which are read day first."""
+    return re.search(r"(?<!\d)\d\d?[.,] ?\d\d?[.,] ?\d\d", text) is not None
 
 
 def _build_date(groups: dict[str, str]) -> PrintedDate:

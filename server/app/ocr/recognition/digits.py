@@ -41,7 +41,7 @@ def _erase_arrows(image: MatLike, text_height: int) -> MatLike:
     glyphs.sort(key=lambda box: box.left)
     result = image.copy()
     for box in (glyphs[0], glyphs[-1]) if len(glyphs) > 1 else ():
-        shape = ink[box.top : box.bottom, box.left : box.right]
+        shape = ink[box.slices]
         if is_arrow(shape):
             result[:, max(0, box.left - 2) : box.right + 2] = 255
     return result
@@ -103,7 +103,7 @@ def has_comparator(image: MatLike, text_height: int) -> bool:
         for box in _find_shapes(image, level):
             is_sized = 0.4 * text_height < box.height < 1.1 * text_height
             if is_sized and 0.65 < box.width / box.height < 1.6:
-                shape = ink[box.top : box.bottom, box.left : box.right]
+                shape = ink[box.slices]
                 if _is_less_than_sign(shape) or _is_less_than_sign(shape[:, ::-1]):
                     return True
     return False
@@ -126,11 +126,16 @@ def _select_glyphs(components: list[Box], text_height: int) -> list[Box]:
     return sorted(glyphs, key=lambda box: box.left)
 
 
-def _is_mark_between(mark: Box, before: Box, after: Box) -> bool:
-    height = before.height
+def is_point_shaped(mark: Box, glyph: Box) -> bool:
+    """True if `mark` has the size and baseline of a point or comma beside `glyph`."""
+    height = glyph.height
     return (
         0.08 * height < mark.width < 0.33 * height
         and 0.08 * height < mark.height < 0.45 * height
-        and mark.center_y > before.bottom - 0.2 * height
-        and before.right - 0.15 * height < mark.center_x < after.left + 0.1 * height
+        and mark.center_y > glyph.bottom - 0.2 * height
     )
+
+
+def _is_mark_between(mark: Box, before: Box, after: Box) -> bool:
+    left, right = before.right - 0.15 * before.height, after.left + 0.1 * before.height
+    return is_point_shaped(mark, before) and left < mark.center_x < right

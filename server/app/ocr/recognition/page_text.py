@@ -18,7 +18,9 @@ from app.ocr.recognition.segment_text import (
 from app.ocr.recognition.tesseract import Language
 from app.ocr.text import Cell
 
-MAX_SEGMENT_COUNT = 600
+MIN_TEXTURE_SEGMENT_COUNT = 100
+TEXTURE_SAMPLE_COUNT = 30
+PHRASE_ASPECT_RATIOS = range(3, 40)
 PROBE_COUNT = 5
 DECISIVE_SCORE = 0.75
 HOPELESS_SCORE = 0.4
@@ -48,7 +50,6 @@ def iterate_page_readings(page: Page) -> Iterator[tuple[Page, list[Cell]]]:
     A probe of a few segments can be misled by capitals, which read almost as well upside down,
     and by a Chinese typeface whose thin strokes blur together.
     """
-    page = Page(page.image, sorted(page.segments, key=lambda box: -box.width)[:MAX_SEGMENT_COUNT])
     stroke_counts = [measure_stroke_count(page.image, box) for box in page.segments]
     probe = _find_best_probe(page, stroke_counts)
     if probe.is_turned:
@@ -67,6 +68,8 @@ def _read_segments(
     page: Page, stroke_counts: list[float], probe: Probe | None, character_count: int
 ) -> list[Cell]:
     """`character_count` is the number of Chinese characters that the page is known to have."""
+    if not (probe and probe.score >= DECISIVE_SCORE) and _is_texture(page):
+        return []
     cells = []
     # The densest segments come first, since they show whether the page has any Chinese.
     for index in sorted(range(len(stroke_counts)), key=lambda i: -stroke_counts[i]):
@@ -84,6 +87,25 @@ def _read_segments(
         cells.append(cell)
         character_count += 0 if index in probed else count_chinese_characters(cell)
     return [cell for cell in cells if cell]
+
+
+def _is_texture(page: Page) -> bool:
+    """True for gravel or fabric: many segments, each slow to fail, and no word in a sample."""
+    if len(page.segments) < MIN_TEXTURE_SEGMENT_COUNT:
+        return False
+    phrases = [box for box in page.segments if box.width // box.height in PHRASE_ASPECT_RATIOS]
+    sample = phrases[:: len(phrases) // TEXTURE_SAMPLE_COUNT + 1]
+    return not any(
+        _has_clear_word(read_once(page.image, box, language))
+        for box, language in product(sample, Language)
+    )
+
+
+def _has_clear_word(cell: Cell | None) -> bool:
+    return count_chinese_characters(cell) >= MIN_CHINESE_CHARACTER_COUNT or any(
+        word.confidence >= LEGIBLE_PAGE_SCORE and len(set(word.text)) >= 4
+        for word in (cell.words if cell else ())
+    )
 
 
 def _find_best_probe(page: Page, stroke_counts: list[float]) -> Probe:

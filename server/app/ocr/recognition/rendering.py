@@ -68,8 +68,7 @@ def _read_copies(rendered: MatLike, box: Box, rendering: Rendering) -> Cell | No
 
 def render_region(image: MatLike, box: Box, rendering: Rendering) -> MatLike:
     """Return `box` as black text on white, with a border."""
-    left, top = max(0, box.left - CROP_MARGIN), max(0, box.top - CROP_MARGIN)
-    crop = image[top : box.bottom + CROP_MARGIN, left : box.right + CROP_MARGIN]
+    crop = image[box.expand(CROP_MARGIN, CROP_MARGIN).slices]
     scale_y = rendering.height / box.height
     scale_x = scale_y * rendering.stretch
     size = (max(1, round(crop.shape[1] * scale_x)), max(1, round(crop.shape[0] * scale_y)))

@@ -32,7 +32,7 @@ def measure_stroke_count(image: MatLike, box: Box) -> float:
 
     Latin letters and digits stay under about 3, and most Chinese words are above it.
     """
-    crop = image[max(0, box.top - 3) : box.bottom + 3, box.left : box.right]
+    crop = image[box.expand(0, 3).slices]
     scale = SAMPLE_HEIGHT / box.height
     size = (max(1, round(box.width * scale / 2)), round(len(crop) * scale))
     blurred = cv2.GaussianBlur(255 - cv2.resize(crop, size).astype(np.float32), (3, 3), 0)

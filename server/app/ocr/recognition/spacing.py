@@ -90,5 +90,5 @@ def _find_gaps(image: MatLike, box: Box) -> list[tuple[int, int]]:
 
 
 def _find_ink(image: MatLike, box: Box) -> MatLike:
-    pixels = image[box.top : box.bottom, box.left : box.right]
+    pixels = image[box.slices]
     return (pixels <= (int(pixels.min()) + 255) // 2).astype(np.uint8)
