@@ -170,3 +170,16 @@ def test_value_among_the_clinical_details_is_left_out():
 
 def test_remark_after_an_exact_value_does_not_hide_it():
     assert describe_results("LH 4.2 IU/L Below low reference limit") == ["LH 4.2 IU/L"]
+
+
+def test_limit_in_line_with_the_reference_of_another_row_is_doubted():
+    report = """
+        FSH                <10 IU/L
+        LH     4.2 IU/L    <12 IU/L
+    """
+
+    assert describe_results(report) == ["FSH <10 IU/L ?", "LH 4.2 IU/L"]
+
+
+def test_unit_of_a_converted_value_is_doubted():
+    assert describe_results("AMH    2.1    (15.0 pmol/L)") == ["AMH 2.1 pmol/L ?"]

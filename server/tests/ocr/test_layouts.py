@@ -237,3 +237,9 @@ def test_undated_number_after_a_dated_one_is_the_doubtful_result_without_a_heade
     report = "AMH    1.5    14/09/2026    <0.2    pmol/L"
 
     assert describe_results(report) == ["AMH <0.2 pmol/L ?"]
+
+
+def test_a_chart_may_separate_a_name_from_its_dated_results():
+    report = "Beta hCG" + "\n" * 8 + "Collection date    Result (IU/L)\n2026-03-14         669"
+
+    assert describe_results(report) == ["HCG 669 IU/L 2026-03-14"]

@@ -1,4 +1,5 @@
-from tests.ocr.text_layout import describe_results
+from app.ocr.parsing.results import parse_results
+from tests.ocr.text_layout import build_positioned_lines, describe_results
 
 
 def test_value_before_its_label_without_a_header():
@@ -292,3 +293,18 @@ def test_value_under_an_unread_date_heading_is_doubtful():
     """
 
     assert describe_results(report)[-1] == "LH 3.1 IU/L 2026-03-16 ?"
+
+
+def test_label_centered_beside_a_value_and_its_unit_keeps_its_own_value():
+    lines = build_positioned_lines(
+        *(("Test", 0, 0), ("Result", 300, 0), ("Range", 500, 0)),
+        *(("hCG", 0, 100), ("105", 300, 84), ("IU/L", 300, 111), ("0-5", 500, 98)),
+        *(("Estradiol", 0, 190), ("700", 300, 174), ("pg/mL", 300, 206), ("12-233", 500, 190)),
+    )
+
+    results = parse_results(lines)
+
+    assert [(result.marker, result.value.text) for result in results] == [
+        ("HCG", "105"),
+        ("E2", "700"),
+    ]

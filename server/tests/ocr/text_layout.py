@@ -30,6 +30,16 @@ def build_text_lines(text):
     return build_lines(cells)
 
 
+def build_positioned_lines(*words):
+    """Each word is `(text, left, top)`, and forms a cell."""
+    return build_lines(
+        [
+            Cell((Word(text, Box(x, y, x + CHARACTER_WIDTH * len(text), y + TEXT_HEIGHT), 1),))
+            for text, x, y in words
+        ]
+    )
+
+
 def describe_results(text, locale="en-GB"):
     """Return `marker value unit date` for each result, with `?` appended if it is doubtful."""
     lines = build_text_lines(text)

@@ -47,14 +47,30 @@ class Layout:
                 for other in self.entries[line]
                 if other.labels[0] in tokens and not _is_detail_of(other, entry)
             ]
-            if gap > MAX_LINE_GAP_IN_TEXT_HEIGHTS * entry.box.height or any(
-                self._is_next_analyte(other, entry) for other in others
+            # A chart can stand between an analyte's name and the table of its dated results.
+            is_distant = gap > MAX_LINE_GAP_IN_TEXT_HEIGHTS * entry.box.height
+            if (
+                (is_distant and not _heads_dated_results(line))
+                or self._is_beside_next_label(line, entry)
+                or any(self._is_next_analyte(other, entry) for other in others)
             ):
                 return
             # A line such as "Lot: 1042" is part of the block, but its number is not a result.
             if not any(other.has_non_range_number and other.marker is None for other in others):
                 yield BlockLine(line, tokens)
             previous = line
+
+    def _is_beside_next_label(self, line: Line, entry: Entry) -> bool:
+        """True for the top line of the next row, whose label is centred beside two lines."""
+        index = self.lines.index(line)
+        return any(
+            other.marker not in (None, entry.marker)
+            and not other.has_non_range_number
+            and other.box.right < line.box.left
+            and other.box.top - line.box.bottom < 0.2 * other.box.height
+            for next_line in self.lines[index + 1 : index + 2]
+            for other in self.entries[next_line]
+        )
 
     def _is_next_analyte(self, other: Entry, entry: Entry) -> bool:
         if other.marker is not None:
@@ -116,6 +132,16 @@ def build_layout(lines: Sequence[Line]) -> Layout:
     entries = {line: find_entries(line, headers[line]) for line in lines}
     join_wrapped_labels(lines, entries)
     return Layout(lines, headers, entries, date_roles)
+
+
+def _heads_dated_results(line: Line) -> bool:
+    """True for the headings `Date` and `Result`, with no column for the analyte's name."""
+    texts = [token.folded_text for token in select_tokens(line.tokens, TokenKind.TEXT)]
+    return (
+        len(texts) >= 2
+        and vocabulary.DATE_HEADING.search(texts[0]) is not None
+        and vocabulary.RESULT_HEADING.search(texts[1]) is not None
+    )
 
 
 def _is_detail_of(other: Entry, entry: Entry) -> bool:

@@ -123,7 +123,11 @@ def _choose_value_above(
 ) -> list[ValueChoice]:
     """Return a value set just above its label: in a tile, or centred beside a two-line label."""
     index = layout.lines.index(entry.line)
-    above = layout.lines[max(0, index - 2) : index]
+    above = [
+        line
+        for line in layout.lines[max(0, index - 3) : index]
+        if any(token.kind is not TokenKind.RANGE for token in line.tokens)
+    ][-2:]
     if not above or entry.box.top - above[-1].box.bottom > 1.3 * entry.box.height:
         return []
     units = layout.select_aligned_tokens(entry, above[-1])
@@ -133,7 +137,9 @@ def _choose_value_above(
     has_label = any(other.marker or other.has_number for other in layout.entries[line])
     if has_label or any(token in used_values for token in tokens):
         return []
-    is_beside = line.box.get_vertical_overlap(entry.box) > 0
+    is_beside = line.box.get_vertical_overlap(entry.box) > (
+        -0.2 * entry.box.height if line.box.left > entry.box.right else 0
+    )
     if is_beside and (choices := choose_column_values(tokens, layout.headers[line])):
         return choices
     choice = _choose_best_number(entry, [tokens])

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Sequence
+from itertools import pairwise
 
 from app.ocr.parsing import vocabulary
 from app.ocr.parsing.lines import get_preceding_text, select_tokens
@@ -82,6 +83,15 @@ def get_following_unit(token: Token, tokens: Sequence[Token]) -> str | None:
         if other.kind is not TokenKind.TEXT or not vocabulary.FLAG.search(other.folded_text):
             break
     return None
+
+
+def is_unit_of_other_number(unit: Token, value: Token, tokens: Sequence[Token]) -> bool:
+    """True for the unit in `2.1 (15.0 pmol/L)`, which need not be that of `value`."""
+    return any(
+        token is unit and number is not value and number.cell is unit.cell and not number.is_limit
+        for number, token in pairwise(tokens)
+        if number.kind is TokenKind.NUMBER
+    )
 
 
 def is_conversion(first: Token, second: Token, tokens: Sequence[Token]) -> bool:

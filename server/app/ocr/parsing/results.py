@@ -17,7 +17,11 @@ from app.ocr.parsing.entries import Entry
 from app.ocr.parsing.layout import Layout, build_layout
 from app.ocr.parsing.lines import Line, select_tokens
 from app.ocr.parsing.nearby_values import choose_nearby_values
-from app.ocr.parsing.number_context import get_following_unit, may_be_fragment
+from app.ocr.parsing.number_context import (
+    get_following_unit,
+    is_unit_of_other_number,
+    may_be_fragment,
+)
 from app.ocr.parsing.report_dates import DateChoice
 from app.ocr.parsing.result_dates import choose_dates
 from app.ocr.parsing.result_units import find_unit
@@ -112,11 +116,16 @@ def _build_result(
 ) -> ParsedResult:
     marker = entry.marker or Marker.OTHER
     unit = find_unit(entry, value, layout)
+    # In a table, the last of several numbers often runs into the unit column.
+    has_borrowed_unit = (
+        unit and not value.column and is_unit_of_other_number(unit, value.token, value.row_tokens)
+    )
     is_certain = (
         value.is_certain
         and not entry.is_marker_doubtful
         and not (marker is Marker.P4 and has_unread_prefix(entry.label))
         and not may_be_fragment(value.token, value.row_tokens)
+        and not has_borrowed_unit
         and not has_indirect_word(entry.label)
         and not (value.token.is_limit and _may_be_threshold(entry, layout))
     )

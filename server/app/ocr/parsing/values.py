@@ -190,12 +190,30 @@ def choose_column_values(tokens: Sequence[Token], header: Header) -> list[ValueC
 def is_out_of_column(value: ValueChoice, values: Sequence[ValueChoice]) -> bool:
     """True if `value` stands neither under its heading nor in line with that column's values."""
     box = value.token.box
-    if value.column is None or value.column.box.get_horizontal_overlap(box) > 0:
+    if value.column is None:
+        return _is_in_line_with_rejected_numbers(value, values)
+    if value.column.box.get_horizontal_overlap(box) > 0:
         return False
     return any(
         other.column == value.column and other.token.box.get_horizontal_overlap(box) < -box.height
         for other in values
     )
+
+
+def _is_in_line_with_rejected_numbers(value: ValueChoice, values: Sequence[ValueChoice]) -> bool:
+    """True for a row without a result or a header, whose limit or history looks like a result."""
+    box = value.token.box
+    chosen = {choice.token for choice in values}
+    aligned = [
+        token
+        for other in values
+        if other is not value
+        for token in select_tokens(other.row_tokens, TokenKind.NUMBER, TokenKind.RANGE)
+        if token.cell is not other.token.cell or token in chosen
+        if token.box.get_horizontal_overlap(box) > 0
+    ]
+    is_cell_start = value.token.words[0] is value.token.cell.words[0]
+    return is_cell_start and bool(aligned) and chosen.isdisjoint(aligned)
 
 
 def _is_in_excluded_column(token: Token, header: Header) -> bool:
