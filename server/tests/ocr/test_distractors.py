@@ -183,3 +183,52 @@ def test_limit_in_line_with_the_reference_of_another_row_is_doubted():
 
 def test_unit_of_a_converted_value_is_doubted():
     assert describe_results("AMH    2.1    (15.0 pmol/L)") == ["AMH 2.1 pmol/L ?"]
+
+
+def test_column_of_doses_in_a_stimulation_sheet_is_left_out():
+    report = """
+                      Follitropin    Estradiol
+        Date          (IU)           pg/mL
+        2026-02-18    225            27
+    """
+
+    assert describe_results(report) == ["E2 27 pg/mL 2026-02-18"]
+
+
+def test_phase_row_of_a_reference_table_is_left_out():
+    report = """
+        Limits            LH        Oestradiol
+        Follicular        2 - 12    45 - 850
+        Postmenopausal    8 - 59    < 180
+    """
+
+    assert describe_results(report) == []
+
+
+def test_number_in_a_note_on_a_reported_marker_is_left_out():
+    report = """
+        Estradiol    756 pg/mL
+
+        With each mature follicle the level of estradiol rises by 200 pg/mL
+    """
+
+    assert describe_results(report) == ["E2 756 pg/mL"]
+
+
+def test_wrapped_prefix_of_hydroxyprogesterone_is_not_a_value():
+    report = """
+        FSH
+        17-
+        Hydroxyprogesterone
+    """
+
+    assert describe_results(report) == []
+
+
+def test_time_without_a_colon_under_a_name_is_left_out():
+    report = """
+        Estradiol
+        Collected: 5/16/2026 1405
+    """
+
+    assert describe_results(report) == []

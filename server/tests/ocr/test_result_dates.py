@@ -213,3 +213,43 @@ def test_collection_date_is_doubtful_under_a_previous_results_title():
     """
 
     assert describe_results(report) == ["LH 5.1 IU/L 2026-03-14", "FSH 4.4 IU/L 2026-03-14 ?"]
+
+
+def test_dates_at_the_bottom_of_tiles_do_not_head_the_next_tiles():
+    report = """
+        Progesterone    Estradiol
+        5.09 ng/mL      160 pg/mL
+        Mar 7, 2026     Mar 7, 2026
+
+        FSH             LH
+        4.4 IU/L        0.6 IU/L
+        Jan 6, 2026     Mar 7, 2026
+    """
+
+    assert describe_results(report) == [
+        "P4 5.09 ng/mL 2026-03-07",
+        "E2 160 pg/mL 2026-03-07",
+        "FSH 4.4 IU/L 2026-01-06",
+        "LH 0.6 IU/L 2026-03-07",
+    ]
+
+
+def test_date_in_a_list_beside_the_table_yields_to_the_collection_date():
+    report = """
+                       Collected: Apr 23, 2026
+                       Component    Value    Units
+        Apr 2, 2026    hCG          88       IU/L
+    """
+
+    assert describe_results(report) == ["HCG 88 IU/L 2026-04-23 ?"]
+
+
+def test_each_date_in_a_collection_column_covers_the_blank_cells_under_it():
+    report = """
+        Collected     Test         Result    Units
+        2026-03-28    hCG          38        IU/L
+        2026-03-31    hCG          160       IU/L
+                      Estradiol    950       pg/mL
+    """
+
+    assert describe_results(report)[-1] == "E2 950 pg/mL 2026-03-31"

@@ -308,3 +308,32 @@ def test_label_centered_beside_a_value_and_its_unit_keeps_its_own_value():
         ("HCG", "105"),
         ("E2", "700"),
     ]
+
+
+def test_value_after_a_range_status():
+    report = """
+        Estradiol
+        Above Range - 2064 pg/mL
+    """
+
+    assert describe_results(report) == ["E2 2064 pg/mL"]
+
+
+def test_value_before_its_label_with_its_unit_below():
+    report = """
+        2985      Oestradiol
+        pmol/L    Expected 45 - 854
+    """
+
+    assert describe_results(report) == ["E2 2985 pmol/L"]
+
+
+def test_unit_at_the_far_side_of_a_tile_belongs_to_that_tile():
+    report = """
+        Estradiol           Progesterone
+        E2                  P4
+        475                 1.2
+                     pg/mL               ng/mL
+    """
+
+    assert describe_results(report) == ["E2 475 pg/mL", "P4 1.2 ng/mL"]

@@ -45,6 +45,8 @@ class Entry:
     """The rest of the line, up to the next entry."""
     is_marker_doubtful: bool = False
     """True if the labels disagree, or the marker was inferred from a neighbouring line."""
+    heads_doses: bool = False
+    """True for a heading such as `Follitropin` over `(IU)`, whose column holds no results."""
     wrapped_label: str | None = None
     """The whole text of a label that runs over two lines."""
 

@@ -50,7 +50,7 @@ def find_headers(lines: Sequence[Line], roles: dict[Token, DateRole]) -> dict[Li
         open_header = () if has_body else header
         if _names_analyte(line):
             has_body, columns = True, []
-        elif _is_header(columns, line, open_header) or (
+        elif (_is_header(columns, line, open_header) and not _ends_tiles(line, lines)) or (
             not header and _is_lone_previous_heading(columns, line, lines)
         ):
             dated = _select_continued_dates(open_header, columns, line)
@@ -138,6 +138,20 @@ def _is_header(columns: Sequence[Column], line: Line, open_header: Header) -> bo
         for token in select_tokens(line.tokens, TokenKind.TEXT)
     )
     return len(kinds) >= 2 and not is_status_line
+
+
+def _ends_tiles(line: Line, lines: Sequence[Line]) -> bool:
+    """True for a line of dates that each stand under the name of an analyte, as in tiles."""
+    dates, index = select_tokens(line.tokens, TokenKind.DATE), lines.index(line)
+    names = [
+        token
+        for above in lines[max(0, index - 3) : index]
+        for token in select_tokens(above.tokens, TokenKind.TEXT)
+        if identify_analyte(token.text)
+    ]
+    return len(dates) >= 2 and all(
+        any(name.box.get_horizontal_overlap(date.box) > 0 for name in names) for date in dates
+    )
 
 
 def _is_lone_previous_heading(columns: Header, line: Line, lines: Sequence[Line]) -> bool:

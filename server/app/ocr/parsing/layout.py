@@ -1,5 +1,6 @@
 """A report's structure: its lines, the header over each, and the entries on each."""
 
+import math
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
@@ -31,6 +32,11 @@ class Layout:
     headers: dict[Line, Header]
     entries: dict[Line, list[Entry]]
     date_roles: dict[Token, DateRole]
+
+    def get_gap_below(self, line: Line) -> float:
+        """Return the distance to the next line, which is infinite for the last."""
+        index = self.lines.index(line) + 1
+        return self.lines[index].box.top - line.box.bottom if index < len(self.lines) else math.inf
 
     def iterate_block(self, entry: Entry) -> Iterator[BlockLine]:
         """Yield the lines under `entry`, as far as the next analyte or a large gap."""
@@ -108,9 +114,16 @@ class Layout:
             any(
                 abs(token.box.left - sibling.box.left) < 0.5 * sibling.box.height
                 for token in select_tokens(below, TokenKind.TEXT)
-                if len(token.text) > 3
+                if len(token.text) > 3 or self._is_label(token)
             )
             for sibling in siblings
+        )
+
+    def _is_label(self, token: Token) -> bool:
+        return any(
+            entry.marker and token in entry.labels
+            for entries in self.entries.values()
+            for entry in entries
         )
 
     def _find_headings(self, entry: Entry) -> list[Cell]:

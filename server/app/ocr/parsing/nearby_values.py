@@ -1,19 +1,20 @@
 """Finds the results of a label that has none on its own line: cards, tiles and dated lists."""
 
-import math
-import re
 from collections.abc import Collection, Sequence
 from dataclasses import replace
-from itertools import chain, pairwise, zip_longest
+from itertools import pairwise, zip_longest
 
-from app.ocr.markers import PLAUSIBLE_RANGES
 from app.ocr.parsing import vocabulary
+from app.ocr.parsing.card_numbers import choose_best_number, is_candidate, is_prominent
 from app.ocr.parsing.columns import ColumnKind
 from app.ocr.parsing.date_roles import DateRole
 from app.ocr.parsing.entries import Entry
 from app.ocr.parsing.layout import BlockLine, Layout
-from app.ocr.parsing.lines import get_preceding_text, select_tokens
-from app.ocr.parsing.number_context import get_following_unit, is_excluded_number
+from app.ocr.parsing.lines import select_tokens
+from app.ocr.parsing.number_context import (
+    get_following_unit,
+    is_excluded_number,
+)
 from app.ocr.parsing.tokens import Token, TokenKind
 from app.ocr.parsing.values import (
     ValueChoice,
@@ -21,7 +22,6 @@ from app.ocr.parsing.values import (
 )
 
 MAX_CARD_LINE_COUNT = 6
-PROMINENT_HEIGHT_RATIO = 1.15
 
 
 def choose_nearby_values(
@@ -34,9 +34,12 @@ def choose_nearby_values(
     dated = _choose_dated_values(block, layout) or _choose_alternating_values(block, layout)
     dated_tokens = {choice.token for choice in dated}
     card = [row for row in block[:MAX_CARD_LINE_COUNT] if not dated_tokens & set(row.tokens)]
-    single = _choose_value_above(entry, layout, used_values) or _choose_value_below(
-        entry, card, layout
+    single = (
+        _choose_value_before(entry, card)
+        or _choose_value_above(entry, layout, used_values)
+        or _choose_value_below(entry, card, layout)
     )
+    single = [_add_tile_date(entry, choice, card, layout) for choice in single]
     # A headline value that the dated lines do not repeat is the result, and they are its history.
     is_headline = (
         bool(single and dated)
@@ -51,7 +54,12 @@ def _has_reference_row_heading(row: BlockLine) -> bool:
     """True for a `Previous` or `Range` row in a table that has its analytes across the top."""
     heading = row.line.tokens[0]
     text = heading.folded_text
-    is_reference = vocabulary.PREVIOUS.search(text) or vocabulary.REFERENCE.search(text)
+    is_phase = (
+        vocabulary.REFERENCE_GROUP.search(text)
+        and select_tokens(row.line.tokens, TokenKind.RANGE)
+        and not select_tokens(row.line.tokens, TokenKind.DATE)
+    )
+    is_reference = vocabulary.PREVIOUS.search(text) or vocabulary.REFERENCE.search(text) or is_phase
     return bool(is_reference) and heading not in row.tokens and not vocabulary.FLAG.search(text)
 
 
@@ -61,7 +69,7 @@ def _choose_alternating_values(block: Sequence[BlockLine], layout: Layout) -> li
         (token, row.tokens)
         for row in block
         for token in row.tokens
-        if (token.kind is TokenKind.NUMBER and _is_candidate(token, row.tokens))
+        if (token.kind is TokenKind.NUMBER and is_candidate(token, row.tokens))
         or (token.kind is TokenKind.DATE and layout.date_roles[token] is not DateRole.UNRELATED)
     ]
     # A date whose value went unread is left out, and casts doubt on the rest.
@@ -118,6 +126,31 @@ def _choose_dated_values(block: Sequence[BlockLine], layout: Layout) -> list[Val
     return choices
 
 
+def _add_tile_date(
+    entry: Entry, choice: ValueChoice, card: Sequence[BlockLine], layout: Layout
+) -> ValueChoice:
+    """Give a value the date under it, where tiles side by side each end with their own."""
+    below = [row for row in card if row.line.box.top > choice.token.box.bottom]
+    if not below or len(select_tokens(below[0].line.tokens, TokenKind.DATE)) < 2:
+        return choice
+    line, dates = below[0].line, select_tokens(below[0].tokens, TokenKind.DATE)
+    is_nearer = line.box.top - choice.token.box.bottom < layout.get_gap_below(line)
+    if len(dates) != 1 or len(layout.entries[entry.line]) < 2 or not is_nearer:
+        return choice
+    return replace(choice, row_tokens=[*dates, *choice.row_tokens])
+
+
+def _choose_value_before(entry: Entry, card: Sequence[BlockLine]) -> list[ValueChoice]:
+    """Return a value that starts the label's line, and has its unit directly under it."""
+    first = entry.line.tokens[0]
+    if first.kind is not TokenKind.NUMBER or first.cell is entry.labels[0].cell:
+        return []
+    for unit in select_tokens((row.tokens[0] for row in card[:2]), TokenKind.UNIT):
+        if first in entry.tokens and unit.box.get_horizontal_overlap(first.box) > 0:
+            return [ValueChoice(first, [first, unit])]
+    return []
+
+
 def _choose_value_above(
     entry: Entry, layout: Layout, used_values: Collection[Token]
 ) -> list[ValueChoice]:
@@ -128,7 +161,7 @@ def _choose_value_above(
         for line in layout.lines[max(0, index - 3) : index]
         if any(token.kind is not TokenKind.RANGE for token in line.tokens)
     ][-2:]
-    if not above or entry.box.top - above[-1].box.bottom > 1.3 * entry.box.height:
+    if not above or entry.box.top - above[-1].box.bottom > 2 * entry.box.height:
         return []
     units = layout.select_aligned_tokens(entry, above[-1])
     is_unit_line = len(above) == 2 and len(units) == 1 and units[0].kind is TokenKind.UNIT
@@ -142,16 +175,12 @@ def _choose_value_above(
     )
     if is_beside and (choices := choose_column_values(tokens, layout.headers[line])):
         return choices
-    choice = _choose_best_number(entry, [tokens])
+    choice = choose_best_number(entry, [tokens])
     if choice is None or is_beside:
         return [choice] if choice else []
-    gap_below = min(
-        (other.box.top - entry.box.bottom for other in layout.lines[index + 1 : index + 2]),
-        default=math.inf,
-    )
-    is_nearer = entry.box.top - above[-1].box.bottom < 0.7 * gap_below
+    is_nearer = entry.box.top - above[-1].box.bottom < 0.7 * layout.get_gap_below(entry.line)
     has_unit = get_following_unit(choice.token, tokens) is not None
-    return [choice] if is_nearer and (has_unit or _is_prominent(choice.token, entry)) else []
+    return [choice] if is_nearer and (has_unit or is_prominent(choice.token, entry)) else []
 
 
 def _choose_value_below(
@@ -160,109 +189,9 @@ def _choose_value_below(
     for row in card[:3]:
         if choices := choose_column_values(row.tokens, layout.headers[row.line]):
             return choices
-    choice = _choose_best_number(entry, [row.tokens for row in card])
+    choice = choose_best_number(entry, [row.tokens for row in card])
     if choice is None:
         return []
     # Inside a table, a number outside the result column is more likely part of a note.
     is_in_table = any(column.kind is ColumnKind.NAME for column in layout.headers[entry.line])
     return [replace(choice, is_certain=choice.is_certain and not is_in_table)]
-
-
-def _choose_best_number(entry: Entry, rows: Sequence[Sequence[Token]]) -> ValueChoice | None:
-    scale_labels = _select_scale_labels(rows, entry)
-    candidates = [
-        ValueChoice(token, tokens)
-        for tokens in rows
-        for token in select_tokens(tokens, TokenKind.NUMBER)
-        if _is_candidate(token, tokens)
-        and token.box.height > 0.5 * entry.box.height
-        and token not in scale_labels
-        # A bare number to the left of the label is a row number or a code.
-        and (token.box.right > entry.box.left or get_following_unit(token, tokens))
-        and not _has_foreign_unit(token, tokens, entry)
-    ]
-    rows_above = {token: above for above, tokens in pairwise(rows) for token in tokens}
-    scores = {
-        choice: _score_number(entry, choice, candidates)
-        + _score_caption_above(choice.token, rows_above.get(choice.token, ()))
-        for choice in candidates
-    }
-    if not scores:
-        return None
-    best = max(scores, key=scores.__getitem__)
-    has_alternative = any(
-        score == scores[best]
-        and choice.token.text != best.token.text
-        and get_following_unit(choice.token, choice.row_tokens)
-        == get_following_unit(best.token, best.row_tokens)
-        for choice, score in scores.items()
-    )
-    return replace(best, is_certain=scores[best] > 1 and not has_alternative)
-
-
-def _score_number(entry: Entry, choice: ValueChoice, candidates: Sequence[ValueChoice]) -> int:
-    token, tokens = choice.token, choice.row_tokens
-    caption = get_preceding_text(tokens, token)
-    has_caption = caption is not None and vocabulary.VALUE_CAPTION.search(caption.folded_text)
-    # The ends of a range bar are printed smaller than the value.
-    is_largest = all(
-        token.box.height > PROMINENT_HEIGHT_RATIO * other.token.box.height
-        for other in candidates
-        if other is not choice
-    )
-    return (
-        (4 if has_caption else 0)
-        + (2 if get_following_unit(token, tokens) else 0)
-        + (2 if is_largest or _is_prominent(token, entry) else 0)
-        + (1 if len(select_tokens(tokens, TokenKind.NUMBER)) == 1 else 0)
-        - (1 if token.is_limit else 0)
-    )
-
-
-def _score_caption_above(token: Token, row_above: Sequence[Token]) -> int:
-    """Penalize a number under a `Previous` or `Normal range` caption that has no number."""
-    if select_tokens(row_above, TokenKind.NUMBER, TokenKind.RANGE):
-        return 0
-    is_previous = any(
-        (
-            vocabulary.PREVIOUS.search(caption.folded_text)
-            or vocabulary.GUIDE_TITLE.search(caption.folded_text)
-        )
-        and caption.box.get_horizontal_overlap(token.box) > 0
-        for caption in row_above
-    )
-    return -4 if is_previous else 0
-
-
-def _is_prominent(token: Token, entry: Entry) -> bool:
-    return token.box.height > PROMINENT_HEIGHT_RATIO * entry.box.height
-
-
-def _select_scale_labels(rows: Sequence[Sequence[Token]], entry: Entry) -> list[Token]:
-    """Return the numbers that label a range bar: several bare ones on a line of their own."""
-    ranges = select_tokens([*entry.tokens, *chain(*rows)], TokenKind.RANGE)
-    limits = {limit for token in ranges for limit in re.findall(r"\d[\d.,]*", token.text)}
-    return [
-        token
-        for tokens in rows
-        if len(tokens) > 1 and len(select_tokens(tokens, TokenKind.NUMBER)) == len(tokens)
-        for token in tokens
-        if token.text in limits
-    ]
-
-
-def _has_foreign_unit(token: Token, tokens: Sequence[Token], entry: Entry) -> bool:
-    """True if the unit after `token` is one of another marker's."""
-    unit = get_following_unit(token, tokens)
-    markers = [marker for marker, ranges in PLAUSIBLE_RANGES.items() if unit in ranges]
-    return bool(markers) and entry.marker in PLAUSIBLE_RANGES and entry.marker not in markers
-
-
-def _is_candidate(token: Token, tokens: Sequence[Token]) -> bool:
-    caption = get_preceding_text(tokens, token)
-    if caption is None or len(caption.text) <= 2:
-        return not is_excluded_number(token, tokens)
-    text = caption.folded_text
-    is_flag = vocabulary.FLAG.search(text) and caption.cell is not token.cell
-    is_method = vocabulary.METHOD.search(text) and caption.cell is not token.cell
-    return bool(is_flag or is_method or vocabulary.VALUE_CAPTION.search(text))

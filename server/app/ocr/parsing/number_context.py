@@ -28,6 +28,17 @@ def is_excluded_number(token: Token, tokens: Sequence[Token]) -> bool:
         or _has_threshold_suffix(token, following)
         or _is_misread_sign(token, following)
         or _has_excluding_caption(token, tokens)
+        or _is_time_of_date(token, tokens)
+    )
+
+
+def _is_time_of_date(token: Token, tokens: Sequence[Token]) -> bool:
+    """True for the last number in `Collected: 5/16/2026 0722`."""
+    preceding = [other for other in tokens[: tokens.index(token)] if other.cell is token.cell]
+    return (
+        [other.kind for other in preceding[-2:]] == [TokenKind.TEXT, TokenKind.DATE]
+        and re.fullmatch(r"[0-2]\d[0-5]\d", token.text) is not None
+        and get_following_unit(token, tokens) is None
     )
 
 
@@ -50,7 +61,7 @@ def _is_misread_sign(token: Token, following: Sequence[Token]) -> bool:
 def _has_excluding_caption(token: Token, tokens: Sequence[Token]) -> bool:
     """True after a caption such as `Normal`, `Previous` or `Operator:`."""
     caption = get_preceding_text(tokens, token)
-    if caption is None:
+    if caption is None or is_status_of_result(caption, token, tokens):
         return False
     is_own_caption = caption.cell is token.cell and caption.folded_text.endswith((":", "#"))
     if is_own_caption and not get_following_unit(token, tokens):
@@ -61,6 +72,12 @@ def _has_excluding_caption(token: Token, tokens: Sequence[Token]) -> bool:
         if not is_first:
             return False
     return any(pattern.search(caption.folded_text) for pattern in _REFERENCE_CAPTIONS)
+
+
+def is_status_of_result(caption: Token, token: Token, tokens: Sequence[Token]) -> bool:
+    """True for `Above range` before a number with its unit, unless that number is a limit."""
+    is_status = vocabulary.RANGE_STATUS.search(caption.folded_text) is not None
+    return is_status and not token.is_limit and get_following_unit(token, tokens) is not None
 
 
 def may_be_fragment(token: Token, tokens: Sequence[Token]) -> bool:

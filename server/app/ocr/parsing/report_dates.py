@@ -4,7 +4,7 @@ from bisect import bisect_right
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from app.ocr.parsing.columns import ColumnKind, find_column
+from app.ocr.parsing.columns import DATE_KINDS, ColumnKind, find_column
 from app.ocr.parsing.date_roles import DateRole
 from app.ocr.parsing.dates import DateOrder, parse_date
 from app.ocr.parsing.layout import Layout
@@ -43,7 +43,8 @@ def find_unbound_dates(values: Sequence[ValueChoice], layout: Layout) -> dict[To
                 and role is not DateRole.COLLECTION
             )
             # The report's only collection date can stand in a panel of details beside a result.
-            is_bound = (value_tokens & set(line.tokens) and [token] != collection_dates) or (
+            is_detail = [token] == collection_dates and not (column and column.kind in DATE_KINDS)
+            is_bound = (value_tokens & set(line.tokens) and not is_detail) or (
                 token in column_dates and role is not DateRole.COLLECTION
             )
             printed = parse_date(token.text)

@@ -38,7 +38,12 @@ def choose_dates(
     choices: list[DateChoice | None] = []
     date_above: Token | None = None
     for (entry, value), own_date in zip(results, own_dates, strict=True):
-        if own_date:
+        is_stray = (
+            own_date
+            and not are_row_dates_confirmed
+            and _is_beside_table(own_date.token, entry, layout)
+        )
+        if own_date and not is_stray:
             is_confirmed = are_row_dates_confirmed or (
                 layout.date_roles[own_date.token] is DateRole.COLLECTION
             )
@@ -128,6 +133,12 @@ def _find_own_date(value: ValueChoice, header: Header, layout: Layout) -> DateCh
         return None
     nearest = min(dates, key=lambda token: abs(tokens.index(token) - value_index))
     return DateChoice(nearest, len({parse_date(token.text) for token in dates}) == 1)
+
+
+def _is_beside_table(token: Token, entry: Entry, layout: Layout) -> bool:
+    """True for a date to the left of every column, such as one in a list of other reports."""
+    header = layout.headers[entry.line]
+    return bool(header) and token.box.right < header[0].box.left
 
 
 def _may_be_issue_date(token: Token, layout: Layout) -> bool:

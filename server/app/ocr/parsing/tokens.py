@@ -51,7 +51,7 @@ _UNIT_CANDIDATE = re.compile(
 # Digits that belong to a name or a description: 17-OH, Day 3, 2nd generation, 5 weeks.
 _DESCRIPTIVE_DIGITS = re.compile(
     r"(?<![\d.,])(?:17|25)\W{0,3}(?:a|b|[o0]h|h[yi]dro|o?estr|羟|.孕)|(?<!\d)\d ?[-=](?= ?hcg)"
-    r"|(?<![\d.,])17(?: *[\w-][\w -]{0,16}(?=prog)|(?= ?- ?[a-z]))|[£€]2(?![.,]?\d)"
+    r"|(?<![\d.,])17(?: *[\w-][\w -]{0,16}(?=prog)|(?= ?- ?[a-z]))|[£€]2(?![.,]?\d)|^17 ?-$"
     r"|\b(?:day|cd|week|tag|jour|dia|page|gen|ca|note|aged?)[ -]?\d{1,3}(?:-\d+)?(?![.,]?\d)"
     rf"|(?<![\d.,]){_DIGITS}(?: ?- ?\d+)? ?"
     r"(?:(?:st|nd|rd|th|years?|yrs?|months?|weeks?|wks?|days?|hours?|hrs?|[ap]m|dp\w+)\b"

@@ -130,10 +130,11 @@ VALUE_CAPTION = _compile(
     rf"\W*(?:your |test |patient |this |检[验测])?(?:{RESULT_HEADING.pattern})"
     r"(?: value| result)?(?: is| was| [a-z])?\W*$"
 )
+RANGE_STATUS = _compile(r"^\W*(?:in|out of|within|above|below) (?:normal )?range\W*$")
 FLAG = _compile(
     r"^(?!.*[\u4e00-\u9fff])\W*(?:[hlan]{1,2}|t)\W*$",
     r"^\W*(?:hi|lo|high|low|normal|abnormal|final|optimal|elevated|raised)\W*$",
-    r"^\W*(?:in|out of|within|above|below) (?:normal )?range\W*$",
+    RANGE_STATUS.pattern,
     r"^\W*(?:个|偏?[高低]|正常)\W*$",
 )
 COMPOUND_HEADING = _compile(
@@ -142,7 +143,7 @@ COMPOUND_HEADING = _compile(
 )
 REFERENCE_HEADING = _compile(
     REFERENCE.pattern,
-    r"follicular|luteal|mid.?cyc|ovulat|menopaus|卵泡期|黄体期|排卵期",
+    r"follicular|luteal|mid.?cyc|ovulat|menopaus|卵泡期|黄体期|排卵期|绝经",
     r"^\W*(?:min|max|low|high|lower|upper|from|to)\W*$",
 )
 UNRELATED_DATE_HEADING = _compile(

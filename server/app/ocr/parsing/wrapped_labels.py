@@ -17,6 +17,7 @@ _CONTINUATION = re.compile(
     r"^(?:\(|hormon|stimul|gonadotr|serum|plasma|total|quant|level|subunit|by )"
 )
 _QUALIFIER = re.compile(r"(?:(?:17|b|beta|total|serum|plasma|human|quantitative|anti)\W*)+")
+_DOSE_UNIT = re.compile(r"\(?(?:[il1]u|mg|mcg)\)?")
 _HYDROXY_ONLY = re.compile(r"^\W*(?:17)?\W*(?:alpha|a)?\W*(?:[o0]h|hydroxy)?\W*$")
 
 
@@ -49,6 +50,8 @@ def _join_labels(upper: Entry, lower: Entry) -> None:
     if is_translation and upper.marker is None and upper.has_number:
         upper.marker, upper.is_marker_doubtful = lower.marker, True
     lower_text = fold_text(lower.label)
+    if _DOSE_UNIT.fullmatch(lower_text) and not upper.has_number:
+        upper.heads_doses = True
     is_continuation = _CONTINUATION.match(lower_text) or vocabulary.METHOD.match(lower_text)
     if lower.marker is None and is_continuation:
         holder = lower if lower.has_number else upper
