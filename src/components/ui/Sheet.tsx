@@ -73,8 +73,10 @@ export function Sheet(props: SheetProps) {
       statusBarTranslucent
       style={styles.modal}
     >
+      {/* Never collapsed, since a change of style would otherwise give the content a new parent. */}
       <KeyboardAvoidingView
         behavior="padding"
+        collapsable={false}
         style={[styles.flexible, isSliding && styles.touchDisabled]}
       >
         <Pressable
