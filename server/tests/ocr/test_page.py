@@ -149,4 +149,5 @@ def test_reads_the_narrowest_segment_of_a_crowded_page():
 
     _, cells = next(iterate_page_readings(prepare_page(np.asarray(image))))
 
+    assert len(cells) > 600
     assert "4.2" in [cell.text for cell in cells]

@@ -1,3 +1,5 @@
+import pytest
+
 from app.ocr.parsing.results import parse_results
 from tests.ocr.text_layout import build_positioned_lines, describe_results
 
@@ -337,3 +339,36 @@ def test_unit_at_the_far_side_of_a_tile_belongs_to_that_tile():
     """
 
     assert describe_results(report) == ["E2 475 pg/mL", "P4 1.2 ng/mL"]
+
+
+def test_row_number_above_a_unit_is_not_the_value():
+    report = """
+        12       Estradiol
+        pg/mL    Result: 250
+    """
+
+    assert describe_results(report) == ["E2 250 pg/mL"]
+
+
+def test_threshold_after_a_range_status_yields_to_another_number():
+    report = """
+        Progesterone
+        0.8
+        Above range: 1.5 ng/mL
+    """
+
+    assert describe_results(report) == ["P4 0.8 ng/mL"]
+
+
+@pytest.mark.parametrize("line", ["Day 8 14/03/2026 1250", "Collected 14/03/2026: 1250"])
+def test_dated_value_that_resembles_a_time(line):
+    assert describe_results(f"Estradiol (pg/mL)\n{line}") == ["E2 1250 pg/mL 2026-03-14"]
+
+
+def test_results_in_a_row_that_is_headed_by_a_phase():
+    report = """
+        Phase         LH          FSH         Range
+        Follicular    4.2 IU/L    6.1 IU/L    2-12
+    """
+
+    assert describe_results(report) == ["LH 4.2 IU/L", "FSH 6.1 IU/L"]

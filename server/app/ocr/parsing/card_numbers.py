@@ -10,9 +10,9 @@ from app.ocr.parsing import vocabulary
 from app.ocr.parsing.entries import Entry
 from app.ocr.parsing.lines import get_preceding_text, select_tokens
 from app.ocr.parsing.number_context import (
+    follows_range_status,
     get_following_unit,
     is_excluded_number,
-    is_status_of_result,
 )
 from app.ocr.parsing.tokens import Token, TokenKind
 from app.ocr.parsing.values import (
@@ -35,6 +35,10 @@ def choose_best_number(entry: Entry, rows: Sequence[Sequence[Token]]) -> ValueCh
         and (token.box.right > entry.box.left or get_following_unit(token, tokens))
         and not _has_foreign_unit(token, tokens, entry)
     ]
+    # Beside another number, the one after "Above range" is more likely a threshold.
+    candidates = [
+        choice for choice in candidates if not follows_range_status(choice.token, choice.row_tokens)
+    ] or candidates
     rows_above = {token: above for above, tokens in pairwise(rows) for token in tokens}
     scores = {
         choice: _score_number(entry, choice, candidates)
@@ -120,4 +124,4 @@ def is_candidate(token: Token, tokens: Sequence[Token]) -> bool:
     is_flag = vocabulary.FLAG.search(text) and caption.cell is not token.cell
     is_method = vocabulary.METHOD.search(text) and caption.cell is not token.cell
     is_caption = vocabulary.VALUE_CAPTION.search(text)
-    return bool(is_flag or is_method or is_caption) or is_status_of_result(caption, token, tokens)
+    return bool(is_flag or is_method or is_caption) or follows_range_status(token, tokens)

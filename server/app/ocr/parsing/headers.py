@@ -141,17 +141,19 @@ def _is_header(columns: Sequence[Column], line: Line, open_header: Header) -> bo
 
 
 def _ends_tiles(line: Line, lines: Sequence[Line]) -> bool:
-    """True for a line of dates that each stand under the name of an analyte, as in tiles."""
+    """True for a line of dates that each stand under their own analyte's name and its value."""
     dates, index = select_tokens(line.tokens, TokenKind.DATE), lines.index(line)
-    names = [
-        token
-        for above in lines[max(0, index - 3) : index]
-        for token in select_tokens(above.tokens, TokenKind.TEXT)
-        if identify_analyte(token.text)
-    ]
-    return len(dates) >= 2 and all(
-        any(name.box.get_horizontal_overlap(date.box) > 0 for name in names) for date in dates
-    )
+    above = [token for other in lines[max(0, index - 3) : index] for token in other.tokens]
+    tile_dates = set()
+    for name in select_tokens(above, TokenKind.TEXT):
+        below = [date for date in dates if date.box.get_horizontal_overlap(name.box) > 0]
+        has_value = any(
+            value.box.top >= name.box.bottom and value.box.get_horizontal_overlap(name.box) > 0
+            for value in select_tokens(above, TokenKind.NUMBER)
+        )
+        if len(below) == 1 and has_value and identify_analyte(name.text):
+            tile_dates.add(below[0])
+    return len(dates) >= 2 and tile_dates == set(dates)
 
 
 def _is_lone_previous_heading(columns: Header, line: Line, lines: Sequence[Line]) -> bool:

@@ -56,8 +56,8 @@ def _has_reference_row_heading(row: BlockLine) -> bool:
     text = heading.folded_text
     is_phase = (
         vocabulary.REFERENCE_GROUP.search(text)
+        and all(number.is_limit for number in select_tokens(row.line.tokens, TokenKind.NUMBER))
         and select_tokens(row.line.tokens, TokenKind.RANGE)
-        and not select_tokens(row.line.tokens, TokenKind.DATE)
     )
     is_reference = vocabulary.PREVIOUS.search(text) or vocabulary.REFERENCE.search(text) or is_phase
     return bool(is_reference) and heading not in row.tokens and not vocabulary.FLAG.search(text)
@@ -144,6 +144,9 @@ def _choose_value_before(entry: Entry, card: Sequence[BlockLine]) -> list[ValueC
     """Return a value that starts the label's line, and has its unit directly under it."""
     first = entry.line.tokens[0]
     if first.kind is not TokenKind.NUMBER or first.cell is entry.labels[0].cell:
+        return []
+    if choose_best_number(entry, [row.tokens for row in card]):
+        # The card has a value, so this is a row number.
         return []
     for unit in select_tokens((row.tokens[0] for row in card[:2]), TokenKind.UNIT):
         if first in entry.tokens and unit.box.get_horizontal_overlap(first.box) > 0:

@@ -37,7 +37,9 @@ def _is_time_of_date(token: Token, tokens: Sequence[Token]) -> bool:
     preceding = [other for other in tokens[: tokens.index(token)] if other.cell is token.cell]
     return (
         [other.kind for other in preceding[-2:]] == [TokenKind.TEXT, TokenKind.DATE]
+        and vocabulary.COLLECTION_DATE.search(preceding[-2].folded_text) is not None
         and re.fullmatch(r"[0-2]\d[0-5]\d", token.text) is not None
+        and f": {token.text}" not in token.cell.text
         and get_following_unit(token, tokens) is None
     )
 
@@ -61,7 +63,7 @@ def _is_misread_sign(token: Token, following: Sequence[Token]) -> bool:
 def _has_excluding_caption(token: Token, tokens: Sequence[Token]) -> bool:
     """True after a caption such as `Normal`, `Previous` or `Operator:`."""
     caption = get_preceding_text(tokens, token)
-    if caption is None or is_status_of_result(caption, token, tokens):
+    if caption is None or follows_range_status(token, tokens):
         return False
     is_own_caption = caption.cell is token.cell and caption.folded_text.endswith((":", "#"))
     if is_own_caption and not get_following_unit(token, tokens):
@@ -74,10 +76,11 @@ def _has_excluding_caption(token: Token, tokens: Sequence[Token]) -> bool:
     return any(pattern.search(caption.folded_text) for pattern in _REFERENCE_CAPTIONS)
 
 
-def is_status_of_result(caption: Token, token: Token, tokens: Sequence[Token]) -> bool:
-    """True for `Above range` before a number with its unit, unless that number is a limit."""
-    is_status = vocabulary.RANGE_STATUS.search(caption.folded_text) is not None
-    return is_status and not token.is_limit and get_following_unit(token, tokens) is not None
+def follows_range_status(token: Token, tokens: Sequence[Token]) -> bool:
+    """True for the number in `Above range 40.0 IU/L`, unless it is a limit."""
+    caption = get_preceding_text(tokens, token)
+    is_status = caption is not None and vocabulary.RANGE_STATUS.search(caption.folded_text)
+    return bool(is_status and not token.is_limit and get_following_unit(token, tokens))
 
 
 def may_be_fragment(token: Token, tokens: Sequence[Token]) -> bool:

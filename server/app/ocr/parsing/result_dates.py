@@ -40,7 +40,8 @@ def choose_dates(
     for (entry, value), own_date in zip(results, own_dates, strict=True):
         is_stray = (
             own_date
-            and not are_row_dates_confirmed
+            and collection_dates
+            and not all(own_dates)
             and _is_beside_table(own_date.token, entry, layout)
         )
         if own_date and not is_stray:

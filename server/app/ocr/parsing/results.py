@@ -15,7 +15,7 @@ from app.ocr.parsing.analytes import (
 from app.ocr.parsing.dates import PrintedDate, may_be_misparsed, parse_date
 from app.ocr.parsing.entries import Entry
 from app.ocr.parsing.layout import Layout, build_layout
-from app.ocr.parsing.lines import MIN_SENTENCE_WORD_COUNT, Line, select_tokens
+from app.ocr.parsing.lines import Line, select_tokens
 from app.ocr.parsing.nearby_values import choose_nearby_values
 from app.ocr.parsing.number_context import (
     get_following_unit,
@@ -162,17 +162,12 @@ def _is_remark(result: ParsedResult, entries: dict[ParsedResult, Entry]) -> bool
     ]
     if not result.has_unit and any(other.has_unit for other in alternatives):
         return True
-    is_in_note = _is_in_sentence(result) and not all(map(_is_in_sentence, alternatives))
-    is_doubtful = result.value.is_limit or not result.is_layout_certain or is_in_note
+    is_doubtful = result.value.is_limit or not result.is_layout_certain
     return is_doubtful and any(
         alternative.value.box.center_y < result.value.box.top
         and (alternative.has_unit or not result.has_unit)
         for alternative in alternatives
     )
-
-
-def _is_in_sentence(result: ParsedResult) -> bool:
-    return len(result.value.cell.words) >= 2 * MIN_SENTENCE_WORD_COUNT
 
 
 def _doubt_overextended_dates(results: list[ParsedResult]) -> list[ParsedResult]:

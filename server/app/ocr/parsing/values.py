@@ -201,7 +201,10 @@ def is_out_of_column(value: ValueChoice, values: Sequence[ValueChoice]) -> bool:
 
 
 def _is_in_line_with_rejected_numbers(value: ValueChoice, values: Sequence[ValueChoice]) -> bool:
-    """True for a row without a result or a header, whose limit or history looks like a result."""
+    """True if `value` is in line with other rows' limits or history, and none of their results.
+
+    In a table without a header, that is how a row with a missing result looks.
+    """
     box = value.token.box
     chosen = {choice.token for choice in values}
     aligned = [
@@ -213,7 +216,8 @@ def _is_in_line_with_rejected_numbers(value: ValueChoice, values: Sequence[Value
         if token.box.get_horizontal_overlap(box) > 0
     ]
     is_cell_start = value.token.words[0] is value.token.cell.words[0]
-    return is_cell_start and bool(aligned) and chosen.isdisjoint(aligned)
+    min_count = 1 if value.token.is_limit else 2
+    return is_cell_start and len(aligned) >= min_count and chosen.isdisjoint(aligned)
 
 
 def _is_in_excluded_column(token: Token, header: Header) -> bool:

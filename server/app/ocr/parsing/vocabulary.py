@@ -103,7 +103,7 @@ GENERIC_DATE = _compile(r"\b(?:dated?|datum|fecha|data|results?|day|today)\b|日
 INTERPRETATION = _compile(
     r"\b(?:above|below|over|under|between|exceed\w*|suggest\w*|indicat\w+|consistent|confirms?)\b",
     r"\b(?:if|when|may|should|usually|typically|associated|considered|predict\w*|until)\b",
-    r"\b(?:likely|poor|clinical|diagnosis|indication)\b",
+    r"\b(?:likely|poor|clinical|diagnosis|indication|(?:rises?|increases?|falls?) by)\b",
     r"repeat (?:in|on|after)|(?:please|to) repeat",
     r"^\W*(?:comments?|notes?)\b|\b(?:interpret\w+|doubl\w+|spricht|indique|indica|sugiere|hinweis)\b",
     "建议|大于|小于|高于|低于|提示.|说明|备注|诊断|病史",

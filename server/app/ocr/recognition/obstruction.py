@@ -51,11 +51,13 @@ def is_obstructed(page: Page, token: Token) -> bool:
     if not page.is_inside[box.expand(MAX_CHARACTER_GAP * box.height, 0).slices].all():
         return True
     surroundings = _extract_surroundings(page, box, token.cell.box)
+    # In a sentence, a point after a number is punctuation.
+    is_whole_number = token.text.isdigit() and token.words[0] is token.cell.words[0]
     return (
         _is_crossed(surroundings)
         or _is_partly_erased(surroundings)
         or _has_unread_neighbor(surroundings)
-        or (token.text.isdigit() and _has_outer_point(surroundings))
+        or (is_whole_number and _has_outer_point(surroundings))
     )
 
 
