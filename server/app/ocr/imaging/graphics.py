@@ -38,20 +38,23 @@ def is_arrow(shape: MatLike) -> bool:
 def _is_up_arrow(shape: MatLike) -> bool:
     """True for a thin, centred shaft under a head that narrows to a tip."""
     height, width = shape.shape
+    if width >= 0.9 * height:
+        return False
     lefts, rights = (np.argmax(rows > 0, axis=1) for rows in (shape, shape[:, ::-1]))
     margins = np.minimum(lefts, rights)
     return bool(
-        width < 0.9 * height
-        and np.abs(lefts - rights).max() <= max(2, 0.25 * width)
+        np.abs(lefts - rights).max() <= max(2, 0.25 * width)
         and min(margins[0], margins[int(0.55 * height) :].min()) >= max(2, 0.2 * width)
     )
 
 
 def _is_up_triangle(shape: MatLike) -> bool:
     height, width = shape.shape
+    if not 0.8 < width / height < 1.5:
+        return False
     offsets = np.abs(np.linspace(-1, 1, width))
     triangle = offsets <= np.linspace(0.1, 1.1, height)[:, np.newaxis]
-    return 0.8 < width / height < 1.5 and bool(np.mean(triangle == (shape > 0)) > 0.9)
+    return bool(np.mean(triangle == (shape > 0)) > 0.9)
 
 
 def _find_rules(ink: MatLike, rectangles: list[Rect], text_height: float) -> MatLike:
