@@ -1,7 +1,8 @@
 import pytest
 
+from app.ocr.parsing.lines import build_lines
 from app.ocr.parsing.results import parse_results
-from tests.ocr.text_layout import build_positioned_lines, describe_results
+from tests.ocr.text_layout import build_cell, describe_results
 
 
 def test_value_before_its_label_without_a_header():
@@ -298,13 +299,13 @@ def test_value_under_an_unread_date_heading_is_doubtful():
 
 
 def test_label_centered_beside_a_value_and_its_unit_keeps_its_own_value():
-    lines = build_positioned_lines(
+    words = [
         *(("Test", 0, 0), ("Result", 300, 0), ("Range", 500, 0)),
         *(("hCG", 0, 100), ("105", 300, 84), ("IU/L", 300, 111), ("0-5", 500, 98)),
         *(("Estradiol", 0, 190), ("700", 300, 174), ("pg/mL", 300, 206), ("12-233", 500, 190)),
-    )
+    ]
 
-    results = parse_results(lines)
+    results = parse_results(build_lines([build_cell(*word) for word in words]))
 
     assert [(result.marker, result.value.text) for result in results] == [
         ("HCG", "105"),
@@ -372,3 +373,11 @@ def test_results_in_a_row_that_is_headed_by_a_phase():
     """
 
     assert describe_results(report) == ["LH 4.2 IU/L", "FSH 6.1 IU/L"]
+
+
+def test_comma_after_a_label_that_was_read_as_a_digit_is_not_the_value():
+    cells = [build_cell("LH", 0, 0), build_cell("7", 30, 14, height=10), build_cell("<0.3", 300, 0)]
+
+    [result] = parse_results(build_lines(cells))
+
+    assert result.value.text == "<0.3"

@@ -30,14 +30,9 @@ def build_text_lines(text):
     return build_lines(cells)
 
 
-def build_positioned_lines(*words):
-    """Each word is `(text, left, top)`, and forms a cell."""
-    return build_lines(
-        [
-            Cell((Word(text, Box(x, y, x + CHARACTER_WIDTH * len(text), y + TEXT_HEIGHT), 1),))
-            for text, x, y in words
-        ]
-    )
+def build_cell(text, left, top, height=TEXT_HEIGHT):
+    box = Box(left, top, left + CHARACTER_WIDTH * len(text), top + height)
+    return Cell((Word(text, box, 1),))
 
 
 def describe_results(text, locale="en-GB"):

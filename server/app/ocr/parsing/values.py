@@ -43,7 +43,7 @@ def choose_inline_values(entry: Entry, header: Header) -> list[ValueChoice]:
     candidates = [
         token
         for token in select_tokens(following, TokenKind.NUMBER)
-        if not is_excluded_number(token, tokens)
+        if not is_excluded_number(token, tokens) and not _is_misread_comma(token, entry)
     ]
     has_result_column = any(column.kind is ColumnKind.RESULT for column in header)
     numbers = [token for token in candidates if not _is_in_excluded_column(token, header)]
@@ -86,6 +86,10 @@ def choose_inline_values(entry: Entry, header: Header) -> list[ValueChoice]:
     return [
         ValueChoice(value, tokens, is_certain=not is_doubtful and (has_unit or value is numbers[0]))
     ]
+
+
+def _is_misread_comma(token: Token, entry: Entry) -> bool:
+    return len(token.text) == 1 and token.box.height < 0.6 * entry.box.height
 
 
 def _is_footnote(token: Token, entry: Entry) -> bool:
