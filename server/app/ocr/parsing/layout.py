@@ -17,6 +17,8 @@ from app.ocr.parsing.wrapped_labels import join_wrapped_labels
 from app.ocr.text import Cell
 
 MAX_LINE_GAP_IN_TEXT_HEIGHTS = 4
+MAX_CENTERED_LABEL_GAP = 0.2
+"""How far below a value its label can start when centred beside two lines, in label heights."""
 
 
 @dataclass(frozen=True, slots=True)
@@ -73,7 +75,7 @@ class Layout:
             other.marker not in (None, entry.marker)
             and not other.has_non_range_number
             and other.box.right < line.box.left
-            and other.box.top - line.box.bottom < 0.2 * other.box.height
+            and other.box.top - line.box.bottom < MAX_CENTERED_LABEL_GAP * other.box.height
             for next_line in self.lines[index + 1 : index + 2]
             for other in self.entries[next_line]
         )
@@ -109,21 +111,19 @@ class Layout:
     def _are_card_titles(self, siblings: Sequence[Entry]) -> bool:
         """True if each of `siblings` has a caption under it that starts at its left edge."""
         index = self.lines.index(siblings[0].line)
-        below = [token for line in self.lines[index + 1 : index + 3] for token in line.tokens]
+        captions = [
+            token
+            for line in self.lines[index + 1 : index + 3]
+            for token in select_tokens(line.tokens, TokenKind.TEXT)
+            if len(token.text) > 3
+            or any(entry.marker and token in entry.labels for entry in self.entries[line])
+        ]
         return all(
             any(
-                abs(token.box.left - sibling.box.left) < 0.5 * sibling.box.height
-                for token in select_tokens(below, TokenKind.TEXT)
-                if len(token.text) > 3 or self._is_label(token)
+                abs(caption.box.left - sibling.box.left) < 0.5 * sibling.box.height
+                for caption in captions
             )
             for sibling in siblings
-        )
-
-    def _is_label(self, token: Token) -> bool:
-        return any(
-            entry.marker and token in entry.labels
-            for entries in self.entries.values()
-            for entry in entries
         )
 
     def _find_headings(self, entry: Entry) -> list[Cell]:

@@ -9,12 +9,9 @@ from app.ocr.parsing.card_numbers import choose_best_number, is_candidate, is_pr
 from app.ocr.parsing.columns import ColumnKind
 from app.ocr.parsing.date_roles import DateRole
 from app.ocr.parsing.entries import Entry
-from app.ocr.parsing.layout import BlockLine, Layout
+from app.ocr.parsing.layout import MAX_CENTERED_LABEL_GAP, BlockLine, Layout
 from app.ocr.parsing.lines import select_tokens
-from app.ocr.parsing.number_context import (
-    get_following_unit,
-    is_excluded_number,
-)
+from app.ocr.parsing.number_context import get_following_unit, is_excluded_number
 from app.ocr.parsing.tokens import Token, TokenKind
 from app.ocr.parsing.values import (
     ValueChoice,
@@ -173,9 +170,8 @@ def _choose_value_above(
     has_label = any(other.marker or other.has_number for other in layout.entries[line])
     if has_label or any(token in used_values for token in tokens):
         return []
-    is_beside = line.box.get_vertical_overlap(entry.box) > (
-        -0.2 * entry.box.height if line.box.left > entry.box.right else 0
-    )
+    max_gap = MAX_CENTERED_LABEL_GAP * entry.box.height if line.box.left > entry.box.right else 0
+    is_beside = line.box.get_vertical_overlap(entry.box) > -max_gap
     if is_beside and (choices := choose_column_values(tokens, layout.headers[line])):
         return choices
     choice = choose_best_number(entry, [tokens])
